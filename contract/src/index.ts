@@ -1,0 +1,2 @@
+export * from './core/geo';
+export * from './core/problem';
