@@ -6,7 +6,10 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['{app,contract,server}/src/**/*.test.ts'] },
+        test: {
+          name: 'unit',
+          include: ['{app,contract,server}/src/**/*.test.ts', 'test/native/**/*.test.ts'],
+        },
       },
       {
         extends: true,
