@@ -1,0 +1,63 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import {
+  Camera,
+  getDefaultCameraDevice,
+  type CameraDevice,
+  type CameraOutput,
+} from 'react-native-vision-camera';
+import type { Unsubscribe } from '../types';
+
+type CameraPreviewProps = { output: CameraOutput; onUnavailable: () => void };
+
+function subscribeToAppState(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+async function findCameraDevice(): Promise<CameraDevice | undefined> {
+  return (await getDefaultCameraDevice('back')) ?? getDefaultCameraDevice('front');
+}
+
+export function CameraPreview({ output, onUnavailable }: CameraPreviewProps): ReactElement | null {
+  // useCameraDevice returns undefined both while loading and when there is no camera.
+  const [device, setDevice] = useState<CameraDevice>();
+  const isActive = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'active',
+  );
+  const reportUnavailable = useEffectEvent(onUnavailable);
+
+  useEffect(() => {
+    let isMounted = true;
+    void findCameraDevice()
+      .catch(() => undefined)
+      .then(foundDevice => {
+        if (!isMounted) return;
+        if (foundDevice) setDevice(foundDevice);
+        else reportUnavailable();
+      });
+    return () => {
+      isMounted = false;
+    };
+  }, []);
+
+  if (!device) return null;
+  return (
+    <Camera
+      style={styles.preview}
+      device={device}
+      isActive={isActive}
+      outputs={[output]}
+      onError={onUnavailable}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ preview: { flex: 1 } });

@@ -1,0 +1,54 @@
+import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
+import type { Position } from '../types';
+import type { PositionSource } from './locationProvider';
+import { NativeBackgroundLocation } from './specs/NativeBackgroundLocation';
+
+function convertResponse({
+  coords,
+  timestamp,
+  mocked,
+}: GeolocationResponse & { mocked?: boolean }): Position {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    timestampMs: Math.round(timestamp),
+    isMocked: mocked ?? false,
+  };
+}
+
+export function createGeolocationSource(): PositionSource {
+  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'android' });
+
+  return {
+    hasNetworkProvider: Platform.OS === 'android',
+
+    requestPosition: ({ isHighAccuracy, timeoutMs, maximumAgeMs }) =>
+      new Promise(resolve => {
+        Geolocation.getCurrentPosition(
+          response => resolve(convertResponse(response)),
+          () => resolve(null),
+          {
+            enableHighAccuracy: isHighAccuracy,
+            timeout: timeoutMs,
+            maximumAge: maximumAgeMs,
+            distanceFilter: 0,
+          },
+        );
+      }),
+
+    startWatcher(isHighAccuracy, listener) {
+      const watchId = Geolocation.watchPosition(
+        response => listener(convertResponse(response)),
+        () => undefined,
+        { enableHighAccuracy: isHighAccuracy, maximumAge: 0, distanceFilter: 0 },
+      );
+      const backgroundSubscription = NativeBackgroundLocation?.onPosition(listener);
+      return () => {
+        Geolocation.clearWatch(watchId);
+        backgroundSubscription?.remove();
+      };
+    },
+  };
+}
