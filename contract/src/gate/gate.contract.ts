@@ -1,0 +1,3 @@
+import { defineContract } from '../core/route';
+
+export const gateContract = defineContract({ key: 'gate', routes: {} });

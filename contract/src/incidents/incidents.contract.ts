@@ -1,0 +1,3 @@
+import { defineContract } from '../core/route';
+
+export const incidentsContract = defineContract({ key: 'incidents', routes: {} });

@@ -1,0 +1,3 @@
+import { defineContract } from '../core/route';
+
+export const integrationsContract = defineContract({ key: 'integrations', routes: {} });

@@ -1,0 +1,3 @@
+import { defineContract } from '../core/route';
+
+export const maintenanceContract = defineContract({ key: 'maintenance', routes: {} });

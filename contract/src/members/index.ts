@@ -1,0 +1,2 @@
+export * from './members.contract';
+export * from './members.schemas';

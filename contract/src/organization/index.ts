@@ -1,0 +1,5 @@
+export * from './builtInRoles';
+export * from './organization.contract';
+export * from './organization.schemas';
+export * from './role.schemas';
+export * from './unit.schemas';

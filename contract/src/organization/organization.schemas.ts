@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import { MODULE_KEYS, type ModuleKey } from '../core/permissions';
+import {
+  allowBlank,
+  clientIdShape,
+  createIssue,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  phoneSchema,
+} from '../core/schemas';
+
+export const ORGANIZATION_TYPES = ['residential', 'business', 'facility'] as const;
+export type OrganizationType = (typeof ORGANIZATION_TYPES)[number];
+
+export const PROPOSED_MODULES: Record<OrganizationType, ModuleKey[]> = {
+  residential: [
+    'visitors',
+    'deliveries',
+    'reservations',
+    'maintenance',
+    'announcements',
+    'messages',
+    'assemblies',
+    'accounting',
+  ],
+  business: [
+    'visitors',
+    'access',
+    'deliveries',
+    'reservations',
+    'maintenance',
+    'announcements',
+    'attendance',
+  ],
+  facility: ['visitors', 'access', 'maintenance', 'vendors', 'rounds', 'incidents', 'attendance'],
+};
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    // Engines also accept fixed offsets such as "+01:00", which are not IANA names.
+    return /^[A-Z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+const settingsSchema = z.object({
+  name: nameSchema,
+  type: z.enum(ORGANIZATION_TYPES),
+  modules: z
+    .array(z.enum(MODULE_KEYS))
+    .max(50)
+    .overwrite(keys => [...new Set(keys)]),
+  timeZone: z
+    .string()
+    .trim()
+    .max(64)
+    .refine(isTimeZone, createIssue('invalid_time_zone', 'must be an IANA time zone name')),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/),
+  onDutyPhone: allowBlank(phoneSchema),
+  emergencyNumber: allowBlank(phoneSchema),
+});
+
+export const createOrganizationSchema = settingsSchema.extend(clientIdShape);
+export const updateOrganizationSchema = settingsSchema.partial();
+
+export const organizationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  type: z.enum(ORGANIZATION_TYPES),
+  modules: z.array(z.enum(MODULE_KEYS)),
+  timeZone: z.string(),
+  currency: z.string(),
+  onDutyPhone: z.string().nullable(),
+  emergencyNumber: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Organization = z.input<typeof organizationSchema>;
+export type OrganizationRecord = z.output<typeof organizationSchema>;

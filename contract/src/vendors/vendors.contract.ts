@@ -1,0 +1,3 @@
+import { defineContract } from '../core/route';
+
+export const vendorsContract = defineContract({ key: 'vendors', routes: {} });

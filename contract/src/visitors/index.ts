@@ -1,0 +1,2 @@
+export * from './visitors.contract';
+export * from './visitors.schemas';

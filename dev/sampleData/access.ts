@@ -1,0 +1,1 @@
+export async function seedAccess(): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedGate(): Promise<void> {}

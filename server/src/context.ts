@@ -1,0 +1,48 @@
+import type { MemberAccess, PushSender } from '@gatefold/contract';
+import type { Logger } from 'pino';
+import type { Database } from './database/tables';
+import type { FileStorage, Mailer, SmsGateway } from './gateways/types';
+import type { RateLimiters } from './http/rateLimits';
+import type { JobQueue } from './jobs/defineJob';
+import type { AnyServerModule } from './modules/serverModule';
+import type { Realtime } from './realtime/createRealtime';
+
+export type Clock = { now(): Date };
+
+export type ServerContext = {
+  /** Inside `runInTransaction` this is the transaction. */
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  pushGateway: PushSender;
+  /** Null when SMS is disabled. */
+  smsGateway: SmsGateway | null;
+  fileStorage: FileStorage;
+  realtime: Realtime;
+  rateLimiters: RateLimiters;
+  /** Base of links in mail and shared passes, without a trailing slash. */
+  publicUrl: string;
+  modules: readonly AnyServerModule[];
+  wakeJobQueue(queue: JobQueue): void;
+  /** Present inside a transaction. */
+  commitCallbacks?: (() => unknown)[];
+};
+
+export type OrganizationContext = ServerContext & { organizationId: string };
+
+/** The first parameter of a repository function for organization data. */
+export type OrganizationScope = Pick<OrganizationContext, 'database' | 'organizationId'>;
+
+export type UserContext = ServerContext & { userId: string; sessionId: string };
+
+export type MemberContext = UserContext &
+  OrganizationContext & {
+    timeZone: string;
+    member: MemberAccess & { id: string; roleId: string; fullName: string };
+  };
+
+export type EquipmentContext = OrganizationContext & {
+  timeZone: string;
+  integration: { id: string; accessPointId: string | null };
+};

@@ -1,0 +1,14 @@
+import { CamelCasePlugin, Kysely, sql, type Dialect } from 'kysely';
+import type { Database } from './tables';
+
+/** Tables and columns are snake_case in SQL and camelCase in TypeScript. */
+export function createDatabase(dialect: Dialect): Database {
+  return new Kysely({
+    dialect,
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await sql`select 1`.execute(database);
+}

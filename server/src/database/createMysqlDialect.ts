@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs';
+import { CompiledQuery, MysqlDialect, type Dialect } from 'kysely';
+import { createPool, type PoolOptions } from 'mysql2';
+import { isLoopbackHost } from '../utils/network';
+
+const DEFAULT_CONNECTION_LIMIT = 20;
+
+/** Query parameters: `socketPath`, `connectionLimit`, `sslCa` (a file) and `ssl=disabled`. */
+export function parseDatabaseUrl(databaseUrl: string): PoolOptions {
+  const { hostname, port, username, password, pathname, searchParams } = new URL(databaseUrl);
+  const socketPath = searchParams.get('socketPath') ?? undefined;
+  const caFile = searchParams.get('sslCa');
+  const isLocal = socketPath !== undefined || isLoopbackHost(hostname);
+  const usesTls = caFile !== null || !(isLocal || searchParams.get('ssl') === 'disabled');
+
+  return {
+    host: hostname.replace(/^\[|\]$/g, ''),
+    port: Number(port || 3306),
+    socketPath,
+    user: decodeURIComponent(username),
+    password: decodeURIComponent(password),
+    database: decodeURIComponent(pathname.slice(1)) || undefined,
+    connectionLimit: Number(searchParams.get('connectionLimit')) || DEFAULT_CONNECTION_LIMIT,
+    ssl: usesTls
+      ? { ca: caFile ? readFileSync(caFile) : undefined, verifyIdentity: true }
+      : undefined,
+    // Without TLS, caching_sha2_password needs the server's key after each server restart.
+    allowPublicKeyRetrieval: !usesTls,
+  };
+}
+
+export function createMysqlDialect(databaseUrl: string): Dialect {
+  return new MysqlDialect({
+    pool: async () =>
+      createPool({
+        ...parseDatabaseUrl(databaseUrl),
+        charset: 'utf8mb4_unicode_520_ci',
+        timezone: 'Z',
+        dateStrings: ['DATE'],
+        jsonStrings: true,
+        typeCast(field, readValue) {
+          const value = readValue();
+          return field.type === 'TINY' && field.length === 1 && value !== null
+            ? value === 1
+            : value;
+        },
+      }),
+    async onCreateConnection(connection) {
+      await connection.executeQuery(
+        CompiledQuery.raw('set session transaction isolation level read committed'),
+      );
+    },
+  });
+}

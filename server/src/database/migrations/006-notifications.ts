@@ -1,0 +1,24 @@
+import {
+  allowNull,
+  column,
+  createOrganizationTable,
+  type MigrationDatabase,
+} from '../schemaBuilder';
+
+export async function up(database: MigrationDatabase): Promise<void> {
+  // The recipients of one event share its `id`, so that one push payload serves all of them.
+  await createOrganizationTable(database, 'notifications', {
+    columns: {
+      id: column.id,
+      user_id: column.reference('users', 'cascade'),
+      type: column.binaryText(64),
+      record_id: allowNull(column.id),
+      subject_member_id: allowNull(column.reference('members')),
+      params: column.json,
+      read_at: allowNull(column.instant),
+      created_at: column.instant,
+    },
+    primaryKey: ['id', 'user_id'],
+    indexes: { inbox: ['user_id', 'created_at', 'id'] },
+  });
+}

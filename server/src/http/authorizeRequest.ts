@@ -1,0 +1,102 @@
+import {
+  hasAnyPermission,
+  idSchema,
+  isPermissionEnabled,
+  type ModuleKey,
+  type Permission,
+  type RouteDefinition,
+} from '@gatefold/contract';
+import type { FastifyRequest } from 'fastify';
+import type { MemberContext, ServerContext, UserContext } from '../context';
+import { isSessionExpired, isSessionTouchDue } from '../modules/identity/sessionExpiry';
+import {
+  findSessionWithMembership,
+  touchSessions,
+  type SessionWithMembership,
+} from '../modules/identity/sessions.repository';
+import { hashSecret } from '../utils/secrets';
+import { ApiError } from './ApiError';
+import { enforceRateLimit } from './rateLimits';
+
+function authorizeMember(
+  context: UserContext,
+  session: SessionWithMembership,
+  requiredPermissions: readonly Permission[],
+): MemberContext {
+  const { organizationId, timeZone, memberId, roleId } = session;
+  if (!organizationId || !timeZone || !memberId)
+    throw new ApiError('not_found', 'organization was not found');
+  if (session.memberStatus !== 'active' || !roleId) {
+    throw new ApiError('membership_inactive', `Membership status is ${session.memberStatus}`);
+  }
+
+  const member = {
+    id: memberId,
+    roleId,
+    fullName: session.fullName ?? '',
+    permissions: JSON.parse(session.permissions ?? '{}'),
+    modules: (session.modules?.split(',') ?? []) as ModuleKey[],
+  };
+  if (!hasAnyPermission(member, requiredPermissions)) {
+    const requirement = requiredPermissions.join(' or ');
+    throw requiredPermissions.some(permission => isPermissionEnabled(member.modules, permission))
+      ? new ApiError('permission_denied', `Route requires ${requirement}`)
+      : new ApiError('module_disabled', `The module of ${requirement} is disabled`);
+  }
+  return { ...context, organizationId, timeZone, member };
+}
+
+async function authorizeSession(
+  context: ServerContext,
+  request: FastifyRequest,
+  route: RouteDefinition,
+): Promise<UserContext> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const { organizationId } = request.params as { organizationId?: string };
+  const session =
+    token &&
+    (await findSessionWithMembership(
+      context.database,
+      hashSecret(token),
+      organizationId && idSchema.safeParse(organizationId).data,
+    ));
+  if (!session)
+    throw new ApiError('unauthenticated', 'Authorization header has no valid session token');
+
+  const now = context.clock.now();
+  if (isSessionExpired(session, now)) {
+    if (!route.allowsExpiredSession)
+      throw new ApiError('session_expired', 'Session expired by inactivity');
+  } else if (isSessionTouchDue(session, now)) {
+    await touchSessions(context.database, [session.id], now);
+  }
+
+  const userContext = { ...context, userId: session.userId, sessionId: session.id };
+  return route.auth === 'member'
+    ? authorizeMember(userContext, session, route.permissions)
+    : userContext;
+}
+
+/** The one authorization check. It resolves to the context that the route's handler receives. */
+export async function authorizeRequest(
+  context: ServerContext,
+  request: FastifyRequest,
+  route: RouteDefinition,
+): Promise<ServerContext> {
+  const countUnauthenticatedRequest = (): Promise<void> =>
+    enforceRateLimit(context.rateLimiters.unauthenticatedRequests, request.ip);
+
+  if (route.auth === 'public') {
+    await countUnauthenticatedRequest();
+    return context;
+  }
+  try {
+    if (route.auth === 'apiKey')
+      throw new ApiError('unauthenticated', 'X-API-Key header has no valid key');
+    return await authorizeSession(context, request, route);
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'unauthenticated')
+      await countUnauthenticatedRequest();
+    throw error;
+  }
+}

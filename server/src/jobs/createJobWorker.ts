@@ -1,0 +1,64 @@
+import type { ServerContext } from '../context';
+import { createQueueWorker } from './createQueueWorker';
+import { JOB_QUEUES, type JobQueue } from './defineJob';
+import { insertJobs } from './jobs.repository';
+
+const POLL_INTERVAL_MS = 1000;
+
+export type JobWorker = {
+  start(): Promise<void>;
+  wakeQueue(queue: JobQueue): void;
+  /** Resolves when no job is due or running. */
+  runDueJobs(): Promise<void>;
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+};
+
+export function createJobWorker(context: ServerContext): JobWorker {
+  let pollTimer: NodeJS.Timeout | undefined;
+  const workers = new Map(
+    JOB_QUEUES.map(queue => [
+      queue,
+      createQueueWorker(context, queue, () => pollTimer !== undefined),
+    ]),
+  );
+
+  function pollQueues(): void {
+    for (const worker of workers.values()) {
+      worker.renewLeases();
+      worker.claimDueJobs();
+    }
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    const pendingWork = [...workers.values()].flatMap(worker => worker.listPendingWork());
+    if (pendingWork.length > 0) await Promise.all(pendingWork).then(waitUntilIdle);
+  }
+
+  return {
+    async start() {
+      const recurringJobs = context.modules.flatMap(module => module.recurringJobs ?? []);
+      await insertJobs(
+        context.database,
+        recurringJobs.map(({ type }) => ({
+          type,
+          queue: 'default',
+          deduplicationKey: type,
+          runAt: context.clock.now(),
+        })),
+      );
+      pollTimer = setInterval(pollQueues, POLL_INTERVAL_MS);
+      pollQueues();
+    },
+    wakeQueue: queue => workers.get(queue)?.claimDueJobs(),
+    runDueJobs() {
+      for (const worker of workers.values()) worker.claimDueJobs();
+      return waitUntilIdle();
+    },
+    stop() {
+      clearInterval(pollTimer);
+      pollTimer = undefined;
+      return waitUntilIdle();
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { pino, type Logger } from 'pino';
+
+/** Omits the message: database, mail and SMS errors quote addresses and row values in it. */
+function serializeError(error: Error & { code?: unknown }): object {
+  const stackFrames = error.stack?.split('\n').filter(line => line.startsWith('    at '));
+  return { type: error.name, code: error.code, stack: stackFrames?.join('\n') };
+}
+
+export function createLogger(level: string): Logger {
+  return pino({ level, serializers: { err: serializeError } });
+}

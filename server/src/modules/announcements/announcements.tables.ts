@@ -1,0 +1,1 @@
+export type AnnouncementsTables = Record<never, never>;

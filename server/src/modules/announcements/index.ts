@@ -1,0 +1,6 @@
+import type { ServerModule } from '../serverModule';
+
+export const announcementsModule: ServerModule<'announcements'> = {
+  key: 'announcements',
+  handlers: {},
+};

@@ -1,0 +1,1 @@
+export type AssembliesTables = Record<never, never>;

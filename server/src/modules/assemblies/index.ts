@@ -1,0 +1,3 @@
+import type { ServerModule } from '../serverModule';
+
+export const assembliesModule: ServerModule<'assemblies'> = { key: 'assemblies', handlers: {} };

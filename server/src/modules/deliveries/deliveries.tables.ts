@@ -1,0 +1,1 @@
+export type DeliveriesTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type IncidentsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type IntegrationsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MaintenanceTables = Record<never, never>;

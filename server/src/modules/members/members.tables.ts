@@ -1,0 +1,33 @@
+import type { MemberStatus, UnitRelation } from '@gatefold/contract';
+
+export type MembersTables = {
+  /** A row outlives its membership, because records refer to it. */
+  members: {
+    id: string;
+    organizationId: string;
+    /** Null while invited and after removal. */
+    userId: string | null;
+    /** The user of a removed member, until their data is erased. */
+    formerUserId: string | null;
+    roleId: string | null;
+    /** The API never lists a `removed` member. */
+    status: MemberStatus | 'removed';
+    /** Name, e-mail address and phone are copies of the user's, and null once erased. */
+    fullName: string | null;
+    email: string | null;
+    phone: string | null;
+    inviteCode: string | null;
+    inviteExpiresAt: Date | null;
+    createdAt: Date;
+  };
+  /** Current links only: a move-out deletes the row. */
+  memberUnits: {
+    organizationId: string;
+    memberId: string;
+    unitId: string;
+    relation: UnitRelation;
+    isOccupant: boolean;
+    startDate: string;
+  };
+  memberLocations: { organizationId: string; memberId: string; locationId: string };
+};

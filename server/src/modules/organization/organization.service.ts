@@ -1,0 +1,64 @@
+import { BUILT_IN_ROLE_KEYS, BUILT_IN_ROLES, type OrganizationRecord } from '@gatefold/contract';
+import type { MemberContext, UserContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { publishProfileChange } from '../../realtime/publish';
+import { createId } from '../../utils/ids';
+import { recordAuditEvent } from '../audit/audit.service';
+import { getUser } from '../identity/users.repository';
+import { insertMembers } from '../members/members.repository';
+import { listMemberships } from '../members/memberships.repository';
+import type { RequestBody } from '../serverModule';
+import {
+  getOrganization,
+  insertOrganization,
+  replaceModules,
+  updateOrganizationRow,
+} from './organization.repository';
+import { insertRoles } from './roles.repository';
+
+export function createOrganization(
+  userContext: UserContext,
+  id: string,
+  { modules, ...settings }: RequestBody<'createOrganization'>,
+): Promise<OrganizationRecord> {
+  return runInTransaction({ ...userContext, organizationId: id }, async context => {
+    const { database, userId } = context;
+    const createdAt = context.clock.now();
+    const { fullName, email, phone } = await getUser(database, userId);
+    const roles = BUILT_IN_ROLE_KEYS.map(key => ({ id: createId(), key, ...BUILT_IN_ROLES[key] }));
+    const roleId = roles.find(role => role.key === 'administrator')?.id;
+
+    await insertOrganization(database, { ...settings, id, createdAt });
+    await replaceModules(context, modules);
+    await insertRoles(context, roles, createdAt);
+    await insertMembers(context, [
+      { id: createId(), userId, roleId, status: 'active', fullName, email, phone, createdAt },
+    ]);
+    publishProfileChange(context, { userIds: [userId] });
+    return getOrganization(context);
+  });
+}
+
+export async function findUserOrganization(
+  { database, userId }: UserContext,
+  id: string,
+): Promise<OrganizationRecord | undefined> {
+  const memberships = await listMemberships(database, userId);
+  return memberships.find(
+    membership => membership.organizationId === id && membership.role?.key === 'administrator',
+  )?.organization;
+}
+
+export function updateOrganization(
+  context: MemberContext,
+  changes: RequestBody<'updateOrganization'>,
+): Promise<OrganizationRecord> {
+  return runInTransaction(context, async context => {
+    const { modules, ...settings } = changes;
+    await updateOrganizationRow(context, settings);
+    if (modules) await replaceModules(context, modules);
+    await recordAuditEvent(context, { action: 'organization.settings_changed' });
+    publishProfileChange(context, { organizationId: context.organizationId });
+    return getOrganization(context);
+  });
+}

@@ -1,0 +1,33 @@
+import type { BuiltInRoleKey, ModuleKey, OrganizationRecord } from '@gatefold/contract';
+
+export type OrganizationTables = {
+  organizations: Omit<OrganizationRecord, 'modules'>;
+  organizationModules: { organizationId: string; module: ModuleKey };
+  roles: {
+    id: string;
+    organizationId: string;
+    key: BuiltInRoleKey | null;
+    name: string;
+    /** `RolePermissions` as JSON. */
+    permissions: string;
+    createdAt: Date;
+  };
+  locations: {
+    id: string;
+    organizationId: string;
+    name: string;
+    lat: number;
+    lng: number;
+    radiusM: number;
+    archivedAt: Date | null;
+  };
+  units: {
+    id: string;
+    organizationId: string;
+    label: string;
+    sortKey: string;
+    /** A positive weight with six decimals. The shares of an organization need not sum to 100. */
+    ownershipShare: string | null;
+    archivedAt: Date | null;
+  };
+};

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../serverModule';
+
+export const profileModule: ServerModule<'profile'> = { key: 'profile', handlers: {} };

@@ -1,0 +1,1 @@
+export type ReservationsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoundsTables = Record<never, never>;

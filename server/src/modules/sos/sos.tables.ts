@@ -1,0 +1,1 @@
+export type SosTables = Record<never, never>;

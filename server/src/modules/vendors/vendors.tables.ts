@@ -1,0 +1,1 @@
+export type VendorsTables = Record<never, never>;

@@ -1,0 +1,100 @@
+import type { Server as HttpServer } from 'node:http';
+import { MINUTE_MS, type RealtimeEvents } from '@gatefold/contract';
+import { Server, type DefaultEventsMap, type ServerOptions } from 'socket.io';
+import type { ServerContext } from '../context';
+import { hashSecret } from '../utils/secrets';
+import { loadSessionRooms, syncSocketRooms, type SocketData } from './socketAccess';
+
+/** Bounds how long a socket keeps its rooms when a message from another process is lost. */
+const FULL_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Clients send nothing but the handshake. */
+const INCOMING_MESSAGE_LIMIT_BYTES = 4096;
+
+export type Realtime = {
+  attachServer(httpServer: HttpServer, context: ServerContext): void;
+  emitEvent<Name extends keyof RealtimeEvents>(
+    rooms: readonly string[],
+    name: Name,
+    payload: RealtimeEvents[Name],
+  ): void;
+  /** Re-reads the access of the sockets in `rooms` on every process, and emits `profile.changed`. */
+  refreshAccess(rooms: readonly string[]): Promise<void>;
+  close(): void;
+};
+
+/** `adapter` connects several server processes. */
+export function createRealtime(adapter?: ServerOptions['adapter']): Realtime {
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>({
+    ...(adapter && { adapter }),
+    serveClient: false,
+    maxHttpBufferSize: INCOMING_MESSAGE_LIMIT_BYTES,
+  });
+  let context: ServerContext;
+  let syncTimer: NodeJS.Timeout | undefined;
+  let syncIndex = 0;
+
+  async function syncSockets(socketIds: Iterable<string>): Promise<void> {
+    const sockets = [...socketIds].flatMap(id => io.sockets.sockets.get(id) ?? []);
+    try {
+      await syncSocketRooms(context, sockets, syncIndex);
+    } catch (error) {
+      context.logger.error({ err: error }, 'Socket access cannot be read');
+      // Closing the transport makes the client reconnect, which authorizes it again.
+      for (const socket of sockets) socket.conn.close();
+    }
+  }
+
+  async function refreshLocalAccess(rooms: readonly string[]): Promise<void> {
+    syncIndex++;
+    const socketIds = new Set(
+      rooms.flatMap(room => [...(io.sockets.adapter.rooms.get(room) ?? [])]),
+    );
+    await syncSockets(socketIds);
+    for (const id of socketIds) io.sockets.sockets.get(id)?.emit('profile.changed', {});
+  }
+
+  io.use(async (socket, next) => {
+    const { token } = socket.handshake.auth;
+    if (typeof token !== 'string') return next(new Error('unauthenticated'));
+    const tokenHash = hashSecret(token);
+    socket.data = { tokenHash, appliedSyncIndex: syncIndex };
+    try {
+      const rooms = (await loadSessionRooms(context, [tokenHash])).get(tokenHash);
+      if (!rooms) return next(new Error('unauthenticated'));
+      await socket.join(rooms);
+      next();
+    } catch (error) {
+      context.logger.error({ err: error }, 'Socket authentication failed');
+      next(new Error('service_unavailable'));
+    }
+  });
+  io.on('connection', socket => {
+    // Access changed during the handshake, when this socket was in no room.
+    if (socket.data.appliedSyncIndex !== syncIndex) void syncSockets([socket.id]);
+  });
+  io.on('refreshAccess', refreshLocalAccess);
+
+  return {
+    attachServer(httpServer, serverContext) {
+      context = serverContext;
+      io.attach(httpServer);
+      syncTimer = setInterval(
+        () => void syncSockets(io.sockets.sockets.keys()),
+        FULL_SYNC_INTERVAL_MS,
+      ).unref();
+    },
+    emitEvent(rooms, name, payload) {
+      // socket.io reads an empty room list as every socket.
+      if (rooms.length > 0) io.to([...rooms]).emit(name as string, payload);
+    },
+    refreshAccess(rooms) {
+      if (adapter) io.serverSideEmit('refreshAccess', rooms);
+      return refreshLocalAccess(rooms);
+    },
+    close() {
+      clearInterval(syncTimer);
+      io.engine.close();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const grants = { 'GET /me/notifications': 'user' };

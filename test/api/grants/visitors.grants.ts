@@ -1,0 +1,10 @@
+import { HOSTS } from './roleGroups';
+
+export const requiredModule = 'visitors';
+
+export const grants = {
+  'GET ~/passes': HOSTS,
+  'POST ~/passes': HOSTS,
+  'GET ~/passes/:id': HOSTS,
+  'PATCH ~/passes/:id': HOSTS,
+};
