@@ -1,25 +1,29 @@
 import { defineConfig } from 'vitest/config';
+import { pathAliases } from './app/web/vite.config.mjs';
+
+const serverTestOptions = {
+  isolate: false,
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+  env: { LOG_LEVEL: 'error' },
+};
 
 export default defineConfig({
-  resolve: { tsconfigPaths: true },
+  resolve: { alias: pathAliases },
   test: {
+    expect: { poll: { timeout: 20_000 } },
     projects: [
       {
         extends: true,
         test: {
           name: 'unit',
+          testTimeout: 30_000,
           include: ['{app,contract,server}/src/**/*.test.ts', 'test/native/**/*.test.ts'],
         },
       },
       {
         extends: true,
-        test: {
-          name: 'api',
-          include: ['test/api/**/*.test.ts'],
-          isolate: false,
-          testTimeout: 60_000,
-          hookTimeout: 120_000,
-        },
+        test: { name: 'api', include: ['test/{api,runtime}/**/*.test.ts'], ...serverTestOptions },
       },
     ],
   },

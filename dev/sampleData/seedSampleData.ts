@@ -15,10 +15,10 @@ import { seedNotifications } from './notifications';
 import { seedOrganization } from './organization';
 import { seedReservations } from './reservations';
 import { seedRounds } from './rounds';
+import { createSampleContext, type SampleContext } from './sampleContext';
 import { seedSos } from './sos';
 import { seedVendors } from './vendors';
 import { seedVisitors } from './visitors';
-import { createSampleContext, type SampleContext } from './sampleContext';
 
 /** In dependency order. */
 const SEED_STEPS: ((context: SampleContext) => Promise<void>)[] = [

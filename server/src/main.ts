@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { ConfigurationError, parseConfiguration } from './config';
 import { createServer } from './createServer';
 import { createDatabase, pingDatabase } from './database/createDatabase';
@@ -9,7 +10,6 @@ import { createSocketPushGateway } from './gateways/socketPushGateway';
 import { createLogger } from './logger';
 import { createRealtime } from './realtime/createRealtime';
 import { getErrorCode } from './utils/errors';
-import { fileURLToPath } from 'node:url';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 

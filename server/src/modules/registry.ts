@@ -21,10 +21,10 @@ import { photosModule } from './photos';
 import { profileModule } from './profile';
 import { reservationsModule } from './reservations';
 import { roundsModule } from './rounds';
+import type { AnyServerModule, ServerModule } from './serverModule';
 import { sosModule } from './sos';
 import { vendorsModule } from './vendors';
 import { visitorsModule } from './visitors';
-import type { AnyServerModule, ServerModule } from './serverModule';
 
 /** A contract module without a server module is a type error. */
 const modulesByKey: { [Key in Topic]: ServerModule<Key> } = {

@@ -76,7 +76,7 @@ type ModuleHooks = {
     memberId: string,
     unitId: string,
   ): Promise<void>;
-  /** Removes the member's names, contact details, positions and private content. */
+  /** Removes the member's name, contact details, positions and private content. The `members` row is still intact. */
   erasePersonalData?(context: OrganizationContext, memberId: string): Promise<void>;
   /** Decides access to the photos that are attached to a record of this module. */
   canReadRecord?(context: MemberContext, recordId: string): Promise<boolean>;

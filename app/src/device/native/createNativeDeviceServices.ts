@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { createNetworkMonitor } from '../shared/networkMonitor';
+import { createLocationProvider } from '../shared/locationProvider';
 import { SchematicMap } from '../shared/SchematicMap';
 import type { DeviceServices } from '../types';
 import { createAndroidPermissionManager } from './androidPermissionManager';
@@ -11,7 +11,7 @@ import { createFeedback } from './feedback';
 import { fileTransfer } from './fileTransfer';
 import { createGeolocationSource } from './geolocationSource';
 import { iosPermissionManager } from './iosPermissionManager';
-import { createLocationProvider } from './locationProvider';
+import { createNetworkMonitor } from './networkMonitor';
 import { createNotificationPresenter } from './notificationPresenter';
 import { PhotoCamera } from './PhotoCamera';
 import { photoLibrary } from './photoLibrary';

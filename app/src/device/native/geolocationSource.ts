@@ -1,7 +1,7 @@
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
+import type { PositionSource } from '../shared/locationProvider';
 import type { Position } from '../types';
-import type { PositionSource } from './locationProvider';
 import { NativeBackgroundLocation } from './specs/NativeBackgroundLocation';
 
 function convertResponse({

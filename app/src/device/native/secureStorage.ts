@@ -1,9 +1,9 @@
 import {
   ACCESSIBLE,
-  STORAGE_TYPE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
+  STORAGE_TYPE,
 } from 'react-native-keychain';
 import type { SecureStorage } from '../types';
 

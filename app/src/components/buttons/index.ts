@@ -1,0 +1,4 @@
+export * from './ActionButton';
+export * from './Button';
+export * from './IconButton';
+export * from './Touchable';

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@theme/colors';
+import { Touchable } from '../buttons/Touchable';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export type Figure = { label: string; value: string | number; tone?: Tone; onPress?: () => void };
+
+/** Headline numbers, three to a line. */
+export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {figures.map(({ label, value, tone, onPress }) => {
+        const content = (
+          <>
+            <AppText
+              variant={String(value).length > 6 ? 'header' : 'title'}
+              tone={tone}
+              align="center"
+            >
+              {value}
+            </AppText>
+            <AppText variant="caption" tone="secondary" align="center">
+              {label}
+            </AppText>
+          </>
+        );
+        const style = [styles.figure, figures.length === 4 && styles.halfWidth];
+        return onPress ? (
+          <Touchable key={label} onPress={onPress} style={style}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} style={style}>
+            {content}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  figure: { flexGrow: 1, flexBasis: '30%' },
+  halfWidth: { flexBasis: '45%' },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@theme/colors';
+import type { IconName } from '@theme/icons';
+import { useTheme } from '@theme/useTheme';
+import { Icon } from './Icon';
+
+type IconBadgeProps = { icon: IconName; tone?: Tone; size?: number };
+
+export function IconBadge({ icon, tone = 'navy', size = 42 }: IconBadgeProps): ReactElement {
+  const { tint, text } = useTheme().tones[tone];
+  return (
+    <View
+      style={[
+        styles.badge,
+        { width: size, height: size, borderRadius: size * 0.28, backgroundColor: tint },
+      ]}
+    >
+      <Icon name={icon} size={size * 0.54} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

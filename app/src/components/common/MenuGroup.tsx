@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@theme/useTheme';
+import { Touchable } from '../buttons/Touchable';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import { ListRow, type ListRowProps } from './ListCard';
+
+export type MenuRow = ListRowProps & { onPress: () => void };
+
+/** Rows that open other screens, in one card. */
+export function MenuGroup({ rows }: { rows: readonly MenuRow[] }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.card}>
+      {rows.map(({ onPress, icon, tone, ...row }, index) => (
+        <Touchable
+          key={index}
+          onPress={onPress}
+          style={[styles.row, index > 0 && { borderTopWidth: 1, borderTopColor: colors.border }]}
+        >
+          <ListRow
+            leading={icon ? <IconBadge icon={icon} tone={tone} size={36} /> : null}
+            trailing={<Icon name="chevron-right" />}
+            {...row}
+          />
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2, gap: 0 },
+  row: { minHeight: 54, paddingVertical: 9, justifyContent: 'center' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@theme/colors';
+import { radii } from '@theme/layout';
+import { useTheme } from '@theme/useTheme';
+
+/** `fraction` and the `threshold` mark are from 0 to 1. */
+type ProgressBarProps = {
+  fraction: number;
+  accessibilityLabel: string;
+  tone?: Tone;
+  threshold?: number;
+};
+
+export function ProgressBar({
+  fraction,
+  accessibilityLabel,
+  tone = 'gold',
+  threshold,
+}: ProgressBarProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const percent = Math.min(100, Math.max(0, fraction * 100 || 0));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={[styles.bar, { backgroundColor: tones.navy.tint }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
+      {threshold !== undefined && (
+        <View
+          style={[styles.threshold, { left: `${threshold * 100}%`, backgroundColor: colors.text }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 10, borderRadius: radii.pill },
+  threshold: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -1 },
+});

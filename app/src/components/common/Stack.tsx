@@ -1,0 +1,42 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '@theme/layout';
+
+/** `fill` takes the remaining space of the parent. */
+type StackProps = ViewProps & { gap?: number; fill?: boolean };
+
+export function Column({ gap = spacing.gap, fill, style, ...props }: StackProps): ReactElement {
+  return <View {...props} style={[{ gap }, fill && styles.fill, style]} />;
+}
+
+export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
+  return <Column {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** Buttons or fields side by side in equal widths. They wrap when each would get less than `minimumWidth`. */
+export function EqualColumns({
+  children,
+  minimumWidth = 120,
+}: {
+  children: ReactNode;
+  minimumWidth?: number;
+}): ReactElement {
+  return (
+    <View style={styles.columns}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map(child => (
+          <View key={child.key} style={{ flexGrow: 1, flexBasis: minimumWidth }}>
+            {child}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+});

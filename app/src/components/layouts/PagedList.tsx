@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { RequestError } from '@services/api.errors';
+import type { ListQuery } from '@services/api.hooks';
+import { readableWidth, spacing } from '@theme/layout';
+import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
+import { LoadingIndicator, QueryStateView } from '../common/QueryStateView';
+import { Column } from '../common/Stack';
+
+export type PagedListProps<Item> = {
+  query: ListQuery<Item>;
+  renderItem(item: Item, index: number): ReactNode;
+  /** Default: the item's `id`. */
+  getKey?(item: Item): string;
+  empty: EmptyStateProps;
+  /** Filters or a summary, which scroll with the list. */
+  header?: ReactNode;
+  refreshControl?: ReactElement<RefreshControlProps>;
+  bottomPadding?: number;
+};
+
+const getItemId = (item: unknown): string => (item as { id: string }).id;
+
+/** A virtualized list with the four query states, which loads the next page on scroll. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey = getItemId,
+  empty,
+  header,
+  refreshControl,
+  bottomPadding = spacing.screen,
+}: PagedListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      data={query.error instanceof RequestError ? [] : (query.data ?? [])}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <Column style={[styles.header, Boolean(header || query.error) && styles.filledHeader]}>
+          {header}
+          <QueryStateView query={query}>
+            {items => items.length === 0 && <EmptyState {...empty} />}
+          </QueryStateView>
+        </Column>
+      }
+      ListFooterComponent={
+        <View style={{ paddingBottom: bottomPadding }}>
+          {query.isFetchingNextPage && <LoadingIndicator />}
+        </View>
+      }
+      onEndReached={query.fetchNextPage}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      // A new first item must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...readableWidth,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.screen - spacing.gap,
+  },
+  filledHeader: { paddingTop: spacing.screen },
+  item: {
+    ...readableWidth,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.gap,
+    gap: spacing.gap,
+  },
+});

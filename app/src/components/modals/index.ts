@@ -1,0 +1,4 @@
+export * from './BottomSheet';
+export * from './ConfirmationSheet';
+export * from './FormSheet';
+export * from './OptionSheet';

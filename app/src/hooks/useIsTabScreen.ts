@@ -1,0 +1,5 @@
+import { useNavigationState } from '@react-navigation/native';
+
+export function useIsTabScreen(): boolean {
+  return useNavigationState(state => state.type === 'tab');
+}

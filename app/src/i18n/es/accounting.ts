@@ -1,0 +1,3 @@
+import type { accounting as english } from '../en/accounting';
+
+export const accounting: typeof english = {};

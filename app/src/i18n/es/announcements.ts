@@ -1,0 +1,3 @@
+import type { announcements as english } from '../en/announcements';
+
+export const announcements: typeof english = {};

@@ -1,0 +1,3 @@
+import type { reservations as english } from '../en/reservations';
+
+export const reservations: typeof english = {};

@@ -1,0 +1,1 @@
+export type AccessParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AccountingParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AnnouncementsParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AuditParams = Record<never, never>;

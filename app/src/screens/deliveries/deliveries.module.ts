@@ -1,0 +1,3 @@
+import type { AppModule } from '@apptypes/appModule';
+
+export const deliveriesModule: AppModule = { key: 'deliveries', screens: {} };

@@ -1,0 +1,1 @@
+export type DeliveriesParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type GateParams = Record<never, never>;

@@ -1,0 +1,80 @@
+import { MINUTE_MS } from '@gatefold/contract';
+import type { ReactElement } from 'react';
+import type { HomeSlotProps } from '@apptypes/appModule';
+import { FigureCard, Notice, SectionHeading } from '@components/common';
+import { ScreenFrame, ScrollContent } from '@components/layouts';
+import { useAppModules } from '@hooks/useAppModules';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCurrentTime } from '@hooks/useCurrentTime';
+import { useLocalization } from '@hooks/useLocalization';
+import { useHomeSummary } from '@services/home.service';
+import { AccountHeader } from './AccountHeader';
+import { HomeHighlights } from './HomeHighlights';
+import { ModuleTiles } from './ModuleTiles';
+
+function getDayPeriod(timeMs: number): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(timeMs).getHours();
+  if (hour < 5 || hour >= 19) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+function HomeFigures({ summary }: HomeSlotProps): ReactElement | null {
+  const localization = useLocalization();
+  const { navigate } = useAppNavigation();
+  const figures = useAppModules()
+    .modules.flatMap(module => module.listHomeFigures?.(summary, localization) ?? [])
+    .flatMap(figure => (figure ? { ...figure, onPress: () => navigate(...figure.target) } : []));
+  if (figures.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeading title={localization.t('home.rightNow')} />
+      <FigureCard figures={figures} />
+    </>
+  );
+}
+
+/** The SOS button and the tiles need no request, so they show at once and offline. */
+export function HomeScreen(): ReactElement {
+  const { t, describeError } = useLocalization();
+  const { modules } = useAppModules();
+  const { data: summary, error, refetch } = useHomeSummary();
+  const dayPeriod = getDayPeriod(useCurrentTime(MINUTE_MS));
+
+  const header = (
+    <AccountHeader caption={t(`home.greetings.${dayPeriod}`)}>
+      {modules.map(
+        ({ key, HomeHeaderAction }) =>
+          HomeHeaderAction && <HomeHeaderAction key={key} summary={summary} />,
+      )}
+    </AccountHeader>
+  );
+
+  return (
+    <ScreenFrame header={header}>
+      <ScrollContent refetch={refetch}>
+        {modules.map(({ key, HomeHero }) => HomeHero && <HomeHero key={key} />)}
+        {error && (
+          <Notice
+            tone="gold"
+            message={describeError(error)}
+            action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          />
+        )}
+        {summary &&
+          modules.map(
+            ({ key, HomeTopSection }) =>
+              HomeTopSection && <HomeTopSection key={key} summary={summary} />,
+          )}
+        {summary && <HomeHighlights summary={summary} />}
+        <ModuleTiles summary={summary} />
+        {summary && <HomeFigures summary={summary} />}
+        {summary &&
+          modules.map(
+            ({ key, HomeBottomSection }) =>
+              HomeBottomSection && <HomeBottomSection key={key} summary={summary} />,
+          )}
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}

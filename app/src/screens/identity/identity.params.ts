@@ -1,0 +1,1 @@
+export type IdentityParams = { SignIn: undefined; SignUp: undefined; ResetPassword: undefined };

@@ -1,0 +1,1 @@
+export type IncidentsParams = Record<never, never>;

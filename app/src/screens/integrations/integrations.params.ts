@@ -1,0 +1,1 @@
+export type IntegrationsParams = Record<never, never>;

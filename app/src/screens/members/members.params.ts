@@ -1,0 +1,1 @@
+export type MembersParams = { JoinOrganization: { code?: string } | undefined };

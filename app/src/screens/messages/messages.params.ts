@@ -1,0 +1,1 @@
+export type MessagesParams = Record<never, never>;

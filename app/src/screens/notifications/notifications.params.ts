@@ -1,0 +1,1 @@
+export type NotificationsParams = Record<never, never>;

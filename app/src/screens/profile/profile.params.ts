@@ -1,0 +1,1 @@
+export type ProfileParams = { Profile: undefined };

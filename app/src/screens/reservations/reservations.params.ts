@@ -1,0 +1,1 @@
+export type ReservationsParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoundsParams = Record<never, never>;

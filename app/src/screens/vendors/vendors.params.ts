@@ -1,0 +1,1 @@
+export type VendorsParams = Record<never, never>;

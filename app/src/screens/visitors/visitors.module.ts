@@ -1,0 +1,19 @@
+import type { AppModule } from '@apptypes/appModule';
+import { PassDetailScreen } from './PassDetailScreen';
+import { PassesScreen } from './PassesScreen';
+import { PassFormScreen } from './PassFormScreen';
+import type { VisitorsParams } from './visitors.params';
+
+export const visitorsModule: AppModule<VisitorsParams> = {
+  key: 'visitors',
+  mainScreen: 'Passes',
+  screens: {
+    Passes: { component: PassesScreen, path: 'visitors', access: ['visitors:read'] },
+    PassForm: { component: PassFormScreen, path: 'visitors/new', access: ['visitors:write'] },
+    PassDetail: {
+      component: PassDetailScreen,
+      path: 'visitors/:passId',
+      access: ['visitors:read'],
+    },
+  },
+};

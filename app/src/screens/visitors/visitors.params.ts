@@ -1,0 +1,5 @@
+export type VisitorsParams = {
+  Passes: undefined;
+  PassForm: undefined;
+  PassDetail: { passId: string };
+};

@@ -1,0 +1,7 @@
+import type { Controller, RuntimeCore } from '../runtime.types';
+
+export type GateController = Controller;
+
+export function createGateController(_core: RuntimeCore): GateController {
+  return { async start() {} };
+}

@@ -1,0 +1,3 @@
+import { createQueryHook } from './api.hooks';
+
+export const useHomeSummary = createQueryHook('getHomeSummary');

@@ -1,0 +1,4 @@
+import { createMutationHook } from './api.hooks';
+
+export const useRequestPasswordReset = createMutationHook('requestPasswordReset');
+export const useResetPassword = createMutationHook('resetPassword');

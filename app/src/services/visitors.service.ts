@@ -1,0 +1,6 @@
+import { createListHook, createMutationHook, createQueryHook } from './api.hooks';
+
+export const usePasses = createListHook('listPasses');
+export const usePass = createQueryHook('getPass');
+export const useCreatePass = createMutationHook('createPass');
+export const useUpdatePass = createMutationHook('updatePass');

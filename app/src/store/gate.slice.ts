@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const gateSlice = createSlice({ name: 'gate', initialState: {}, reducers: {} });

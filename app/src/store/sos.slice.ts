@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sosSlice = createSlice({ name: 'sos', initialState: {}, reducers: {} });

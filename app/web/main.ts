@@ -1,0 +1,4 @@
+import { createBrowserDeviceServices } from '@device/browser/createBrowserDeviceServices';
+import { mountApp } from './mountApp';
+
+mountApp(createBrowserDeviceServices());

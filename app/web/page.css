@@ -1,0 +1,42 @@
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url('../src/assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../src/assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url('../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #0d2647;
+}
+
+body,
+#root {
+  display: flex;
+}
+
+#root {
+  flex: 1;
+  min-width: 0;
+}

@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import react from '@vitejs/plugin-react';
+import { defineConfig, mergeConfig, type Plugin, type UserConfig } from 'vite';
+import appTsconfig from '../tsconfig.json' with { type: 'json' };
+
+const resolvePath = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+// Libraries select their browser implementation by the `.web` extension, and some ship JSX as `.js`.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export const pathAliases = Object.entries(appTsconfig.compilerOptions.paths).map(
+  ([name, [path]]) => ({
+    find: name.replace('/*', ''),
+    replacement: resolvePath(`../${path?.replace('/*', '')}`),
+  }),
+);
+
+/** The settings that run React Native code in a browser. */
+export function createBrowserConfig(root: string, isDevelopment: boolean): UserConfig {
+  const define = { global: 'globalThis', __DEV__: String(isDevelopment) };
+
+  return {
+    root,
+    define,
+    plugins: [react()],
+    resolve: {
+      extensions,
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }, ...pathAliases],
+    },
+    optimizeDeps: {
+      rolldownOptions: { moduleTypes, resolve: { extensions }, transform: { define } },
+    },
+    build: { chunkSizeWarningLimit: 2500, rolldownOptions: { moduleTypes } },
+  };
+}
+
+/** The server sends these files as they are, so it compresses nothing at run time. */
+const precompressAssets: Plugin = {
+  name: 'precompress-assets',
+  writeBundle({ dir = '' }) {
+    for (const name of readdirSync(join(dir, 'assets'))) {
+      const path = join(dir, 'assets', name);
+      const content = readFileSync(path);
+      writeFileSync(`${path}.gz`, gzipSync(content, { level: 9 }));
+      writeFileSync(
+        `${path}.br`,
+        brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+      );
+    }
+  },
+};
+
+export default defineConfig(
+  mergeConfig(createBrowserConfig(resolvePath('.'), false), { plugins: [precompressAssets] }),
+);

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/findChromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/support/buildTestWebApp.ts',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 800 },
+    locale: 'en-GB',
+    // Differs from the zone of test organizations, which exposes any use of the device's zone.
+    timezoneId: 'Asia/Tokyo',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+    },
+  },
+});

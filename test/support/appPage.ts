@@ -1,0 +1,95 @@
+import type { Browser, Page } from '@playwright/test';
+
+/** Chromium logs every refused or failed request, which the app handles. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+/** What the app stores for a signed-in user, by storage key. */
+export async function buildStoredSession(caller) {
+  const value = {
+    profile: await caller.call('getProfile'),
+    selectedOrganizationId: caller.organizationId ?? null,
+  };
+  return {
+    'gatefold.token': caller.token,
+    'gatefold.session': JSON.stringify({ version: 1, value }),
+  };
+}
+
+/**
+ * Opens the app on a new device, signed in as `caller`, or signed out for null. `simulator` is the
+ * initial `SimulatorState`, and the other options go to the browser context.
+ */
+export async function openAppPage(
+  browser: Browser,
+  serverUrl,
+  caller,
+  { path = '/', simulator = {}, onProblem, ...contextOptions },
+): Promise<Page> {
+  const storage = {
+    simulator: JSON.stringify(simulator),
+    ...(caller && (await buildStoredSession(caller))),
+  };
+  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
+    ...contextOptions,
+  });
+
+  const page = await context.newPage();
+  page.on('pageerror', error => onProblem(error.stack));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text()))
+      onProblem(message.text());
+  });
+  await page.goto(path);
+  return page;
+}
+
+/** Calls a method of the page's `DeviceSimulator`. */
+export function callSimulator(page: Page, method, ...args) {
+  return page.evaluate(
+    ([name, values]) => globalThis.deviceSimulator[name](...values),
+    [method, args],
+  );
+}
+
+/** The open sheet if there is one, otherwise the page. Screens under the top one are hidden. */
+async function getActiveLayer(page: Page) {
+  const dialogs = page.locator('[aria-modal="true"]');
+  return (await dialogs.count()) > 0 ? dialogs.last() : page;
+}
+
+export async function pressButton(page: Page, name, role = 'button') {
+  await (await getActiveLayer(page)).getByRole(role, { name, exact: true }).click();
+}
+
+/** Fills text, date and time inputs, by label. */
+export async function fillFields(page: Page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await page
+      .getByLabel(label, { exact: true })
+      .and(page.locator('input:visible, textarea:visible'))
+      .last()
+      .fill(value);
+  }
+}
+
+/** Opens the picker field `label` and chooses the option whose name contains `optionName`. */
+export async function selectOption(page: Page, label, optionName) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}: `) })
+    .last()
+    .click();
+  await page
+    .getByRole('dialog', { name: label, exact: true })
+    .getByRole('radio', { name: optionName })
+    .first()
+    .click();
+}
+
+/** The first match on the screen that is showing. */
+export function findText(page: Page, text) {
+  return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)')).first();
+}
