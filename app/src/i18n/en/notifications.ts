@@ -1,1 +1,3 @@
-export const notifications = {};
+export const notifications = {
+  browserPermissionHint: 'Allow it in this site’s settings, next to your browser’s address bar.',
+};

@@ -1,1 +1,1 @@
-export type NotificationsParams = Record<never, never>;
+export type NotificationsParams = { Notifications: undefined; NotificationSettings: undefined };

@@ -1,1 +1,7 @@
-export type SosParams = Record<never, never>;
+export type SosParams = {
+  Sos: undefined;
+  SosActive: undefined;
+  SosSettings: undefined;
+  SosHistory: undefined;
+  SosAlertDetail: { sosAlertId: string };
+};
