@@ -1,1 +1,2 @@
 export * from './photos.contract';
+export * from './photos.schemas';

@@ -1,1 +1,26 @@
-export const photos = {};
+export const photos = {
+  label: 'Photos',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  takePhoto: 'Take photo',
+  allowCamera: 'Allow camera',
+  cameraDenied: 'Gatefold needs your permission to use the camera.',
+  cameraUnavailable: 'The camera is not available. Choose a photo from the gallery instead.',
+  captureFailed: 'The photo could not be taken. Try again.',
+  uploading: 'Uploading photo {{number}}',
+  uploadFailed: 'A photo was not uploaded. {{reason}}',
+  unreadable: 'This file is not a photo that Gatefold can read.',
+  retryUpload: 'Retry photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  position: 'Photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoom: 'Zoom in or out',
+  loadFailed: 'This photo could not be loaded.',
+  errors: {
+    photo_not_found: 'A photo is no longer available. Remove it and add it again.',
+    photo_limit_reached: 'You added too many photos without saving them. Try again in a few days.',
+    photo_upload_incomplete:
+      'A photo has not been uploaded yet. Wait for it, retry it or remove it.',
+  },
+};

@@ -1,1 +1,11 @@
-export type IncidentsParams = Record<never, never>;
+export type IncidentsParams = {
+  IncidentForm:
+    | {
+        sosAlertId?: string;
+        roundRunId?: string;
+        checkpointIndex?: string;
+        lat?: string;
+        lng?: string;
+      }
+    | undefined;
+};

@@ -1,0 +1,3 @@
+export * from './PhotoField';
+export * from './PhotoGallery';
+export * from './PhotoThumbnail';
