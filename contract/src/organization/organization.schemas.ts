@@ -82,3 +82,6 @@ export const organizationSchema = z.object({
 });
 export type Organization = z.input<typeof organizationSchema>;
 export type OrganizationRecord = z.output<typeof organizationSchema>;
+
+export const SETUP_STEPS = ['units', 'members', 'onDutyPhone', 'locations'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];

@@ -1,9 +1,25 @@
-import { ADMINISTRATOR } from './roleGroups';
+import { ADMINISTRATOR, EVERY_ROLE } from './roleGroups';
 
 export const grants = {
   'POST /organizations': 'user',
+  'GET ~': EVERY_ROLE,
   'PATCH ~': ADMINISTRATOR,
+  'DELETE ~/setup-checklist': ADMINISTRATOR,
   'GET ~/roles': ADMINISTRATOR,
   'POST ~/roles': ADMINISTRATOR,
+  'GET ~/roles/:id': ADMINISTRATOR,
+  'PATCH ~/roles/:id': ADMINISTRATOR,
+  'DELETE ~/roles/:id': ADMINISTRATOR,
+  'GET ~/units': EVERY_ROLE,
+  'GET ~/unit-totals': ADMINISTRATOR,
   'POST ~/units': ADMINISTRATOR,
+  'POST ~/unit-ranges': ADMINISTRATOR,
+  'GET ~/units/:id': EVERY_ROLE,
+  'GET ~/units/:id/members': ADMINISTRATOR,
+  'PATCH ~/units/:id': ADMINISTRATOR,
+  'DELETE ~/units/:id': ADMINISTRATOR,
+  'GET ~/locations': ADMINISTRATOR,
+  'POST ~/locations': ADMINISTRATOR,
+  'GET ~/locations/:id': ADMINISTRATOR,
+  'PATCH ~/locations/:id': ADMINISTRATOR,
 };

@@ -1,7 +1,50 @@
 export const organization = {
-  errors: {
-    unit_label_taken: 'Another {{term.unit}} has this name.',
-    role_name_taken: 'Another role has this name.',
+  position: {
+    placeholder: 'Latitude, longitude',
+    hint: 'Use your position, or paste coordinates from a map app.',
+    mapHint: 'Tap the map, use your position or paste coordinates.',
+    map: 'Map of the position',
+    useMine: 'Use my position',
+    invalid: 'Set a position, such as 19.4326, -99.1332.',
+    denied:
+      'Gatefold cannot use your location. Allow it in the settings, or paste the coordinates.',
+    unavailable: 'Your position could not be found. Try again outdoors.',
   },
-  audit: { settings_changed: 'Changed the settings' },
+  errors: {
+    unit_label_taken: 'Another {{term.unit}} has this name. It may be archived.',
+    unit_in_use:
+      'This {{term.unit}} has people or history, so it cannot be deleted. Archive it to hide it and keep its records.',
+    role_name_taken: 'Another role has this name.',
+    role_in_use:
+      'This role is in use. Give its members another role and take it out of any announcement, then delete it.',
+    role_not_editable: 'This built-in role cannot be changed in this way.',
+    sos_permission_required: 'Security and supervisors always respond to SOS alerts.',
+    invalid_ownership_share: 'Enter a number above zero, such as 1.25.',
+    invalid_unit_range:
+      'Use two names that differ in one number, such as A-1 and A-120. The limit is 1,000 at a time.',
+  },
+  audit: {
+    created: 'Created {{name}}',
+    renamed: 'Changed the name to {{name}}',
+    type_changed: 'Changed the type of organization',
+    time_zone_changed: 'Changed the time zone to {{timeZone}}',
+    currency_changed: 'Changed the currency to {{currency}}',
+    on_duty_phone_changed: 'Changed the on-duty phone',
+    emergency_number_changed: 'Changed the emergency number',
+    module_enabled: 'Turned on {{module}}',
+    module_disabled: 'Turned off {{module}}',
+    role_created: 'Created the role {{name}}',
+    role_updated: 'Changed the role {{name}}',
+    role_deleted: 'Deleted the role {{name}}',
+    unit_created: 'Added the {{term.unit}} {{label}}',
+    unit_range_created: 'Added the {{term.units}} {{firstLabel}} to {{lastLabel}}',
+    unit_updated: 'Changed the {{term.unit}} {{label}}',
+    unit_archived: 'Archived the {{term.unit}} {{label}}',
+    unit_restored: 'Restored the {{term.unit}} {{label}}',
+    unit_deleted: 'Deleted the {{term.unit}} {{label}}',
+    location_created: 'Added the {{term.location}} {{name}}',
+    location_updated: 'Changed the {{term.location}} {{name}}',
+    location_archived: 'Archived the {{term.location}} {{name}}',
+    location_restored: 'Restored the {{term.location}} {{name}}',
+  },
 };

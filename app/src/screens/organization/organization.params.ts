@@ -1,1 +1,10 @@
-export type OrganizationParams = { CreateOrganization: undefined };
+export type OrganizationParams = {
+  CreateOrganization: undefined;
+  OrganizationSettings: undefined;
+  Units: undefined;
+  UnitDetail: { unitId: string };
+  Locations: undefined;
+  LocationForm: { locationId?: string } | undefined;
+  Roles: undefined;
+  RoleForm: { roleId?: string } | undefined;
+};

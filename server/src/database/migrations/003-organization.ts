@@ -3,6 +3,7 @@ import {
   column,
   createOrganizationTable,
   createTable,
+  setDefault,
   type MigrationDatabase,
 } from '../schemaBuilder';
 
@@ -15,6 +16,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
       currency: column.binaryText(3),
       on_duty_phone: allowNull(column.binaryText(16)),
       emergency_number: allowNull(column.binaryText(16)),
+      is_setup_dismissed: setDefault(column.boolean, false),
       created_at: column.instant,
     },
   });

@@ -25,6 +25,7 @@ export function recordAuditEvent(
       ...event,
       id: createId(),
       organizationId,
+      module: event.action.slice(0, event.action.indexOf('.')),
       actorMemberId: member?.id,
       params: JSON.stringify(event.params ?? {}),
       createdAt: clock.now(),

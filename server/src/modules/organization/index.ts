@@ -1,7 +1,9 @@
 import type { ServerModule } from '../serverModule';
 import { organizationHandlers } from './organization.handlers';
+import { getSetupChecklist } from './organization.service';
 
 export const organizationModule: ServerModule<'organization'> = {
   key: 'organization',
   handlers: organizationHandlers,
+  getHomeSummary: getSetupChecklist,
 };

@@ -1,4 +1,11 @@
-import { BUILT_IN_ROLE_KEYS, BUILT_IN_ROLES, type OrganizationRecord } from '@gatefold/contract';
+import {
+  BUILT_IN_ROLE_KEYS,
+  BUILT_IN_ROLES,
+  hasPermission,
+  SETUP_STEPS,
+  type OrganizationRecord,
+  type SetupStep,
+} from '@gatefold/contract';
 import type { MemberContext, UserContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { publishProfileChange } from '../../realtime/publish';
@@ -15,6 +22,8 @@ import {
   updateOrganizationRow,
 } from './organization.repository';
 import { insertRoles } from './roles.repository';
+import { listSettingsEvents } from './settingsEvents';
+import { getSetupProgress } from './setup.repository';
 
 export function createOrganization(
   userContext: UserContext,
@@ -27,13 +36,18 @@ export function createOrganization(
     const { fullName, email, phone } = await getUser(database, userId);
     const roles = BUILT_IN_ROLE_KEYS.map(key => ({ id: createId(), key, ...BUILT_IN_ROLES[key] }));
     const roleId = roles.find(role => role.key === 'administrator')?.id;
+    const member = { id: createId() };
 
     await insertOrganization(database, { ...settings, id, createdAt });
     await replaceModules(context, modules);
     await insertRoles(context, roles, createdAt);
     await insertMembers(context, [
-      { id: createId(), userId, roleId, status: 'active', fullName, email, phone, createdAt },
+      { ...member, userId, roleId, status: 'active', fullName, email, phone, createdAt },
     ]);
+    await recordAuditEvent(
+      { ...context, member },
+      { action: 'organization.created', params: { name: settings.name } },
+    );
     publishProfileChange(context, { userIds: [userId] });
     return getOrganization(context);
   });
@@ -55,10 +69,25 @@ export function updateOrganization(
 ): Promise<OrganizationRecord> {
   return runInTransaction(context, async context => {
     const { modules, ...settings } = changes;
+    // The empty update locks the row, so that `previous` is the state that this change replaces.
+    await updateOrganizationRow(context, {});
+    const previous = await getOrganization(context);
     await updateOrganizationRow(context, settings);
     if (modules) await replaceModules(context, modules);
-    await recordAuditEvent(context, { action: 'organization.settings_changed' });
+    const organization = await getOrganization(context);
+    await recordAuditEvent(context, ...listSettingsEvents(previous, organization));
     publishProfileChange(context, { organizationId: context.organizationId });
-    return getOrganization(context);
+    return organization;
   });
+}
+
+export async function getSetupChecklist(
+  context: MemberContext,
+): Promise<{ pendingSetupSteps: SetupStep[] } | undefined> {
+  if (!hasPermission(context.member, 'organization:admin')) return undefined;
+  const progress = await getSetupProgress(context);
+  const pendingSetupSteps = SETUP_STEPS.filter(step => !progress[step]);
+  return progress.isSetupDismissed || pendingSetupSteps.length === 0
+    ? undefined
+    : { pendingSetupSteps };
 }

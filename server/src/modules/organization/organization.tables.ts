@@ -1,7 +1,8 @@
 import type { BuiltInRoleKey, ModuleKey, OrganizationRecord } from '@gatefold/contract';
+import type { Generated } from 'kysely';
 
 export type OrganizationTables = {
-  organizations: Omit<OrganizationRecord, 'modules'>;
+  organizations: Omit<OrganizationRecord, 'modules'> & { isSetupDismissed: Generated<boolean> };
   organizationModules: { organizationId: string; module: ModuleKey };
   roles: {
     id: string;

@@ -1,4 +1,4 @@
-import type { Page, PageQuery, Role } from '@gatefold/contract';
+import type { Page, PageQuery, Role, RoleSummary } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import { insertRows } from '../../database/queries';
@@ -33,12 +33,26 @@ function selectRoles({ database, organizationId }: OrganizationScope) {
 export async function listRoles(
   scope: OrganizationScope,
   pageQuery: PageQuery,
-): Promise<Page<Role>> {
+): Promise<Page<RoleSummary>> {
   const page = await paginate(selectRoles(scope), pageQuery, 'asc', {
     createdAt: 'instant',
     id: 'id',
   });
-  return { ...page, items: page.items.map(parseRole) };
+  const countRows = await scope.database
+    .selectFrom('members')
+    .select(({ fn }) => ['roleId', fn.countAll<number>().as('memberCount')])
+    .where('organizationId', '=', scope.organizationId)
+    .where('status', '!=', 'removed')
+    .groupBy('roleId')
+    .execute();
+  const memberCounts = new Map(countRows.map(row => [row.roleId, row.memberCount]));
+  return {
+    ...page,
+    items: page.items.map(row => ({
+      ...parseRole(row),
+      memberCount: memberCounts.get(row.id) ?? 0,
+    })),
+  };
 }
 
 export async function listAllRoles(scope: OrganizationScope): Promise<Role[]> {
@@ -48,4 +62,40 @@ export async function listAllRoles(scope: OrganizationScope): Promise<Role[]> {
 export async function findRole(scope: OrganizationScope, id: string): Promise<Role | undefined> {
   const row = await selectRoles(scope).where('id', '=', id).executeTakeFirst();
   return row && parseRole(row);
+}
+
+export async function lockRole(scope: OrganizationScope, id: string): Promise<Role | undefined> {
+  const row = await selectRoles(scope).where('id', '=', id).forUpdate().executeTakeFirst();
+  return row && parseRole(row);
+}
+
+export async function updateRoleRow(
+  { database, organizationId }: OrganizationScope,
+  { id, name, permissions }: Role,
+): Promise<void> {
+  await database
+    .updateTable('roles')
+    .set({ name, permissions: JSON.stringify(permissions) })
+    .where('organizationId', '=', organizationId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Removed members are detached first, so that they do not keep the role in use. */
+export async function deleteRoleRow(
+  { database, organizationId }: OrganizationScope,
+  id: string,
+): Promise<void> {
+  await database
+    .updateTable('members')
+    .set({ roleId: null })
+    .where('organizationId', '=', organizationId)
+    .where('roleId', '=', id)
+    .where('status', '=', 'removed')
+    .execute();
+  await database
+    .deleteFrom('roles')
+    .where('organizationId', '=', organizationId)
+    .where('id', '=', id)
+    .execute();
 }

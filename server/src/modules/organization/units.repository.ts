@@ -1,30 +1,213 @@
-import { createNaturalSortKey } from '@gatefold/contract';
-import type { Insertable } from 'kysely';
-import type { OrganizationScope } from '../../context';
-import { insertRows } from '../../database/queries';
+import {
+  createNaturalSortKey,
+  hasPermission,
+  type MemberStatus,
+  type Page,
+  type PageQuery,
+  type UnitMember,
+  type UnitRecord,
+} from '@gatefold/contract';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { MemberContext, OrganizationScope } from '../../context';
+import { paginate } from '../../database/paginate';
+import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
+import type { RequestQuery, ResponseBody } from '../serverModule';
+
+const SORT_KEY_LENGTH = 191;
 
 type UnitRow = Tables['units'];
+type NewUnit = Omit<Insertable<UnitRow>, 'organizationId' | 'sortKey'>;
+
+/** Unicode decomposition can make a key longer than its column. */
+const createSortKey = (label: string): string =>
+  [...createNaturalSortKey(label)].slice(0, SORT_KEY_LENGTH).join('');
+
+/** Drops the trailing zeros. A share has at most 12 digits, which a double holds exactly. */
+const formatShare = (share: string | number | null): string | null =>
+  share === null
+    ? null
+    : Number(share)
+        .toFixed(6)
+        .replace(/\.?0+$/, '');
+
+function buildUnitRows(organizationId: string, units: readonly NewUnit[]): Insertable<UnitRow>[] {
+  return units.map(unit => ({ ...unit, organizationId, sortKey: createSortKey(unit.label) }));
+}
 
 export function insertUnits(
   { database, organizationId }: OrganizationScope,
-  units: readonly Omit<Insertable<UnitRow>, 'organizationId' | 'sortKey'>[],
+  units: readonly NewUnit[],
 ): Promise<void> {
-  return insertRows(
-    database,
-    'units',
-    units.map(unit => ({ ...unit, organizationId, sortKey: createNaturalSortKey(unit.label) })),
+  return insertRows(database, 'units', buildUnitRows(organizationId, units));
+}
+
+/** Skips the labels that are taken, and resolves to the number of inserted rows. */
+export async function insertMissingUnits(
+  { database, organizationId }: OrganizationScope,
+  units: readonly NewUnit[],
+): Promise<number> {
+  const result = await database
+    .insertInto('units')
+    .ignore()
+    .values(buildUnitRows(organizationId, units))
+    .executeTakeFirstOrThrow();
+  return Number(result.numInsertedOrUpdatedRows);
+}
+
+function selectUnits({ database, organizationId }: OrganizationScope) {
+  return database.selectFrom('units').where('units.organizationId', '=', organizationId);
+}
+
+function selectUnitLinks({ database, organizationId }: OrganizationScope) {
+  return database
+    .selectFrom('memberUnits')
+    .where('memberUnits.organizationId', '=', organizationId);
+}
+
+function selectLinkedMembers(scope: OrganizationScope) {
+  return selectUnitLinks(scope).innerJoin('members', 'members.id', 'memberUnits.memberId');
+}
+
+const outerUnitId = sql.ref<string>('units.id');
+
+/** The units that the caller may read: their own, or all with `organization:read`. */
+function selectReadableUnits(context: MemberContext) {
+  const query = selectUnits(context)
+    .selectAll()
+    .select([
+      selectUnitLinks(context)
+        .select(({ fn }) => fn.countAll<number>().as('memberCount'))
+        .where('unitId', '=', outerUnitId)
+        .as('memberCount'),
+      selectLinkedMembers(context)
+        .select(({ fn }) => fn.min('fullName').as('fullName'))
+        .where('unitId', '=', outerUnitId)
+        .as('firstMemberName'),
+    ]);
+  if (hasPermission(context.member, 'organization:read')) return query;
+  return query.where(
+    'id',
+    'in',
+    selectUnitLinks(context).select('unitId').where('memberId', '=', context.member.id),
   );
 }
 
-export function findUnit(
+function parseUnit(
+  row: UnitRow & { memberCount: number | null; firstMemberName: string | null },
+): UnitRecord {
+  return {
+    ...row,
+    ownershipShare: formatShare(row.ownershipShare),
+    isArchived: row.archivedAt !== null,
+    memberCount: Number(row.memberCount),
+  };
+}
+
+export function findUnit(scope: OrganizationScope, id: string): Promise<UnitRow | undefined> {
+  return selectUnits(scope).selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function findReadableUnit(
+  context: MemberContext,
+  id: string,
+): Promise<UnitRecord | undefined> {
+  const row = await selectReadableUnits(context).where('id', '=', id).executeTakeFirst();
+  return row && parseUnit(row);
+}
+
+export async function listUnits(
+  context: MemberContext,
+  filter: RequestQuery<'listUnits'>,
+): Promise<Page<UnitRecord>> {
+  const { search, isArchived } = filter;
+  let query = selectReadableUnits(context).where('archivedAt', isArchived ? 'is not' : 'is', null);
+  if (search) {
+    const matchingUnitIds = selectLinkedMembers(context)
+      .select('unitId')
+      .where(containsText(['fullName'], search));
+    query = query.where(expression =>
+      expression('units.id', 'in', matchingUnitIds).or(containsUnitLabel('label', search)),
+    );
+  }
+  const page = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
+  return { ...page, items: page.items.map(parseUnit) };
+}
+
+export async function getUnitTotals(
+  scope: OrganizationScope,
+): Promise<ResponseBody<'getUnitTotals'>> {
+  const units = selectUnits(scope)
+    .select(({ fn }) => fn.countAll<number>().as('unitCount'))
+    .where('archivedAt', 'is', null);
+  const links = selectUnitLinks(scope).select('unitId').where('unitId', '=', outerUnitId);
+  const [all, vacant] = await Promise.all([
+    units
+      .select(({ fn }) => fn.sum<string | null>('ownershipShare').as('shareTotal'))
+      .executeTakeFirstOrThrow(),
+    units.where(({ not, exists }) => not(exists(links))).executeTakeFirstOrThrow(),
+  ]);
+  return {
+    unitCount: all.unitCount,
+    vacantCount: vacant.unitCount,
+    shareTotal: formatShare(all.shareTotal),
+  };
+}
+
+export function listUnitMembers(
+  scope: OrganizationScope,
+  unitId: string,
+  pageQuery: PageQuery,
+): Promise<Page<UnitMember>> {
+  const members = selectLinkedMembers(scope)
+    .select(['members.id', 'fullName', 'status', 'relation', 'isOccupant', 'startDate'])
+    .select(
+      sql<number>`case relation when 'owner' then 0 when 'tenant' then 1 else 2 end`.as(
+        'relationRank',
+      ),
+    )
+    .where('unitId', '=', unitId)
+    .where('status', '!=', 'removed')
+    .$narrowType<{ status: MemberStatus }>();
+  return paginate(
+    scope.database.selectFrom(members.as('unitMembers')).selectAll(),
+    pageQuery,
+    'asc',
+    { relationRank: 'number', id: 'id' },
+  );
+}
+
+export async function listUnitUserIds(scope: OrganizationScope, unitId: string): Promise<string[]> {
+  const rows = await selectLinkedMembers(scope)
+    .select('userId')
+    .where('unitId', '=', unitId)
+    .execute();
+  return rows.flatMap(row => row.userId ?? []);
+}
+
+export async function updateUnitRow(
   { database, organizationId }: OrganizationScope,
   id: string,
-): Promise<UnitRow | undefined> {
-  return database
-    .selectFrom('units')
-    .selectAll()
+  changes: Updateable<UnitRow>,
+): Promise<void> {
+  await database
+    .updateTable('units')
+    .set(expression => ({
+      ...changes,
+      sortKey: changes.label ? createSortKey(changes.label) : expression.ref('sortKey'),
+    }))
     .where('organizationId', '=', organizationId)
     .where('id', '=', id)
-    .executeTakeFirst();
+    .execute();
+}
+
+export async function deleteUnitRow(
+  { database, organizationId }: OrganizationScope,
+  id: string,
+): Promise<void> {
+  await database
+    .deleteFrom('units')
+    .where('organizationId', '=', organizationId)
+    .where('id', '=', id)
+    .execute();
 }

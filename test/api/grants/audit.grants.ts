@@ -1,0 +1,3 @@
+import { ADMINISTRATOR } from './roleGroups';
+
+export const grants = { 'GET ~/audit-events': ADMINISTRATOR };
