@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/findChromium';
+import { findChromium } from './dev/findExecutable';
 
 export default defineConfig({
   testDir: 'test/e2e',

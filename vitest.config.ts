@@ -25,6 +25,15 @@ export default defineConfig({
         extends: true,
         test: { name: 'api', include: ['test/{api,runtime}/**/*.test.ts'], ...serverTestOptions },
       },
+      {
+        extends: true,
+        test: {
+          name: 'production',
+          include: ['test/production/**/*.test.ts'],
+          ...serverTestOptions,
+          testTimeout: 300_000,
+        },
+      },
     ],
   },
 });

@@ -9,6 +9,8 @@ export type RealtimeEvents = SosRealtimeEvents & {
   'data.changed': { organizationId: string; topics: Topic[] };
   /** The result of `GET /me` changed. */
   'profile.changed': Record<string, never>;
+  /** Events may have been missed, so the client fetches the current state. */
+  resync: Record<string, never>;
 };
 
 /** Push delivery. The server holds the sending half and the app the receiving half. */

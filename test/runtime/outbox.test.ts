@@ -58,9 +58,9 @@ test("keeps an entry across sign-out and never sends it in another user's name",
   const { organization, member, phone, app, enqueueUnit, listLabels } = await startOfflineApp();
   await enqueueUnit('A-1');
   app.session.signOut();
-  phone.setAirplaneMode(false);
 
   const otherAdministrator = await createTestMember(organization, 'administrator');
+  phone.setAirplaneMode(false);
   await app.session.signIn({ email: otherAdministrator.user.email, password: TEST_PASSWORD });
   await enqueueUnit('B-1');
   await expect.poll(listLabels).toEqual(['B-1']);

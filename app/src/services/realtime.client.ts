@@ -11,15 +11,11 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const RECONNECT_BASE_DELAY_MS = 500;
 const RECONNECT_MAXIMUM_DELAY_MS = 10_000;
 
-type ClientEvents = RealtimeEvents & {
-  /** Events may have been missed: emitted when the socket connects or drops, and every 15 s while it is down. */
-  resync: undefined;
-};
-
 export type RealtimeClient = Controller & {
-  subscribe<Name extends keyof ClientEvents>(
+  /** `resync` is also emitted when the socket connects or drops, and every 15 s while it is down. */
+  subscribe<Name extends keyof RealtimeEvents>(
     name: Name,
-    listener: (payload: ClientEvents[Name]) => void,
+    listener: (payload: RealtimeEvents[Name]) => void,
   ): Unsubscribe;
 };
 
@@ -39,7 +35,7 @@ export function createRealtimeClient({
   let socket: Socket | undefined;
   let failureCount = 0;
 
-  function emitEvent(name: string, payload?: unknown): void {
+  function emitEvent(name: string, payload: unknown = {}): void {
     for (const subscription of subscriptions)
       if (subscription.name === name) subscription.listener(payload as never);
   }

@@ -3,6 +3,7 @@ import { MINUTE_MS, type RealtimeEvents } from '@gatefold/contract';
 import { Server, type DefaultEventsMap, type ServerOptions } from 'socket.io';
 import type { ServerContext } from '../context';
 import { hashSecret } from '../utils/secrets';
+import { isPermissionRoom } from './rooms';
 import { loadSessionRooms, syncSocketRooms, type SocketData } from './socketAccess';
 
 /** Bounds how long a socket keeps its rooms when a message from another process is lost. */
@@ -23,10 +24,16 @@ export type Realtime = {
   close(): void;
 };
 
-/** `adapter` connects several server processes. */
-export function createRealtime(adapter?: ServerOptions['adapter']): Realtime {
+/** Connects several server processes. */
+export type ClusterLink = {
+  adapter: ServerOptions['adapter'];
+  /** Calls `listener` repeatedly while messages can be lost, and once after the link recovers. */
+  subscribeToOutages(listener: () => void): void;
+};
+
+export function createRealtime(cluster?: ClusterLink): Realtime {
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>({
-    ...(adapter && { adapter }),
+    ...(cluster && { adapter: cluster.adapter }),
     serveClient: false,
     maxHttpBufferSize: INCOMING_MESSAGE_LIMIT_BYTES,
   });
@@ -45,13 +52,24 @@ export function createRealtime(adapter?: ServerOptions['adapter']): Realtime {
     }
   }
 
-  async function refreshLocalAccess(rooms: readonly string[]): Promise<void> {
+  async function refreshLocalAccess(
+    rooms: readonly string[],
+    event: keyof RealtimeEvents = 'profile.changed',
+  ): Promise<void> {
     syncIndex++;
     const socketIds = new Set(
       rooms.flatMap(room => [...(io.sockets.adapter.rooms.get(room) ?? [])]),
     );
     await syncSockets(socketIds);
-    for (const id of socketIds) io.sockets.sockets.get(id)?.emit('profile.changed', {});
+    for (const id of socketIds) io.sockets.sockets.get(id)?.emit(event, {});
+  }
+
+  /** An alert that another process received cannot arrive, so the consoles fetch instead. */
+  async function resyncSosConsoles(): Promise<void> {
+    const rooms = [...io.sockets.adapter.rooms.keys()].filter(room =>
+      isPermissionRoom(room, 'sos:read'),
+    );
+    await refreshLocalAccess(rooms, 'resync');
   }
 
   io.use(async (socket, next) => {
@@ -79,6 +97,7 @@ export function createRealtime(adapter?: ServerOptions['adapter']): Realtime {
     attachServer(httpServer, serverContext) {
       context = serverContext;
       io.attach(httpServer);
+      cluster?.subscribeToOutages(resyncSosConsoles);
       syncTimer = setInterval(
         () => void syncSockets(io.sockets.sockets.keys()),
         FULL_SYNC_INTERVAL_MS,
@@ -89,7 +108,7 @@ export function createRealtime(adapter?: ServerOptions['adapter']): Realtime {
       if (rooms.length > 0) io.to([...rooms]).emit(name as string, payload);
     },
     refreshAccess(rooms) {
-      if (adapter) io.serverSideEmit('refreshAccess', rooms);
+      if (cluster) io.serverSideEmit('refreshAccess', rooms);
       return refreshLocalAccess(rooms);
     },
     close() {

@@ -11,3 +11,6 @@ export const getOrganizationRoom = (organizationId: string): string =>
 
 export const getPermissionRoom = (organizationId: string, permission: Permission): string =>
   `permission:${organizationId}:${permission}`;
+
+export const isPermissionRoom = (room: string, permission: Permission): boolean =>
+  room.endsWith(`:${permission}`);
