@@ -17,10 +17,28 @@ export async function up(database: MigrationDatabase): Promise<void> {
       phone: allowNull(column.binaryText(16)),
       invite_code: allowNull(column.binaryText(16)),
       invite_expires_at: allowNull(column.instant),
+      inviter_member_id: allowNull(column.id),
+      import_key: allowNull(column.binaryText(64)),
+      join_note: allowNull(column.text(200)),
+      sort_name: allowNull({
+        type: "varchar(254) generated always as (coalesce(full_name, email, '')) stored",
+      }),
       created_at: column.instant,
     },
     uniqueIndexes: { user: ['user_id', 'organization_id'], invite_code: ['invite_code'] },
-    indexes: { status: ['organization_id', 'status', 'full_name'] },
+    indexes: {
+      status: ['organization_id', 'status', 'full_name'],
+      directory: ['organization_id', 'sort_name'],
+      directory_status: ['organization_id', 'status', 'sort_name'],
+      directory_role: ['organization_id', 'role_id', 'sort_name'],
+      email: ['email'],
+    },
+  });
+
+  await createOrganizationTable(database, 'member_settings', {
+    columns: { join_code: allowNull(column.binaryText(16)) },
+    primaryKey: ['organization_id'],
+    uniqueIndexes: { join_code: ['join_code'] },
   });
 
   await createOrganizationTable(database, 'member_units', {

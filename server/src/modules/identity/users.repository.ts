@@ -31,3 +31,12 @@ export async function updateUser(
 ): Promise<void> {
   await database.updateTable('users').set(changes).where('id', '=', id).execute();
 }
+
+export function lockUser(database: Database, id: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}

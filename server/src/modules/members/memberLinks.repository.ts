@@ -1,54 +1,101 @@
-import type { MemberLocation, MemberUnit, UnitAssignment } from '@gatefold/contract';
+import type { MemberLocation, MemberUnit } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
+import type { Tables } from '../../database/tables';
 
-export async function insertMemberLinks(
+export type UnitLink = MemberUnit & { memberId: string };
+export type NewUnitLink = Omit<Tables['memberUnits'], 'organizationId'>;
+
+/** Occupied units first. An empty filter gives every link of the organization. */
+export function listUnitLinks(
   { database, organizationId }: OrganizationScope,
+  { memberIds, unitId }: { memberIds?: readonly string[]; unitId?: string },
+): Promise<UnitLink[]> {
+  let query = database
+    .selectFrom('memberUnits')
+    .innerJoin('units', 'units.id', 'memberUnits.unitId')
+    .select(['memberId', 'unitId', 'label', 'relation', 'isOccupant', 'startDate'])
+    .where('memberUnits.organizationId', '=', organizationId);
+  if (memberIds) query = query.where('memberId', 'in', memberIds);
+  if (unitId) query = query.where('unitId', '=', unitId);
+  return query.orderBy('isOccupant', 'desc').orderBy('sortKey').execute();
+}
+
+/** The member's units, those that they occupy first. */
+export function listMemberUnits(scope: OrganizationScope, memberId: string): Promise<MemberUnit[]> {
+  return listUnitLinks(scope, { memberIds: [memberId] });
+}
+
+export function listLocationLinks(
+  { database, organizationId }: OrganizationScope,
+  memberIds: readonly string[],
+): Promise<(MemberLocation & { memberId: string })[]> {
+  return database
+    .selectFrom('memberLocations')
+    .innerJoin('locations', 'locations.id', 'memberLocations.locationId')
+    .select(['memberId', 'locationId', 'name'])
+    .where('memberLocations.organizationId', '=', organizationId)
+    .where('memberId', 'in', memberIds)
+    .orderBy('name')
+    .execute();
+}
+
+export function listMemberLocations(
+  scope: OrganizationScope,
   memberId: string,
-  {
-    units,
-    locationIds,
-    today,
-  }: { units: readonly UnitAssignment[]; locationIds: readonly string[]; today: string },
+): Promise<MemberLocation[]> {
+  return listLocationLinks(scope, [memberId]);
+}
+
+export function insertUnitLinks(
+  { database, organizationId }: OrganizationScope,
+  links: readonly NewUnitLink[],
 ): Promise<void> {
-  await insertRows(
+  return insertRows(
     database,
     'memberUnits',
-    units.map(unit => ({ ...unit, organizationId, memberId, startDate: unit.startDate ?? today })),
+    links.map(link => ({ ...link, organizationId })),
   );
-  await insertRows(
+}
+
+export function insertLocationLinks(
+  { database, organizationId }: OrganizationScope,
+  memberId: string,
+  locationIds: readonly string[],
+): Promise<void> {
+  return insertRows(
     database,
     'memberLocations',
     locationIds.map(locationId => ({ organizationId, memberId, locationId })),
   );
 }
 
-/** The member's units, those that they occupy first. */
-export function listMemberUnits(
+export async function deleteMemberLinks(
   { database, organizationId }: OrganizationScope,
+  table: 'memberUnits' | 'memberLocations',
   memberId: string,
-): Promise<MemberUnit[]> {
-  return database
-    .selectFrom('memberUnits')
-    .innerJoin('units', 'units.id', 'memberUnits.unitId')
-    .select(['unitId', 'label', 'relation', 'isOccupant', 'startDate'])
-    .where('memberUnits.organizationId', '=', organizationId)
+): Promise<void> {
+  await database
+    .deleteFrom(table)
+    .where('organizationId', '=', organizationId)
     .where('memberId', '=', memberId)
-    .orderBy('isOccupant', 'desc')
-    .orderBy('sortKey')
     .execute();
 }
 
-export function listMemberLocations(
+/** Locks the rows against archiving, and resolves to the `ids` that exist and are not archived. */
+export async function lockLinkTargets(
   { database, organizationId }: OrganizationScope,
-  memberId: string,
-): Promise<MemberLocation[]> {
-  return database
-    .selectFrom('memberLocations')
-    .innerJoin('locations', 'locations.id', 'memberLocations.locationId')
-    .select(['locationId', 'name'])
-    .where('memberLocations.organizationId', '=', organizationId)
-    .where('memberId', '=', memberId)
-    .orderBy('name')
+  table: 'units' | 'locations',
+  ids: readonly string[],
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const rows = await database
+    .selectFrom(table)
+    .select('id')
+    .where('organizationId', '=', organizationId)
+    .where('id', 'in', ids)
+    .where('archivedAt', 'is', null)
+    .forUpdate()
     .execute();
+  return rows.map(row => row.id);
 }

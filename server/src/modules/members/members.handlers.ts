@@ -1,20 +1,55 @@
 import { createIdempotently } from '../../http/idempotency';
 import { limitFailedAttempts } from '../../http/rateLimits';
 import type { Handlers } from '../serverModule';
-import { findMember } from './members.repository';
-import { inviteMember, joinOrganization, updateMember } from './members.service';
+import { getMember, getMemberCounts, listMembers } from './directory.service';
+import {
+  findOwnInvitation,
+  getJoinCode,
+  inviteMember,
+  renewInvitation,
+  setJoinCode,
+} from './invitations.service';
+import { generateInviteCode } from './inviteCodes';
+import { approveMembers, removeMember, updateMember } from './members.service';
+import { joinOrganization, leaveOrganization } from './memberships.service';
+import { recordUnitSale } from './unitSales.service';
 
 export const membersHandlers: Handlers<'members'> = {
+  listMembers: ({ query }, context) => listMembers(context, query),
+
+  getMemberCounts: ({ query }, context) => getMemberCounts(context, query.roleId),
+
   inviteMember: (request, context) =>
     createIdempotently(request, {
       create: id => inviteMember(context, id, request.body),
-      findExisting: id => findMember(context, id),
+      findExisting: id => findOwnInvitation(context, id),
     }),
+
+  getMember: ({ params }, context) => getMember(context, params.id),
 
   updateMember: ({ params, body }, context) => updateMember(context, params.id, body),
 
+  removeMember: ({ params }, context) => removeMember(context, params.id),
+
+  renewInvitation: ({ params }, context) => renewInvitation(context, params.id),
+
+  recordUnitSale: ({ params, body }, context) => recordUnitSale(context, params.id, body),
+
+  approveMembers: ({ body }, context) => approveMembers(context, body),
+
+  getJoinCode: (_request, context) => getJoinCode(context),
+
+  async rotateJoinCode(_request, context) {
+    await setJoinCode(context, generateInviteCode());
+    return getJoinCode(context);
+  },
+
+  disableJoinCode: (_request, context) => setJoinCode(context, null),
+
   joinOrganization: ({ body, clientAddress }, context) =>
     limitFailedAttempts(context.rateLimiters, `invite:${context.userId}:${clientAddress}`, () =>
-      joinOrganization(context, body.inviteCode),
+      joinOrganization(context, body),
     ),
+
+  leaveOrganization: ({ params }, context) => leaveOrganization(context, params.id),
 };

@@ -1,81 +1,115 @@
-import { randomBytes } from 'node:crypto';
-import {
-  addMilliseconds,
-  DAY_MS,
-  generateCode,
-  INVITE_CODE_LENGTH,
-  type MemberRecord,
+import type {
+  AuditAction,
+  MemberRecord,
+  MemberStatus,
+  MemberUnit,
+  UnitAssignment,
 } from '@gatefold/contract';
-import type { MemberContext, UserContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
-import { ApiError, requireFound } from '../../http/ApiError';
-import { publishProfileChange } from '../../realtime/publish';
-import { getLocalDate } from '../../utils/calendar';
-import { getUser } from '../identity/users.repository';
-import { assertHoldsPermissions } from '../organization/grants';
-import { findRole } from '../organization/roles.repository';
+import type { MemberContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
+import { recordAuditEvent } from '../audit/audit.service';
+import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
-import { insertMemberLinks } from './memberLinks.repository';
+import { getMember } from './directory.service';
+import { updateInvitation } from './invitations.service';
+import { changeMembers, publishMembershipChange } from './memberChanges';
+import { replaceMemberLocations, replaceMemberUnits } from './memberLinks.service';
 import {
-  findMember,
-  insertMembers,
-  lockInvitedMember,
-  updateMemberRow,
-} from './members.repository';
+  assertAdministratorRemains,
+  requireGrantableRole,
+  requireManageableMember,
+} from './memberRules';
+import { updateMemberRow } from './members.repository';
+import type { CurrentMemberRow } from './members.tables';
+import { endMembership, runDeactivationHooks } from './memberships.service';
 
-const INVITE_LIFETIME_MS = 14 * DAY_MS;
+const REMOVAL_ACTIONS: Record<MemberStatus, AuditAction> = {
+  invited: 'members.invitation_cancelled',
+  pending: 'members.rejected',
+  active: 'members.removed',
+  suspended: 'members.removed',
+};
 
-export function inviteMember(
+async function changeRole(
   context: MemberContext,
-  id: string,
-  { units, locationIds, ...details }: RequestBody<'inviteMember'>,
-): Promise<MemberRecord> {
-  return runInTransaction(context, async context => {
-    const role = requireFound(
-      await findRole(context, details.roleId),
-      `roleId (${details.roleId})`,
-    );
-    assertHoldsPermissions(context, role.permissions);
-    const now = context.clock.now();
-    await insertMembers(context, [
-      {
-        ...details,
-        id,
-        status: 'invited',
-        inviteCode: generateCode(INVITE_CODE_LENGTH, randomBytes),
-        inviteExpiresAt: addMilliseconds(now, INVITE_LIFETIME_MS),
-        createdAt: now,
-      },
-    ]);
-    await insertMemberLinks(context, id, {
-      units,
-      locationIds,
-      today: getLocalDate(now, context.timeZone),
-    });
-    return requireFound(await findMember(context, id), 'member');
-  });
+  member: CurrentMemberRow,
+  roleId: string,
+): Promise<void> {
+  await requireGrantableRole(context, roleId);
+  await updateMemberRow(context, member.id, { roleId });
+  if (member.roleId)
+    await recordAuditEvent(context, { action: 'members.role_changed', subjectMemberId: member.id });
 }
 
-export function joinOrganization(context: UserContext, inviteCode: string): Promise<MemberRecord> {
-  return runInTransaction(context, async ({ database, clock, userId }) => {
-    const member = await lockInvitedMember(database, inviteCode, clock.now());
-    if (!member)
-      throw new ApiError('invite_code_invalid', 'inviteCode is incorrect, used or expired', {
-        path: 'inviteCode',
-      });
-    const { fullName, email, phone } = await getUser(database, userId);
-    const changes = {
-      userId,
-      fullName,
-      email,
-      phone: phone ?? member.phone,
-      status: 'pending',
-      inviteCode: null,
-      inviteExpiresAt: null,
-    } as const;
-    await updateMemberRow({ database, organizationId: member.organizationId }, member.id, changes);
-    return { ...member, ...changes };
+async function changeStatus(
+  context: MemberContext,
+  member: CurrentMemberRow,
+  status: 'active' | 'suspended',
+): Promise<void> {
+  const { id } = member;
+  if (member.status === 'invited')
+    throw new ApiError('member_not_joined', `member (${id}) has not accepted the invitation`);
+  if (member.status === 'pending' && status === 'suspended')
+    throw new ApiError('state_conflict', `member (${id}) is pending and cannot be suspended`);
+  if (!member.roleId)
+    throw new ApiError('required', `roleId is required to approve member (${id})`, {
+      path: 'roleId',
+    });
+
+  await updateMemberRow(context, id, { status, joinNote: null });
+  let action: AuditAction = 'members.reactivated';
+  if (status === 'suspended') {
+    action = 'members.suspended';
+    await runDeactivationHooks(context, id, status);
+  } else if (member.status === 'pending') {
+    action = 'members.approved';
+    await notifyMembers(context, { permission: null, memberIds: [id] }, { type: action });
+  }
+  await recordAuditEvent(context, { action, subjectMemberId: id });
+}
+
+async function changeUnits(
+  context: MemberContext,
+  memberId: string,
+  units: readonly UnitAssignment[],
+): Promise<void> {
+  const { assignedUnits, unassignedUnits } = await replaceMemberUnits(context, memberId, units);
+  const createEvent = (action: AuditAction, { unitId, label }: MemberUnit) => ({
+    action,
+    recordId: unitId,
+    subjectMemberId: memberId,
+    params: { label },
   });
+  await recordAuditEvent(
+    context,
+    ...unassignedUnits.map(unit => createEvent('members.unit_unassigned', unit)),
+    ...assignedUnits.map(unit => createEvent('members.unit_assigned', unit)),
+  );
+}
+
+/** Call it inside `changeMembers`, with the result of `requireManageableMember`. */
+export async function applyMemberChanges(
+  context: MemberContext,
+  member: CurrentMemberRow,
+  changes: RequestBody<'updateMember'>,
+): Promise<void> {
+  const { roleId, status, units, locationIds } = changes;
+  const isRoleChanged = roleId !== undefined && roleId !== member.roleId;
+  const isStatusChanged = status !== undefined && status !== member.status;
+
+  if (isRoleChanged) await changeRole(context, member, roleId);
+  await updateInvitation(context, member, changes);
+  if (units) await changeUnits(context, member.id, units);
+  if (locationIds && (await replaceMemberLocations(context, member.id, locationIds)))
+    await recordAuditEvent(context, {
+      action: 'members.locations_changed',
+      subjectMemberId: member.id,
+    });
+  if (isStatusChanged)
+    await changeStatus(context, { ...member, roleId: roleId ?? member.roleId }, status);
+  if (isStatusChanged || (isRoleChanged && member.status === 'active'))
+    await assertAdministratorRemains(context);
+  publishMembershipChange(context, member);
 }
 
 export function updateMember(
@@ -83,12 +117,37 @@ export function updateMember(
   id: string,
   changes: RequestBody<'updateMember'>,
 ): Promise<MemberRecord> {
-  return runInTransaction(context, async context => {
-    const member = requireFound(await findMember(context, id), 'member');
-    if (!member.userId)
-      throw new ApiError('state_conflict', 'The member has not accepted the invitation');
-    await updateMemberRow(context, id, changes);
-    publishProfileChange(context, { userIds: [member.userId] });
-    return { ...member, ...changes };
+  return changeMembers(context, async context => {
+    await applyMemberChanges(context, await requireManageableMember(context, id), changes);
+    return getMember(context, id);
+  });
+}
+
+/** Skips a member who is no longer pending, so a repeat has no effect. */
+export function approveMembers(
+  context: MemberContext,
+  { memberIds, roleId }: RequestBody<'approveMembers'>,
+): Promise<void> {
+  return changeMembers(context, async context => {
+    for (const id of memberIds) {
+      const member = await requireManageableMember(context, id);
+      if (member.status === 'pending')
+        await applyMemberChanges(context, member, {
+          status: 'active',
+          roleId: member.roleId ?? roleId,
+        });
+    }
+  });
+}
+
+export function removeMember(context: MemberContext, id: string): Promise<void> {
+  return changeMembers(context, async context => {
+    const member = await requireManageableMember(context, id);
+    await endMembership(context, member);
+    if (member.status === 'active') await assertAdministratorRemains(context);
+    await recordAuditEvent(context, {
+      action: REMOVAL_ACTIONS[member.status],
+      subjectMemberId: id,
+    });
   });
 }

@@ -1,4 +1,5 @@
 import type { MemberStatus, UnitRelation } from '@gatefold/contract';
+import type { GeneratedAlways, Selectable } from 'kysely';
 
 export type MembersTables = {
   /** A row outlives its membership, because records refer to it. */
@@ -18,8 +19,15 @@ export type MembersTables = {
     phone: string | null;
     inviteCode: string | null;
     inviteExpiresAt: Date | null;
+    inviterMemberId: string | null;
+    /** Hash of the identity in the imported table. It still matches after joining replaces the copies. */
+    importKey: string | null;
+    joinNote: string | null;
+    /** `fullName`, else `email`, else empty. */
+    sortName: GeneratedAlways<string>;
     createdAt: Date;
   };
+  memberSettings: { organizationId: string; joinCode: string | null };
   /** Current links only: a move-out deletes the row. */
   memberUnits: {
     organizationId: string;
@@ -31,3 +39,6 @@ export type MembersTables = {
   };
   memberLocations: { organizationId: string; memberId: string; locationId: string };
 };
+
+export type MemberRow = Selectable<MembersTables['members']>;
+export type CurrentMemberRow = MemberRow & { status: MemberStatus };
