@@ -1,1 +1,2 @@
 export * from './attendance.contract';
+export * from './attendance.schemas';

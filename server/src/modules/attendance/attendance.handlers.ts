@@ -1,0 +1,71 @@
+import { createIdempotently } from '../../http/idempotency';
+import type { Handlers } from '../serverModule';
+import { listRecords } from './attendance.repository';
+import { findCurrentShift, recordAttendance } from './attendance.service';
+import { listOnDutyMembers } from './onDuty.repository';
+import {
+  addShift,
+  correctShift,
+  findShiftDetails,
+  getShiftDetails,
+} from './shiftCorrections.service';
+import { listShifts } from './shifts.repository';
+import { getShiftTotals, listMemberTotals } from './timesheet.repository';
+import { exportTimesheet } from './timesheetExport';
+
+export const attendanceHandlers: Handlers<'attendance'> = {
+  createAttendance: (request, context) =>
+    createIdempotently(request, {
+      async create(id) {
+        const { record, isRepeat } = await recordAttendance(context, id, request.body);
+        if (isRepeat) request.setStatus(200);
+        return record;
+      },
+      findExisting: async id =>
+        (await listRecords(context, { id, memberId: context.member.id }))[0],
+    }),
+
+  getAttendanceStatus: async (_request, context) => ({
+    openShift: (await findCurrentShift(context)) ?? null,
+  }),
+
+  listOnDutyMembers: async (_request, context) => ({
+    items: await listOnDutyMembers(context),
+    nextCursor: null,
+  }),
+
+  async listShifts({ query }, context) {
+    const [page, totals] = await Promise.all([
+      listShifts(context, query, 'desc'),
+      getShiftTotals(context, query),
+    ]);
+    return { ...page, totals };
+  },
+
+  createShift: (request, context) =>
+    createIdempotently(request, {
+      create: id => addShift(context, id, request.body),
+      findExisting: id => findShiftDetails(context, id),
+    }),
+
+  getShift: ({ params }, context) => getShiftDetails(context, params.id),
+
+  correctShift: (request, context) =>
+    createIdempotently(request, {
+      create: id => correctShift(context, request.params.id, id, request.body),
+      async findExisting(id) {
+        const shift = await findShiftDetails(context, request.params.id);
+        return shift?.corrections.some(correction => correction.id === id) ? shift : undefined;
+      },
+    }),
+
+  async listTimesheet({ query }, context) {
+    const [page, totals] = await Promise.all([
+      listMemberTotals(context, query),
+      getShiftTotals(context, query),
+    ]);
+    return { ...page, totals };
+  },
+
+  exportTimesheet: async ({ query }, context) => exportTimesheet(context, query),
+};

@@ -1,0 +1,108 @@
+import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '@gatefold/contract';
+import type { OrganizationContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import type { RecurringJobDefinition } from '../../jobs/defineJob';
+import { createId } from '../../utils/ids';
+import { notifyMembers } from '../notifications/notifications.service';
+import { getOrganization } from '../organization/organization.repository';
+import { lockRoute } from './roundRoutes.repository';
+import { getActiveRoute } from './roundRoutes.service';
+import { insertRun, listOverdueRuns, listScheduledRuns, lockRun } from './roundRuns.repository';
+import { closeIncompleteRun, publishRunChange } from './roundRuns.service';
+import {
+  findSchedule,
+  listSchedulesToCheck,
+  saveSchedule,
+  type StoredSchedule,
+} from './roundSchedules.repository';
+import { listOccurrences, type Occurrence } from './scheduleOccurrences';
+
+/** Bounds the delay that a change of the organization's time zone can cause. */
+const MAXIMUM_CHECK_INTERVAL_MS = HOUR_MS;
+
+/** After a long outage, only this many of a schedule's latest missed rounds cause a notification. */
+const MISSED_NOTIFICATION_LIMIT = 5;
+
+async function insertMissedRuns(
+  context: OrganizationContext,
+  { routeId, guardMemberId, pendingFrom }: StoredSchedule,
+  expiredOccurrences: readonly Occurrence[],
+): Promise<void> {
+  const route = await getActiveRoute(context, routeId);
+  const runs = await listScheduledRuns(context, [routeId], pendingFrom, context.clock.now());
+  const recordedTimesMs = new Set(runs.map(run => run.scheduledAt.getTime()));
+  const missedOccurrences = expiredOccurrences.filter(
+    ({ scheduledAt }) => !recordedTimesMs.has(scheduledAt.getTime()),
+  );
+
+  for (const [index, occurrence] of missedOccurrences.entries()) {
+    const id = createId();
+    await insertRun(context, route, {
+      ...occurrence,
+      id,
+      guardMemberId,
+      status: 'missed',
+      startedAt: occurrence.scheduledAt,
+    });
+    if (index < missedOccurrences.length - MISSED_NOTIFICATION_LIMIT) continue;
+    await notifyMembers(
+      context,
+      { permission: 'rounds:admin' },
+      {
+        type: 'rounds.missed',
+        recordId: id,
+        params: { routeName: route.name, scheduledAt: occurrence.scheduledAt.toISOString() },
+      },
+    );
+    publishRunChange(context);
+  }
+}
+
+/** Resolves to `schedule` with `pendingFrom` advanced. The caller holds the lock on the route. */
+export async function recordMissedRounds(
+  context: OrganizationContext,
+  schedule: StoredSchedule,
+): Promise<StoredSchedule> {
+  const now = context.clock.now();
+  const { timeZone, modules } = await getOrganization(context);
+  const latestCheckAt = addMilliseconds(now, MAXIMUM_CHECK_INTERVAL_MS);
+  const occurrences = listOccurrences(schedule, timeZone, schedule.pendingFrom, latestCheckAt);
+  const expiredOccurrences = occurrences.filter(({ deadlineAt }) => deadlineAt <= now);
+  if (expiredOccurrences.length > 0 && modules.includes('rounds'))
+    await insertMissedRuns(context, schedule, expiredOccurrences);
+
+  const nextDeadlineAt = occurrences[expiredOccurrences.length]?.deadlineAt ?? latestCheckAt;
+  const earliestOpenStartMs = now.getTime() - schedule.allowanceMinutes * MINUTE_MS + 1;
+  const advancedSchedule = {
+    ...schedule,
+    pendingFrom: new Date(Math.max(schedule.pendingFrom.getTime(), earliestOpenStartMs)),
+    nextCheckAt: nextDeadlineAt < latestCheckAt ? nextDeadlineAt : latestCheckAt,
+  };
+  await saveSchedule(context, advancedSchedule);
+  return advancedSchedule;
+}
+
+export const roundDeadlinesJob: RecurringJobDefinition = {
+  type: 'rounds.deadlines',
+  intervalMs: 30 * SECOND_MS,
+  async run(context) {
+    const now = context.clock.now();
+    for (const { id, organizationId, routeId } of await listSchedulesToCheck(
+      context.database,
+      now,
+    )) {
+      await runInTransaction({ ...context, organizationId }, async transaction => {
+        await lockRoute(transaction, routeId);
+        const schedule = await findSchedule(transaction, id);
+        if (schedule) await recordMissedRounds(transaction, schedule);
+      });
+    }
+    for (const { id, organizationId } of await listOverdueRuns(context.database, now)) {
+      await runInTransaction({ ...context, organizationId }, async transaction => {
+        const run = await lockRun(transaction, { id });
+        if (run?.status === 'in_progress')
+          await closeIncompleteRun(transaction, run, run.deadlineAt);
+      });
+    }
+  },
+};

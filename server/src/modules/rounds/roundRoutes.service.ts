@@ -1,0 +1,99 @@
+import type { AuditAction } from '@gatefold/contract';
+import type { MemberContext, OrganizationScope } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { requireFound } from '../../http/ApiError';
+import { publishChange } from '../../realtime/publish';
+import { createId } from '../../utils/ids';
+import { generateToken, hashSecret } from '../../utils/secrets';
+import { recordAuditEvent } from '../audit/audit.service';
+import type { RequestBody } from '../serverModule';
+import {
+  findRoute,
+  insertRoute,
+  insertRouteVersion,
+  lockRoute,
+  updateRouteRow,
+  type StoredCheckpoint,
+  type StoredRoute,
+} from './roundRoutes.repository';
+import { deleteSchedules } from './roundSchedules.repository';
+
+function buildCheckpoints(
+  inputs: RequestBody<'createRoundRoute'>['checkpoints'],
+  previousCheckpoints: readonly StoredCheckpoint[] = [],
+): StoredCheckpoint[] {
+  return inputs.map(({ id = createId(), ...input }) => {
+    const previous = previousCheckpoints.find(checkpoint => checkpoint.id === id);
+    const labelText = input.usesQrLabel ? (previous?.labelText ?? generateToken()) : null;
+    return { ...input, id, labelText, labelHash: labelText && hashSecret(labelText) };
+  });
+}
+
+export async function getActiveRoute(scope: OrganizationScope, id: string): Promise<StoredRoute> {
+  const route = await findRoute(scope, id);
+  return requireFound(route?.archivedAt ? undefined : route, `round route (${id})`);
+}
+
+export async function lockActiveRoute(scope: OrganizationScope, id: string): Promise<StoredRoute> {
+  await lockRoute(scope, id);
+  return getActiveRoute(scope, id);
+}
+
+/** Audits a change to a route or its schedules, and makes the guards' phones fetch the plan. */
+export async function recordPlanChange(
+  context: MemberContext,
+  action: AuditAction,
+  { id, name }: Pick<StoredRoute, 'id' | 'name'>,
+): Promise<void> {
+  await recordAuditEvent(context, { action, recordId: id, params: { name } });
+  publishChange(context, { permissions: ['rounds:write'] }, 'rounds');
+}
+
+export function createRoute(
+  context: MemberContext,
+  id: string,
+  body: RequestBody<'createRoundRoute'>,
+): Promise<StoredRoute> {
+  const route = {
+    id,
+    organizationId: context.organizationId,
+    name: body.name,
+    version: 1,
+    archivedAt: null,
+    checkpoints: buildCheckpoints(body.checkpoints),
+  };
+  return runInTransaction(context, async transaction => {
+    await insertRoute(transaction, route);
+    await insertRouteVersion(transaction, route);
+    await recordPlanChange(transaction, 'rounds.route_created', route);
+    return route;
+  });
+}
+
+export function updateRoute(
+  context: MemberContext,
+  id: string,
+  body: RequestBody<'updateRoundRoute'>,
+): Promise<StoredRoute> {
+  return runInTransaction(context, async transaction => {
+    const route = await lockActiveRoute(transaction, id);
+    route.name = body.name ?? route.name;
+    if (body.checkpoints) {
+      route.version += 1;
+      route.checkpoints = buildCheckpoints(body.checkpoints, route.checkpoints);
+      await insertRouteVersion(transaction, route);
+    }
+    await updateRouteRow(transaction, id, { name: route.name, version: route.version });
+    await recordPlanChange(transaction, 'rounds.route_updated', route);
+    return route;
+  });
+}
+
+export function archiveRoute(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const route = await lockActiveRoute(transaction, id);
+    await updateRouteRow(transaction, id, { archivedAt: context.clock.now() });
+    await deleteSchedules(transaction, { routeId: id });
+    await recordPlanChange(transaction, 'rounds.route_archived', route);
+  });
+}

@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { MemberContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { ApiError, requireFound } from '../../http/ApiError';
+import { listRecipients } from '../notifications/recipients.repository';
+import type { RequestBody } from '../serverModule';
+import { recordMissedRounds } from './roundDeadlines';
+import type { StoredRoute } from './roundRoutes.repository';
+import { lockActiveRoute, recordPlanChange } from './roundRoutes.service';
+import {
+  deleteSchedules,
+  findSchedule,
+  insertSchedule,
+  saveSchedule,
+  setScheduleGuard,
+  type StoredSchedule,
+} from './roundSchedules.repository';
+
+async function getSchedule(context: MemberContext, id: string): Promise<StoredSchedule> {
+  return requireFound(await findSchedule(context, id), 'round schedule');
+}
+
+async function validateGuard(context: MemberContext, guardMemberId: string | null): Promise<void> {
+  if (!guardMemberId) return;
+  const guards = await listRecipients(context, {
+    permission: 'rounds:write',
+    memberIds: [guardMemberId],
+  });
+  if (guards.length === 0) {
+    throw new ApiError(
+      'not_found',
+      `guardMemberId (${guardMemberId}) is not an active member with rounds:write`,
+      {
+        path: 'guardMemberId',
+      },
+    );
+  }
+}
+
+/** Records the rounds that are already missed, so that the change that follows cannot hide them. */
+async function prepareScheduleChange(
+  context: MemberContext,
+  id: string,
+): Promise<{ route: StoredRoute; schedule: StoredSchedule }> {
+  const route = await lockActiveRoute(context, (await getSchedule(context, id)).routeId);
+  return { route, schedule: await recordMissedRounds(context, await getSchedule(context, id)) };
+}
+
+export function createSchedule(
+  context: MemberContext,
+  id: string,
+  { guardMemberId = null, ...body }: RequestBody<'createRoundSchedule'>,
+): Promise<StoredSchedule> {
+  return runInTransaction(context, async transaction => {
+    const route = await lockActiveRoute(transaction, body.routeId);
+    await validateGuard(transaction, guardMemberId);
+    const now = context.clock.now();
+    await insertSchedule(transaction, {
+      ...body,
+      id,
+      guardMemberId,
+      organizationId: context.organizationId,
+      pendingFrom: now,
+      nextCheckAt: now,
+    });
+    await recordPlanChange(transaction, 'rounds.schedule_created', route);
+    return getSchedule(transaction, id);
+  });
+}
+
+export function updateSchedule(
+  context: MemberContext,
+  id: string,
+  { guardMemberId, ...timing }: RequestBody<'updateRoundSchedule'>,
+): Promise<StoredSchedule> {
+  return runInTransaction(context, async transaction => {
+    const { route, schedule } = await prepareScheduleChange(transaction, id);
+    if (guardMemberId !== undefined) {
+      await validateGuard(transaction, guardMemberId);
+      await setScheduleGuard(transaction, { id }, guardMemberId);
+    }
+    const editedSchedule = { ...schedule, ...timing };
+    if (!isDeepStrictEqual(editedSchedule, schedule)) {
+      const now = context.clock.now();
+      await saveSchedule(transaction, { ...editedSchedule, pendingFrom: now, nextCheckAt: now });
+    }
+    await recordPlanChange(transaction, 'rounds.schedule_updated', route);
+    return getSchedule(transaction, id);
+  });
+}
+
+export function deleteSchedule(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const { route } = await prepareScheduleChange(transaction, id);
+    await deleteSchedules(transaction, { id });
+    await recordPlanChange(transaction, 'rounds.schedule_deleted', route);
+  });
+}
