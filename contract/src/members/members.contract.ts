@@ -1,11 +1,15 @@
+import * as z from 'zod';
+import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { defineContract } from '../core/route';
+import { booleanQuerySchema } from '../core/schemas';
+import { deletionRequestSchema } from './deletion.schemas';
+import { IMPORT_SIZE_LIMIT_BYTES, importResultSchema } from './import.schemas';
 import {
   approveMembersSchema,
   inviteMemberSchema,
   joinCodeSchema,
   joinOrganizationSchema,
   memberCountsSchema,
-  memberPageSchema,
   memberQuerySchema,
   memberSchema,
   memberSummarySchema,
@@ -23,8 +27,22 @@ export const membersContract = defineContract({
     member_not_joined: 409,
     member_already_joined: 409,
     unit_repeated: 422,
+    import_too_many_rows: 413,
+    import_encoding_invalid: 422,
+    import_header_missing: 422,
+    import_column_repeated: 422,
+    import_quotes_invalid: 422,
+    import_extra_cells: 422,
+    import_role_unknown: 422,
+    import_relation_unknown: 422,
+    import_email_shared: 422,
+    import_rows_conflict: 422,
+    import_number_formatted: 422,
+    import_unit_ambiguous: 422,
+    import_unit_archived: 422,
+    import_unit_missing: 422,
   },
-  notificationEvents: ['requested', 'approved'],
+  notificationEvents: ['requested', 'approved', 'deletion_requested'],
   auditEvents: [
     'invited',
     'invitation_renewed',
@@ -42,7 +60,12 @@ export const membersContract = defineContract({
     'locations_changed',
     'join_code_rotated',
     'join_code_disabled',
+    'imported',
+    'deletion_requested',
+    'deletion_withdrawn',
+    'deletion_completed',
   ],
+  homeSummary: z.object({ pendingCount: z.int(), deletionRequestCount: z.int() }),
   routes: {
     listMembers: {
       method: 'GET',
@@ -51,7 +74,7 @@ export const membersContract = defineContract({
       auth: 'member',
       permissions: ['members:read'],
       query: memberQuerySchema,
-      response: memberPageSchema,
+      response: createPageSchema(memberSchema),
     },
     getMemberCounts: {
       method: 'GET',
@@ -119,6 +142,41 @@ export const membersContract = defineContract({
       auth: 'member',
       permissions: ['members:write'],
       body: approveMembersSchema,
+    },
+    importMembers: {
+      method: 'POST',
+      path: '/member-imports',
+      summary: 'Preview or apply a table of people and units',
+      auth: 'member',
+      permissions: ['members:write'],
+      query: z.object({ dryRun: booleanQuerySchema.default(false) }),
+      binaryBodyTypes: ['text/csv', 'text/tab-separated-values', 'text/plain'],
+      bodyLimitBytes: IMPORT_SIZE_LIMIT_BYTES,
+      response: importResultSchema,
+    },
+    exportInviteCodes: {
+      method: 'GET',
+      path: '/invite-codes.csv',
+      summary: 'Export the valid codes of the invitations that have no e-mail address',
+      auth: 'member',
+      permissions: ['members:write'],
+      responseMediaType: 'text/csv',
+    },
+    listDeletionRequests: {
+      method: 'GET',
+      path: '/deletion-requests',
+      summary: 'List the deletion requests of current and former members, by due date',
+      auth: 'member',
+      permissions: ['members:admin'],
+      query: pageQuerySchema,
+      response: createPageSchema(deletionRequestSchema),
+    },
+    completeDeletion: {
+      method: 'POST',
+      path: '/deletion-requests/:id/completion',
+      summary: "Erase the person's data from this organization",
+      auth: 'member',
+      permissions: ['members:admin'],
     },
     getJoinCode: {
       method: 'GET',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { normalizeCode } from '../core/codes';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
+import { pageQuerySchema } from '../core/paging';
 import {
   allowBlank,
   booleanQuerySchema,
@@ -125,8 +125,6 @@ export const memberSchema = memberSummarySchema.extend({
 });
 export type Member = z.input<typeof memberSchema>;
 export type MemberRecord = z.output<typeof memberSchema>;
-
-export const memberPageSchema = createPageSchema(memberSchema);
 
 export const memberCountsSchema = z.object({
   pending: z.int(),

@@ -1,1 +1,2 @@
 export * from './profile.contract';
+export * from './profile.schemas';

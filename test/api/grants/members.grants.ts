@@ -15,4 +15,8 @@ export const grants = {
   'GET ~/join-code': ADMINISTRATOR,
   'POST ~/join-code': ADMINISTRATOR,
   'DELETE ~/join-code': ADMINISTRATOR,
+  'POST ~/member-imports': ADMINISTRATOR,
+  'GET ~/invite-codes.csv': ADMINISTRATOR,
+  'GET ~/deletion-requests': ADMINISTRATOR,
+  'POST ~/deletion-requests/:id/completion': ADMINISTRATOR,
 };

@@ -1,3 +1,61 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  signInSection: 'Cuenta y seguridad',
+  personalData: 'Datos personales',
+  personalDataHint: 'Nombre y teléfono',
+  phoneHint: 'Seguridad llama a este número cuando envías un SOS.',
+  changeEmail: 'Cambiar correo',
+  newEmail: 'Correo nuevo',
+  newEmailHint: 'Iniciarás sesión con esta dirección.',
+  currentPassword: 'Contraseña actual',
+  passwordChanged: 'Contraseña cambiada. Se cerró la sesión en tus otros dispositivos.',
+  preferences: 'Preferencias',
+  language: 'Idioma',
+  languages: { en: 'English', es: 'Español' },
+  theme: 'Tema',
+  themes: { system: 'Automático', light: 'Claro', dark: 'Oscuro' },
+  organizations: 'Tus organizaciones',
+  leave: 'Salir',
+  leaveNamed: 'Salir de {{name}}',
+  leaveTitle: '¿Salir de {{name}}?',
+  leaveMessage:
+    'Pierdes el acceso de inmediato y tus pases dejan de funcionar. Para volver necesitas una nueva aprobación.',
+  left: 'Saliste de {{name}}',
+  privacy: 'Privacidad',
+  devices: {
+    title: 'Dispositivos con sesión',
+    hint: 'Si no reconoces un dispositivo, cierra su sesión y cambia tu contraseña.',
+    unnamed: 'Dispositivo desconocido',
+    current: 'En uso',
+    signedIn: 'Inicio de sesión: {{date}}',
+    lastUsed: 'Último uso: {{date}}',
+    signOutNamed: 'Cerrar sesión en {{name}}',
+    signOutOthers: 'Cerrar las demás sesiones',
+    signOutMessage:
+      'El SOS y las notificaciones se detienen ahí hasta que vuelvas a iniciar sesión.',
+    signedOut: 'Sesión cerrada',
+    empty: 'No hay dispositivos con sesión iniciada.',
+  },
+  deletion: {
+    title: 'Eliminar mis datos',
+    erasedTitle: 'Qué se elimina',
+    erasedText:
+      'Tu cuenta, nombre, correo, teléfono y ubicaciones registradas, en todas las organizaciones.',
+    keptTitle: 'Qué se conserva',
+    keptText: 'Los cargos, los pagos y los registros de acceso, sin tu nombre.',
+    timingTitle: 'Cuándo',
+    timingText:
+      'En un máximo de {{count}} días. Puedes retirar la solicitud mientras no se complete.',
+    request: 'Solicitar eliminación',
+    requestTitle: '¿Eliminar tu cuenta y tus datos?',
+    requestMessage:
+      'La administración puede completarlo en cualquier momento. Después no se puede deshacer.',
+    requested: 'Eliminación solicitada',
+    pending: 'Tu cuenta y tus datos se eliminarán a más tardar el {{date}}.',
+    review: 'Revisar',
+    withdraw: 'Retirar solicitud',
+    withdrawn: 'Solicitud retirada. Conservas tu cuenta.',
+  },
+  errors: { current_password_incorrect: 'Esta no es tu contraseña actual.' },
+};

@@ -28,6 +28,11 @@ async function createSession(
   return token;
 }
 
+export function rethrowEmailConflict(error: unknown): never {
+  if (!isDuplicateKeyError(error, 'users_email')) throw error;
+  throw new ApiError('email_taken', 'email already has an account', { path: 'email' });
+}
+
 export async function signUp(
   context: ServerContext,
   { password, deviceName, ...details }: RequestBody<'signUp'>,
@@ -40,15 +45,10 @@ export async function signUp(
     deletionRequestedAt: null,
     createdAt: context.clock.now(),
   };
-  try {
-    return await runInTransaction(context, async context => {
-      await insertUser(context.database, user);
-      return { user, token: await createSession(context, user.id, deviceName) };
-    });
-  } catch (error) {
-    if (!isDuplicateKeyError(error, 'users_email')) throw error;
-    throw new ApiError('email_taken', 'email already has an account', { path: 'email' });
-  }
+  return runInTransaction(context, async context => {
+    await insertUser(context.database, user);
+    return { user, token: await createSession(context, user.id, deviceName) };
+  }).catch(rethrowEmailConflict);
 }
 
 export async function signIn(

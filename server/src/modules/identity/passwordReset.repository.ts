@@ -36,3 +36,7 @@ export async function consumeResetCode(
     .execute();
   return false;
 }
+
+export async function deleteResetCode(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('passwordResetCodes').where('userId', '=', userId).execute();
+}

@@ -1,4 +1,6 @@
+import type { Page, PageQuery } from '@gatefold/contract';
 import { sql, type Insertable } from 'kysely';
+import { paginate } from '../../database/paginate';
 import type { Database, Tables } from '../../database/tables';
 
 type SessionMembership = Pick<Tables['sessions'], 'id' | 'userId' | 'lastActiveAt'> &
@@ -72,6 +74,34 @@ export function listSessionMemberships(
     .where('sessions.tokenHash', 'in', tokenHashes)
     .where('sessions.revokedAt', 'is', null)
     .execute();
+}
+
+/** An expired session is included, because it can still raise an SOS alert. */
+function selectUserSessions(database: Database, userId: string) {
+  return database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('revokedAt', 'is', null);
+}
+
+export function listUserSessions(
+  database: Database,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Tables['sessions']>> {
+  return paginate(selectUserSessions(database, userId), pageQuery, 'desc', {
+    createdAt: 'instant',
+    id: 'id',
+  });
+}
+
+export function findUserSession(
+  database: Database,
+  userId: string,
+  id: string,
+): Promise<Tables['sessions'] | undefined> {
+  return selectUserSessions(database, userId).where('id', '=', id).executeTakeFirst();
 }
 
 export async function touchSessions(

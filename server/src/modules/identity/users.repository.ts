@@ -40,3 +40,7 @@ export function lockUser(database: Database, id: string): Promise<UserRow | unde
     .forUpdate()
     .executeTakeFirst();
 }
+
+export async function deleteUser(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', id).execute();
+}

@@ -1,7 +1,10 @@
 import { createIdempotently } from '../../http/idempotency';
 import { limitFailedAttempts } from '../../http/rateLimits';
 import type { Handlers } from '../serverModule';
+import { listDeletionRequests } from './deletion/deletionRequests.service';
+import { completeDeletion } from './deletion/erasure.service';
 import { getMember, getMemberCounts, listMembers } from './directory.service';
+import { importMembers } from './import/import.service';
 import {
   findOwnInvitation,
   getJoinCode,
@@ -10,6 +13,7 @@ import {
   setJoinCode,
 } from './invitations.service';
 import { generateInviteCode } from './inviteCodes';
+import { exportInviteCodes } from './inviteCodes.csv';
 import { approveMembers, removeMember, updateMember } from './members.service';
 import { joinOrganization, leaveOrganization } from './memberships.service';
 import { recordUnitSale } from './unitSales.service';
@@ -36,6 +40,14 @@ export const membersHandlers: Handlers<'members'> = {
   recordUnitSale: ({ params, body }, context) => recordUnitSale(context, params.id, body),
 
   approveMembers: ({ body }, context) => approveMembers(context, body),
+
+  importMembers: ({ body, query }, context) => importMembers(context, body, query.dryRun),
+
+  exportInviteCodes: async (_request, context) => exportInviteCodes(context),
+
+  listDeletionRequests: ({ query }, context) => listDeletionRequests(context, query),
+
+  completeDeletion: ({ params }, context) => completeDeletion(context, params.id),
 
   getJoinCode: (_request, context) => getJoinCode(context),
 

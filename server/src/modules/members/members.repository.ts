@@ -44,15 +44,11 @@ export function listMemberRows({
   return selectCurrentMembers(database).where('organizationId', '=', organizationId).execute();
 }
 
-/** Ordered by organization, which is the order in which their locks are taken. */
 export function listUserMemberRows(
   database: Database,
   userId: string,
 ): Promise<CurrentMemberRow[]> {
-  return selectCurrentMembers(database)
-    .where('userId', '=', userId)
-    .orderBy('organizationId')
-    .execute();
+  return selectCurrentMembers(database).where('userId', '=', userId).execute();
 }
 
 export function findInvitedMember(

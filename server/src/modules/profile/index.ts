@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { profileHandlers } from './profile.handlers';
 
-export const profileModule: ServerModule<'profile'> = { key: 'profile', handlers: {} };
+export const profileModule: ServerModule<'profile'> = { key: 'profile', handlers: profileHandlers };
