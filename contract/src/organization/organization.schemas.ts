@@ -45,7 +45,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const settingsSchema = z.object({
+export const organizationSettingsSchema = z.object({
   name: nameSchema,
   type: z.enum(ORGANIZATION_TYPES),
   modules: z
@@ -66,8 +66,8 @@ const settingsSchema = z.object({
   emergencyNumber: allowBlank(phoneSchema),
 });
 
-export const createOrganizationSchema = settingsSchema.extend(clientIdShape);
-export const updateOrganizationSchema = settingsSchema.partial();
+export const createOrganizationSchema = organizationSettingsSchema.extend(clientIdShape);
+export const updateOrganizationSchema = organizationSettingsSchema.partial();
 
 export const organizationSchema = z.object({
   id: idSchema,

@@ -10,6 +10,7 @@ import {
   idSchema,
   searchSchema,
 } from '../core/schemas';
+import { memberStatusSchema, UNIT_RELATIONS } from '../members/members.schemas';
 import { expandUnitRange, UNIT_RANGE_LIMIT } from './unitLabels';
 
 export const unitLabelSchema = createTextSchema(60);
@@ -75,8 +76,8 @@ export type UnitRecord = z.output<typeof unitSchema>;
 export const unitMemberSchema = z.object({
   id: idSchema,
   fullName: z.string().nullable(),
-  status: z.enum(['invited', 'pending', 'active', 'suspended']),
-  relation: z.enum(['owner', 'tenant', 'household']),
+  status: memberStatusSchema,
+  relation: z.enum(UNIT_RELATIONS),
   isOccupant: z.boolean(),
   startDate: dateSchema,
 });

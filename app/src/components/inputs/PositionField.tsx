@@ -1,4 +1,4 @@
-import { SECOND_MS, type Coordinates } from '@gatefold/contract';
+import { calculateDistanceMeters, SECOND_MS, type Coordinates } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
@@ -12,6 +12,9 @@ import type { FieldProps } from './FieldFrame';
 import { TextField } from './TextField';
 
 const POSITION_OPTIONS = { timeoutMs: 15 * SECOND_MS, maximumAgeMs: 0 };
+
+/** The map frames every pin, so a distant one would zoom it out too far to place a point. */
+const REFERENCE_DISTANCE_LIMIT_M = 1000;
 
 type PositionFieldProps = FieldProps &
   FieldBinding<Partial<Coordinates> | undefined, Coordinates> & {
@@ -42,7 +45,12 @@ export function PositionField({
   const typed = parseCoordinateText(typedText);
   const isTyped = !isValid || (typed.lat === lat && typed.lng === lng);
   const pins: readonly MapPin[] = isValid
-    ? [...referencePins, { id: 'position', lat, lng, radiusM: radiusM || undefined, tone: 'red' }]
+    ? [
+        ...referencePins.filter(
+          pin => calculateDistanceMeters(pin, { lat, lng }) <= REFERENCE_DISTANCE_LIMIT_M,
+        ),
+        { id: 'position', lat, lng, radiusM: radiusM || undefined, tone: 'red' },
+      ]
     : referencePins;
 
   function changePosition(position: Coordinates): void {

@@ -1,1 +1,7 @@
-export const audit = {};
+export const audit = {
+  actor: 'Changed by',
+  anyone: 'Anyone',
+  automatic: 'Automatic',
+  unknownAction: 'Made a change',
+  empty: 'No changes match these filters.',
+};

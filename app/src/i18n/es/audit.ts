@@ -1,3 +1,9 @@
 import type { audit as english } from '../en/audit';
 
-export const audit: typeof english = {};
+export const audit: typeof english = {
+  actor: 'Modificado por',
+  anyone: 'Cualquier persona',
+  automatic: 'Automático',
+  unknownAction: 'Hizo un cambio',
+  empty: 'Ningún cambio coincide con estos filtros.',
+};

@@ -1,1 +1,1 @@
-export type AuditParams = Record<never, never>;
+export type AuditParams = { AuditLog: undefined };

@@ -1,6 +1,7 @@
 export type OrganizationParams = {
   CreateOrganization: undefined;
   OrganizationSettings: undefined;
+  OrganizationForm: undefined;
   Units: undefined;
   UnitDetail: { unitId: string };
   Locations: undefined;

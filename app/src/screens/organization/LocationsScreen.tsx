@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { ListCard, MapPanel } from '@components/common';
+import { ListLayout } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useLocalization } from '@hooks/useLocalization';
+import { useMembership, usePermission } from '@hooks/useMembership';
+import { useSearch } from '@hooks/useSearch';
+import { useLocations } from '@services/organization.service';
+import { formatCoordinateText } from '@utils/coordinateText';
+import { joinDetails } from '@utils/text';
+import { ArchiveFilter } from './ArchiveControls';
+import { createLocationPin } from './locationPins';
+
+export function LocationsScreen(): ReactElement {
+  const { t, formatDistance } = useLocalization();
+  const { navigate } = useAppNavigation();
+  const canEdit = usePermission('organization:write');
+  const [isArchived, setIsArchived] = useState(false);
+  const search = useSearch();
+  const locations = useLocations({ query: { isArchived, search: search.term } });
+  const pins = locations.data?.map(createLocationPin) ?? [];
+
+  return (
+    <ListLayout
+      title={t('organization.locations.title')}
+      subtitle={useMembership().organization.name}
+      query={locations}
+      search={search}
+      header={
+        <>
+          <ArchiveFilter value={isArchived} onChange={setIsArchived} />
+          {pins.length > 0 && (
+            <MapPanel pins={pins} accessibilityLabel={t('organization.locations.map')} />
+          )}
+        </>
+      }
+      empty={{
+        icon: 'map-marker-outline',
+        message: t(isArchived ? 'organization.archive.empty' : 'organization.locations.empty'),
+      }}
+      createAction={
+        canEdit &&
+        !isArchived && {
+          label: t('organization.locations.new'),
+          onPress: () => navigate('LocationForm'),
+        }
+      }
+      renderItem={location => (
+        <ListCard
+          icon="map-marker-radius-outline"
+          title={location.name}
+          subtitle={joinDetails(formatCoordinateText(location), formatDistance(location.radiusM))}
+          onPress={
+            canEdit ? () => navigate('LocationForm', { locationId: location.id }) : undefined
+          }
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { createListHook } from './api.hooks';
+
+export const useAuditEvents = createListHook('listAuditEvents');
