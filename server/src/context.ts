@@ -1,4 +1,4 @@
-import type { MemberAccess, PushSender } from '@gatefold/contract';
+import type { MemberAccess, ModuleKey, PushSender } from '@gatefold/contract';
 import type { Logger } from 'pino';
 import type { Database } from './database/tables';
 import type { FileStorage, Mailer, SmsGateway } from './gateways/types';
@@ -34,7 +34,12 @@ export type OrganizationContext = ServerContext & { organizationId: string };
 /** The first parameter of a repository function for organization data. */
 export type OrganizationScope = Pick<OrganizationContext, 'database' | 'organizationId'>;
 
-export type UserContext = ServerContext & { userId: string; sessionId: string };
+export type UserContext = ServerContext & {
+  userId: string;
+  sessionId: string;
+  /** True only on a route with `allowsExpiredSession`. */
+  isSessionExpired: boolean;
+};
 
 export type MemberContext = UserContext &
   OrganizationContext & {
@@ -44,5 +49,5 @@ export type MemberContext = UserContext &
 
 export type EquipmentContext = OrganizationContext & {
   timeZone: string;
-  integration: { id: string; accessPointId: string | null };
+  integration: { id: string; accessPointId: string | null; modules: readonly ModuleKey[] };
 };

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { DeviceSimulator } from '../../dev/simulator/DeviceSimulator';
 
 /** Runs callbacks only when a test advances it. */
@@ -76,6 +76,7 @@ export class TestDevice {
       feedback,
       scheduler: this.scheduler,
       randomSource: { getRandomBytes: randomBytes, createId: () => randomUUID() },
+      hashText: async text => hash('sha256', text),
       crashReporter: {
         reportedErrors,
         reportError: error => reportedErrors.push(error),

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createTemporaryDatabase } from '../../dev/database/temporaryDatabase';
 import { InMemoryFileStorage } from '../../dev/fakes/InMemoryFileStorage';
 import { openLocalDatabase, startLocalServer } from '../../dev/startLocalServer';
@@ -24,6 +25,8 @@ export async function startTestServer(options = {}) {
     /** Replaces the server, its mailer and its push gateway, and keeps the data, clock and port. */
     async restartServer() {
       await localServer.close();
+      // A turn of the event loop lets fetch discard its pooled connections.
+      await setTimeout(20);
       localServer = await startLocalServer({
         ...dependencies,
         clock: localServer.clock,

@@ -181,6 +181,8 @@ export type DeviceServices = {
   backgroundConnection: BackgroundConnection;
   scheduler: Scheduler;
   randomSource: RandomSource;
+  /** SHA-256 of the UTF-8 bytes, in lowercase hexadecimal. */
+  hashText(text: string): Promise<string>;
   crashReporter: CrashReporter;
   feedback: Feedback;
   sharing: Sharing;

@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={screen}
             role="tab"
             aria-selected={isActive}
-            onPress={() => navigation.navigate(screen)}
+            onPress={() => navigation.navigate<string>(screen)}
             style={styles.tab}
           >
             <View style={[styles.dot, isActive && styles.activeDot]} />

@@ -124,20 +124,26 @@ export function createMutationHook<Name extends RouteName>(
   };
 }
 
-/** The hook returns a function that saves a CSV route's response and offers to share it. */
-export function createCsvExportHook<Name extends RouteName>(
+type DownloadHook<Name extends RouteName> = () => (input: RouteInput<Name>) => Promise<void>;
+
+/** The hook returns a function that saves the route's response as a file and offers to share it. */
+export function createDownloadHook<Name extends RouteName>(
   name: Name,
-  fileName: string,
-): () => (input: RouteInput<Name>) => Promise<void> {
-  return function useCsvExport() {
+  file: { fileName: string; mimeType: string },
+): DownloadHook<Name> {
+  return function useDownload() {
     const { api, device } = useRuntime();
     return async input => {
       await api.completeTransfer(
-        device.fileTransfer.downloadFile(api.createHttpTarget(name, input), {
-          fileName,
-          mimeType: 'text/csv',
-        }),
+        device.fileTransfer.downloadFile(api.createHttpTarget(name, input), file),
       );
     };
   };
+}
+
+export function createCsvExportHook<Name extends RouteName>(
+  name: Name,
+  fileName: string,
+): DownloadHook<Name> {
+  return createDownloadHook(name, { fileName, mimeType: 'text/csv' });
 }

@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 
 export const spacing = { screen: 16, gap: 12, small: 8 };
 
@@ -17,3 +17,6 @@ export const WIDE_LAYOUT_WIDTH = 900;
 
 /** Centers content at a readable width. */
 export const readableWidth: ViewStyle = { width: '100%', maxWidth: 760, alignSelf: 'center' };
+
+/** In a browser, content without a control still has to scroll by keyboard. */
+export const SCROLL_VIEW_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;

@@ -71,7 +71,12 @@ async function authorizeSession(
     await touchSessions(context.database, [session.id], now);
   }
 
-  const userContext = { ...context, userId: session.userId, sessionId: session.id };
+  const userContext = {
+    ...context,
+    userId: session.userId,
+    sessionId: session.id,
+    isSessionExpired: isSessionExpired(session, now),
+  };
   return route.auth === 'member'
     ? authorizeMember(userContext, session, route.permissions)
     : userContext;

@@ -5,9 +5,12 @@ export function getLocalDate(instant: Date, timeZone: string): string {
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
 }
 
-/** A `timeOfDay` that a daylight-saving change skips moves forward by the length of the gap. */
+/** At a daylight-saving change, a repeated time gives its first occurrence and a skipped one moves forward. */
 export function getZonedInstant(date: string, timeOfDay: string, timeZone: string): Date {
-  return DateTime.fromISO(`${date}T${timeOfDay}`, { zone: timeZone }).toJSDate();
+  const occurrences = DateTime.fromISO(`${date}T${timeOfDay}`, {
+    zone: timeZone,
+  }).getPossibleOffsets();
+  return new Date(Math.min(...occurrences.map(Number)));
 }
 
 export function addDays(date: string, dayCount: number): string {

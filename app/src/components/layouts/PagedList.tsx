@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { RequestError } from '@services/api.errors';
 import type { ListQuery } from '@services/api.hooks';
-import { readableWidth, spacing } from '@theme/layout';
+import { readableWidth, SCROLL_VIEW_TAB_INDEX, spacing } from '@theme/layout';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { LoadingIndicator, QueryStateView } from '../common/QueryStateView';
 import { Column } from '../common/Stack';
@@ -35,6 +35,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={query.error instanceof RequestError ? [] : (query.data ?? [])}
+      tabIndex={SCROLL_VIEW_TAB_INDEX}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useRefresh } from '@hooks/useRefresh';
-import { readableWidth, spacing } from '@theme/layout';
+import { readableWidth, SCROLL_VIEW_TAB_INDEX, spacing } from '@theme/layout';
 
 /** `refetch` enables pull to refresh. It must keep its identity, as a query's `refetch` does. */
 export type ScrollContentProps = { refetch?: () => Promise<unknown>; children: ReactNode };
@@ -9,8 +9,7 @@ export type ScrollContentProps = { refetch?: () => Promise<unknown>; children: R
 export function ScrollContent({ refetch, children }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
-      // In a browser, content without a control still has to scroll by keyboard.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={SCROLL_VIEW_TAB_INDEX}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefresh(refetch)}

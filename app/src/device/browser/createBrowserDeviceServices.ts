@@ -44,6 +44,11 @@ const unsupportedSosTrigger: SosTrigger = {
   setAlertState: doNothing,
 };
 
+async function hashText(text: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
+}
+
 function describeBrowser(): string {
   const findName = (names: Record<string, string>): string | undefined =>
     Object.entries(names).find(([token]) => navigator.userAgent.includes(token))?.[1];
@@ -84,6 +89,7 @@ export function createBrowserDeviceServices(): DeviceServices {
       getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
       createId: () => createUuidV7(),
     },
+    hashText,
     crashReporter: { reportError: error => console.error(error), leaveBreadcrumb: doNothing },
     feedback,
     sharing,

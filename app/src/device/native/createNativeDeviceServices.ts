@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import QuickCrypto from 'react-native-quick-crypto';
 import { createLocationProvider } from '../shared/locationProvider';
 import { SchematicMap } from '../shared/SchematicMap';
 import type { DeviceServices } from '../types';
@@ -50,6 +51,7 @@ export function createNativeDeviceServices(): DeviceServices {
     backgroundConnection,
     scheduler,
     randomSource,
+    hashText: async text => QuickCrypto.createHash('sha256').update(text).digest('hex'),
     crashReporter,
     feedback: createFeedback(),
     sharing,
