@@ -1,1 +1,2 @@
 export * from './announcements.contract';
+export * from './announcements.schemas';

@@ -1,1 +1,2 @@
 export * from './messages.contract';
+export * from './messages.schemas';

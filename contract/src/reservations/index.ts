@@ -1,1 +1,3 @@
+export * from './areas.schemas';
 export * from './reservations.contract';
+export * from './reservations.schemas';

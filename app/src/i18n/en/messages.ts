@@ -1,1 +1,27 @@
-export const messages = {};
+export const messages = {
+  administration: 'Administration',
+  subtitles: { member: 'With the administration', administration: 'The administration’s inbox' },
+  empty: {
+    member: 'No messages yet. Write to the administration in private.',
+    administration: 'No messages yet. What members write to the administration appears here.',
+    unread: 'You have no unread messages.',
+  },
+  unread: 'Unread',
+  unreadCount_one: '{{count}} unread conversation',
+  unreadCount_other: '{{count}} unread conversations',
+  ownExcerpts: { member: 'You: {{excerpt}}', administration: 'Administration: {{excerpt}}' },
+  newThread: 'New message',
+  privacyNotice: 'Only you and the administration can read this. In an emergency, use SOS.',
+  recipient: 'To',
+  subject: 'Subject',
+  message: 'Message',
+  composerPlaceholder: 'Write a message',
+  send: 'Send',
+  sent: 'Sent',
+  seen: 'Seen',
+  errors: { message_recipient_unavailable: 'This person cannot receive messages at the moment.' },
+  notifications: {
+    from_member: { title: '{{name}}: {{subject}}', body: '{{excerpt}}' },
+    from_administration: { title: 'Administration: {{subject}}', body: '{{excerpt}}' },
+  },
+};

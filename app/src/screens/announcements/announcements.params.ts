@@ -1,1 +1,6 @@
-export type AnnouncementsParams = Record<never, never>;
+export type AnnouncementsParams = {
+  Announcements: undefined;
+  AnnouncementForm: undefined;
+  AnnouncementDetail: { announcementId: string };
+  AnnouncementEdit: { announcementId: string };
+};

@@ -1,1 +1,5 @@
-export type MessagesParams = Record<never, never>;
+export type MessagesParams = {
+  MessageThreads: undefined;
+  MessageThreadForm: { memberId?: string } | undefined;
+  MessageThread: { threadId: string };
+};

@@ -4,6 +4,7 @@ export type ReservationsParams = {
   ReservationDetail: { reservationId: string };
   AreaCalendar: { areaId: string };
   Areas: undefined;
+  AreaForm: undefined;
   AreaDetail: { areaId: string };
-  AreaForm: { areaId: string } | undefined;
+  AreaEdit: { areaId: string };
 };
