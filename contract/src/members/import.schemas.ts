@@ -5,8 +5,8 @@ import { memberSchema, UNIT_RELATIONS } from './members.schemas';
 export const IMPORT_SIZE_LIMIT_BYTES = 5 * 1024 * 1024;
 export const IMPORT_ROW_LIMIT = 20_000;
 
-const importColumnSchema = z.enum(['unit', 'name', 'email', 'phone', 'role', 'relation']);
-export type ImportColumn = z.infer<typeof importColumnSchema>;
+export const IMPORT_COLUMNS = ['unit', 'name', 'email', 'phone', 'role', 'relation'] as const;
+export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
 
 const importRowSchema = memberSchema
   .pick({ fullName: true, email: true, phone: true, role: true })
@@ -26,7 +26,7 @@ export type ImportRow = z.infer<typeof importRowSchema>;
 
 const importErrorSchema = z.object({
   row: z.int(),
-  column: importColumnSchema.optional(),
+  column: z.enum(IMPORT_COLUMNS).optional(),
   /** The start of the cell's text. */
   value: z.string().optional(),
   code: z.string(),

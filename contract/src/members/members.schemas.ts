@@ -67,8 +67,6 @@ export const updateMemberSchema = memberFieldsSchema
 
 export const approveMembersSchema = z.object({
   memberIds: z.array(idSchema).min(1).max(APPROVAL_BATCH_LIMIT),
-  /** For the members who used the join code and so have no role. */
-  roleId: idSchema.optional(),
 });
 
 export const unitSaleSchema = z.object({ unitId: idSchema, buyerMemberId: idSchema.nullish() });

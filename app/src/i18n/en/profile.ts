@@ -13,6 +13,7 @@ export const profile = {
   languages: { en: 'English', es: 'Español' },
   theme: 'Theme',
   themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  notificationSettings: 'Notification settings',
   organizations: 'Your organizations',
   leave: 'Leave',
   leaveNamed: 'Leave {{name}}',

@@ -15,6 +15,7 @@ export const profile: typeof english = {
   languages: { en: 'English', es: 'Español' },
   theme: 'Tema',
   themes: { system: 'Automático', light: 'Claro', dark: 'Oscuro' },
+  notificationSettings: 'Ajustes de notificaciones',
   organizations: 'Tus organizaciones',
   leave: 'Salir',
   leaveNamed: 'Salir de {{name}}',

@@ -1,1 +1,5 @@
-export type ProfileParams = { Profile: undefined };
+export type ProfileParams = {
+  Profile: undefined;
+  SignedInDevices: undefined;
+  DataDeletion: undefined;
+};

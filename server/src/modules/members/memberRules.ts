@@ -1,10 +1,4 @@
-import {
-  isPermissionGranted,
-  listGrantedPermissions,
-  type MemberStatus,
-  type Permission,
-  type Role,
-} from '@gatefold/contract';
+import { hasPermission, holdsPermissions, type MemberStatus, type Role } from '@gatefold/contract';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { assertHoldsPermissions } from '../organization/grants';
@@ -19,12 +13,10 @@ export function canManageMember(
   status: MemberStatus,
   role: Role | undefined,
 ): boolean {
-  const requiredPermissions: Permission[] = [
-    status === 'invited' || status === 'pending' ? 'members:write' : 'members:admin',
-    ...listGrantedPermissions(role?.permissions ?? {}),
-  ];
-  return requiredPermissions.every(permission =>
-    isPermissionGranted(caller.permissions, permission),
+  const level = status === 'invited' || status === 'pending' ? 'write' : 'admin';
+  return (
+    hasPermission(caller, `members:${level}`) &&
+    holdsPermissions(caller.permissions, role?.permissions ?? {})
   );
 }
 

@@ -126,16 +126,13 @@ export function updateMember(
 /** Skips a member who is no longer pending, so a repeat has no effect. */
 export function approveMembers(
   context: MemberContext,
-  { memberIds, roleId }: RequestBody<'approveMembers'>,
+  { memberIds }: RequestBody<'approveMembers'>,
 ): Promise<void> {
   return changeMembers(context, async context => {
     for (const id of memberIds) {
       const member = await requireManageableMember(context, id);
       if (member.status === 'pending')
-        await applyMemberChanges(context, member, {
-          status: 'active',
-          roleId: member.roleId ?? roleId,
-        });
+        await applyMemberChanges(context, member, { status: 'active' });
     }
   });
 }

@@ -1,0 +1,182 @@
+import {
+  inviteMemberSchema,
+  type Member,
+  type RouteInput,
+  type UnitRelation,
+} from '@gatefold/contract';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@apptypes/navigation';
+import { Notice } from '@components/common';
+import { SelectField, TextField } from '@components/inputs';
+import { FormLayout, LoadedScreen } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useLocalization } from '@hooks/useLocalization';
+import { useSchemaForm, type SchemaForm } from '@hooks/useSchemaForm';
+import { useInviteMember, useMember, useUpdateMember } from '@services/members.service';
+import { showToast } from '@utils/showToast';
+import { LocationAssignmentsField, UnitAssignmentsField } from './AssignmentFields';
+import { getMemberName } from './memberAppearance';
+import { useRoleOptions } from './useRoleOptions';
+
+type MemberFieldsProps = { form: SchemaForm<RouteInput<'inviteMember'>['body']> };
+
+function ContactFields({ form }: MemberFieldsProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <>
+      <TextField
+        label={t('identity.fullName')}
+        kind="name"
+        icon="account-outline"
+        isOptional
+        {...form.bindField('fullName')}
+      />
+      <TextField
+        label={t('identity.email')}
+        hint={t('members.invitation.emailHint')}
+        kind="email"
+        icon="email-outline"
+        isOptional
+        {...form.bindField('email')}
+      />
+      <TextField
+        label={t('members.phone')}
+        kind="phone"
+        icon="phone-outline"
+        isOptional
+        {...form.bindField('phone')}
+      />
+    </>
+  );
+}
+
+function AccessFields({ form }: MemberFieldsProps): ReactElement {
+  const { t } = useLocalization();
+  const roleOptions = useRoleOptions().filter(option => option.isGrantable);
+  const getDefaultRelation = (roleId: string): UnitRelation =>
+    roleOptions.find(option => option.value === roleId)?.key === 'owner' ? 'owner' : 'tenant';
+
+  /** Units that were added before the first choice of a role take its default relation. */
+  function selectRole(roleId: string): void {
+    const { roleId: previousRoleId, units } = form.values;
+    form.setValue('roleId', roleId);
+    if (previousRoleId) return;
+    const relation = getDefaultRelation(roleId);
+    form.setValue(
+      'units',
+      units?.map(unit => (unit.relation === 'tenant' ? { ...unit, relation } : unit)),
+    );
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('members.role')}
+        icon="shield-account-outline"
+        options={roleOptions}
+        {...form.bindField('roleId')}
+        onChange={selectRole}
+      />
+      <UnitAssignmentsField
+        defaultRelation={getDefaultRelation(form.values.roleId)}
+        {...form.bindField('units')}
+      />
+      <LocationAssignmentsField {...form.bindField('locationIds')} />
+    </>
+  );
+}
+
+export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): ReactElement {
+  const { t } = useLocalization();
+  const { replace } = useAppNavigation();
+  const inviteMember = useInviteMember();
+  const unitId = route.params?.unitId;
+  const form = useSchemaForm({
+    schema: inviteMemberSchema,
+    defaultValues: {
+      fullName: '',
+      email: '',
+      phone: '',
+      roleId: '',
+      units: unitId ? [{ unitId, relation: 'tenant' }] : [],
+      locationIds: [],
+    },
+    async onSubmit(values, id) {
+      const { email } = await inviteMember({ body: { ...values, id } });
+      showToast(t(email ? 'members.invitation.sent' : 'members.invitation.created'));
+      replace('MemberDetail', { memberId: id });
+    },
+  });
+
+  return (
+    <FormLayout
+      title={t('members.invitation.title')}
+      form={form}
+      submitLabel={t(form.values.email ? 'members.invitation.send' : 'members.invitation.create')}
+    >
+      <ContactFields form={form} />
+      <AccessFields form={form} />
+    </FormLayout>
+  );
+}
+
+function EditMemberForm({ member }: { member: Member }): ReactElement {
+  const { t } = useLocalization();
+  const { goBack } = useAppNavigation();
+  const updateMember = useUpdateMember();
+  const { id, fullName, email, phone, units, joinNote } = member;
+  const isInvited = member.status === 'invited';
+  const isPending = member.status === 'pending';
+  const name = getMemberName(member, t);
+  const form = useSchemaForm({
+    schema: inviteMemberSchema,
+    defaultValues: {
+      ...(isInvited && { fullName, email, phone }),
+      roleId: member.roleId ?? '',
+      units,
+      locationIds: member.locations.map(location => location.locationId),
+    },
+    async onSubmit({ roleId, units, locationIds, ...contact }) {
+      await updateMember({
+        params: { id },
+        body: {
+          roleId,
+          units,
+          locationIds,
+          ...(isInvited && contact),
+          ...(isPending && { status: 'active' }),
+        },
+      });
+      showToast(isPending ? t('members.activated', { name }) : t('common.saved'));
+      goBack();
+    },
+  });
+
+  return (
+    <FormLayout
+      title={t(isPending ? 'members.approveTitle' : 'members.editTitle')}
+      subtitle={name}
+      form={form}
+      submitLabel={isPending ? t('members.approve') : undefined}
+    >
+      {joinNote ? <Notice icon="message-text-outline" message={joinNote} /> : null}
+      {isInvited && (
+        <>
+          <Notice message={t('members.invitation.editHint')} />
+          <ContactFields form={form} />
+        </>
+      )}
+      <AccessFields form={form} />
+    </FormLayout>
+  );
+}
+
+export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactElement {
+  const { t } = useLocalization();
+  const query = useMember({ params: { id: route.params.memberId } });
+  return (
+    <LoadedScreen title={t('members.editTitle')} query={query}>
+      {member => <EditMemberForm member={member} />}
+    </LoadedScreen>
+  );
+}
