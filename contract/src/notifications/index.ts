@@ -1,1 +1,2 @@
+export * from './muting';
 export * from './notifications.contract';

@@ -1,1 +1,2 @@
 export * from './sos.contract';
+export * from './sos.schemas';

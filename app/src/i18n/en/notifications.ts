@@ -1,3 +1,26 @@
 export const notifications = {
+  title: 'Notifications',
+  all: 'All',
+  unread: 'Unread',
+  new: 'New',
+  markAllRead: 'Mark all as read',
+  empty: 'You are up to date. Anything new for you appears here.',
+  closeBanner: 'Hide notification',
+  unknownTitle: 'New notification',
+  unknownBody: 'Update Gatefold to read it.',
+  denied: 'Notifications are off on this device, so you can miss visitors and emergencies.',
+  allow: 'Allow',
   browserPermissionHint: 'Allow it in this site’s settings, next to your browser’s address bar.',
+  settingsTitle: 'Notification settings',
+  alwaysOn: 'SOS alerts and gate requests',
+  alwaysOnHint: 'Always on, because someone is waiting for an answer.',
+  modulesHeading: 'Notify me about',
+  modulesHint: 'What you turn off still reaches your inbox, with no banner or sound.',
+  channels: { general: 'Notifications', sos: 'SOS alerts' },
+  limits: {
+    android:
+      'Gatefold stays connected in the background to notify you. Android shows a small permanent notice for that.',
+    ios: 'An iPhone receives notifications only while Gatefold is open. The rest arrive when you open it. SOS alerts also go by SMS to the on-duty phone.',
+    browser: 'In a browser, notifications arrive only while Gatefold is open in a tab.',
+  },
 };

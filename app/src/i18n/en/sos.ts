@@ -1,1 +1,216 @@
-export const sos = {};
+export const sos = {
+  ownAlerts: 'Your alerts',
+  noOwnAlerts: 'You have not sent any alerts.',
+  testLabel: 'TEST',
+  testNotice: 'This is a test alert. It sends no SMS and sounds no alarm.',
+  lateDelivery: 'Delayed by {{duration}}. Triggered: {{triggerTime}}. Received: {{receiptTime}}.',
+  card: {
+    title: 'Emergency',
+    hint: 'Alert security now.',
+    buttonHint: 'Alert security now. Volume Down is on.',
+    countdownHint: 'Tap to alert security and share your location. You have 5 seconds to cancel.',
+    activeHint: 'Your SOS is active. Tap to follow it.',
+  },
+  phases: {
+    countdown: { title: 'Sending SOS', message: 'Cancel now if you pressed by mistake.' },
+    queued: {
+      title: 'Not yet delivered',
+      message: 'We keep trying every 10 seconds. Call for help if you can.',
+    },
+    rejected: {
+      title: 'SOS not delivered',
+      message: 'Your alert was not accepted. Call for help now.',
+    },
+    open: { title: 'Alert sent', message: 'Waiting for someone to respond' },
+    acknowledged: { title: 'Alert sent', message: '{{name}} has seen your alert' },
+    en_route: { title: 'Alert sent', message: '{{name}} is on the way' },
+    resolved: { title: 'Alert resolved', message: 'Your location is no longer shared.' },
+    cancelled: { title: 'Alert cancelled', message: 'Your location is no longer shared.' },
+  },
+  statuses: {
+    open: 'Open',
+    acknowledged: 'Acknowledged',
+    en_route: 'On the way',
+    resolved: 'Resolved',
+    cancelled: 'Cancelled',
+  },
+  triggers: { button: 'Phone button', screen: 'From the app' },
+  timeline: {
+    delivered: 'Delivered',
+    triggeredAt: 'triggered at {{time}}',
+    reopened: 'Sent again',
+  },
+  position: {
+    title: 'Your location',
+    sharing: 'Sharing your location',
+    live: 'Live',
+    queued: 'It goes out with the alert.',
+    searching: 'Still searching. It is sent as soon as it is found.',
+    unavailable: 'Location unavailable',
+    deniedHint: 'Allow location so that security can find you.',
+    accuracyAndAge: 'Within {{distance}} · updated {{time}}',
+    age: 'Updated {{time}}',
+    map: 'Map with the position of the alert',
+  },
+  coverage: {
+    nobody: 'Nobody else here can receive SOS alerts in the app. Call for help now.',
+    administrationOnly:
+      'There is no security staff in the app. Only the administration was alerted.',
+    noSms: 'No SMS was sent: no on-duty phone is set up to receive it.',
+  },
+  cancel: {
+    falseAlarm: 'Cancel: false alarm',
+    test: 'End the test',
+    title: 'Cancel your alert?',
+    message: 'Your location stops being shared. Security may still check that you are safe.',
+    queued: 'Security is told as soon as you have a connection.',
+  },
+  actions: {
+    acknowledge: 'Acknowledge',
+    enRoute: 'On the way',
+    resolve: 'Resolve',
+    dismiss: 'Dismiss',
+    reassign: 'Reassign',
+    openIncident: 'Open an incident',
+    repeat: 'Alert security again',
+    callSecurity: 'Call security',
+    callNumber: 'Call {{number}}',
+    callSender: 'Call {{name}}',
+  },
+  alarm: {
+    view: 'View alert',
+    silence: 'Silence the alarm',
+    more_one: '{{count}} more alert',
+    more_other: '{{count}} more alerts',
+  },
+  console: {
+    title: 'SOS console',
+    figure: 'SOS alerts',
+    openCount_one: '{{count}} open alert',
+    openCount_other: '{{count}} open alerts',
+    connection: { connected: 'live', connecting: 'connecting', disconnected: 'not live' },
+    disconnected: 'The live connection is down. Checking for alerts every 15 seconds.',
+    emptyTitle: 'All clear',
+    emptyMessage: 'A new alert appears here at once and sounds the alarm.',
+    noOnDutyPhone: 'There is no on-duty phone, so alerts send no SMS.',
+    recent: 'Last 7 days',
+    ownEmergency: 'Need help yourself?',
+  },
+  statistics: { alerts: 'Alerts', responseTime: 'To respond', responders: 'Responders' },
+  resolve: {
+    title: 'Resolve alert',
+    note: 'What happened?',
+    noteHint: 'The sender can read this note.',
+  },
+  detail: {
+    title: 'SOS alert',
+    phone: 'Phone',
+    coordinates: 'Coordinates',
+    responder: 'Responder',
+    responseTime: 'Response time',
+    alertedCount: 'People alerted',
+    sms: 'On-duty SMS',
+  },
+  smsStatuses: {
+    pending: 'Not sent yet',
+    sent: 'Sent',
+    unavailable: 'Not set up',
+    skipped: 'Not needed',
+  },
+  history: {
+    title: 'SOS history',
+    empty: 'No alerts here. Each one is kept with its response time.',
+    responseTime: 'answered in {{duration}}',
+  },
+  settings: {
+    title: 'SOS settings',
+    summary: 'Permissions and test alert',
+    explanationLabel: 'How it works',
+    volumeButton: {
+      title: 'Ask for help without unlocking',
+      explanation:
+        'Use the Volume Down button to alert security at once and share your location. The phone vibrates and makes no sound.',
+      toggle: 'SOS with Volume Down',
+      on: 'Volume Down is on',
+      off: 'Volume Down is off',
+      limit:
+        'The screen must be lit, even if it stays locked. If it is dark, press the power button first. It does not work while the phone is ringing.',
+    },
+    appIntent: {
+      title: 'Ask for help with a shortcut',
+      explanation:
+        'In iPhone Settings, assign Gatefold’s “Send SOS” shortcut to the Action Button or to Back Tap. You can also ask Siri. It alerts security at once.',
+      toggle: 'SOS shortcut',
+      on: 'The shortcut is on',
+      off: 'The shortcut is off',
+      limit:
+        'An iPhone does not let apps use the volume buttons. The shortcut opens Gatefold, so you must unlock the phone.',
+    },
+    unsupported: {
+      title: 'Use the red SOS button',
+      explanation:
+        'It is on Home and gives you 5 seconds to cancel. The Android app can also alert with Volume Down, and an iPhone with iOS 16 or later with a shortcut.',
+    },
+    service: 'Accessibility service',
+    serviceOn: 'On',
+    serviceOff: 'Off',
+    serviceHint:
+      'Turn on Gatefold in the accessibility settings. If it is greyed out, first choose “Allow restricted settings” in Gatefold’s app info.',
+    openSystemSettings: 'Open accessibility settings',
+    pattern: 'How to press',
+    patterns: { triplePress: '3 presses in 2 s', longPress: 'Hold for 2 s' },
+    organization: 'Send the alert to',
+    consent: {
+      title: 'Allow the accessibility service?',
+      message:
+        'Gatefold uses Android’s accessibility service only to notice your Volume Down presses, also when the app is closed. It does not read your screen or what you type, and it does not store or share your presses.\n\nWhen you trigger an SOS, your name, phone number, {{term.unit}} and location go to security and the administration. Your location is shared in the background until the alert ends.',
+      agree: 'I agree',
+    },
+    permissions: 'What SOS needs',
+    granted: 'Ready',
+    sendTest: 'Send a test alert',
+  },
+  permissions: {
+    notifications: { title: 'Notifications', reason: 'To show whether your alert arrived' },
+    location: { title: 'Precise location', reason: 'So that security can find you' },
+    backgroundLocation: {
+      title: 'Location all the time',
+      reason: 'To find you while the phone is locked',
+    },
+    batteryExemption: {
+      title: 'No battery limits',
+      reason: 'So that the phone does not hold the alert back',
+    },
+  },
+  errors: {
+    sos_already_acknowledged: '{{name}} is already responding to this alert.',
+    sos_closed: 'This alert is already closed.',
+    sos_responder_invalid: 'Choose someone who responds to alerts and did not send this one.',
+  },
+  notifications: {
+    raised: { title: 'SOS: {{sender}}', body: 'Needs help now.' },
+    reopened: { title: 'SOS again: {{sender}}', body: 'Still needs help.' },
+    escalated: {
+      title: 'Unanswered SOS: {{sender}}',
+      body: 'Nobody has acknowledged this alert yet.',
+    },
+    reassigned: { title: 'An SOS was assigned to you', body: '{{sender}} needs help.' },
+    cancelled: {
+      title: 'SOS cancelled: {{sender}}',
+      body: 'The sender cancelled it as a false alarm. Check that they are safe.',
+    },
+    test_raised: {
+      title: 'Test alert: {{sender}}',
+      body: 'This is only a test. Nobody needs help.',
+    },
+    no_responder: {
+      title: 'An SOS reached no security staff',
+      body: '{{sender}} asked for help. Give a member the Security or Supervisor role.',
+    },
+    no_on_duty_phone: {
+      title: 'An SOS sent no SMS',
+      body: '{{sender}} asked for help. Add an on-duty phone in Settings.',
+    },
+  },
+  audit: { reassigned: 'Assigned an SOS alert to {{subject}}' },
+};

@@ -1,12 +1,12 @@
 import type { ServerModule } from '../serverModule';
-import { listNotifications } from './notifications.repository';
+import { notificationsHandlers } from './notifications.handlers';
+import { countUnreadNotifications, deleteMemberNotifications } from './notifications.repository';
 import { pushJob } from './notifications.service';
 
 export const notificationsModule: ServerModule<'notifications'> = {
   key: 'notifications',
-  handlers: {
-    listNotifications: ({ query }, { database, userId }) =>
-      listNotifications(database, userId, query),
-  },
+  handlers: notificationsHandlers,
   jobs: [pushJob],
+  getHomeSummary: async context => ({ unreadCount: await countUnreadNotifications(context) }),
+  erasePersonalData: deleteMemberNotifications,
 };

@@ -1,4 +1,4 @@
-import type { MessageParams, NotificationType } from '@gatefold/contract';
+import { getMutingModule, type MessageParams, type NotificationType } from '@gatefold/contract';
 import * as z from 'zod';
 import type { OrganizationContext } from '../../context';
 import { insertRows } from '../../database/queries';
@@ -6,6 +6,7 @@ import { defineJob } from '../../jobs/defineJob';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 import { splitIntoChunks } from '../../utils/collections';
 import { createId } from '../../utils/ids';
+import { listMutingUserIds } from './mutes.repository';
 import { findNotification } from './notifications.repository';
 import { listRecipients, type Audience, type Recipient } from './recipients.repository';
 
@@ -43,6 +44,11 @@ export async function notifyMembers(
 ): Promise<Recipient[]> {
   const recipients = await listRecipients(context, audience);
   const userIds = recipients.map(recipient => recipient.userId);
+  const module = getMutingModule(input.type);
+  const mutingUserIds = new Set(
+    module && (await listMutingUserIds(context.database, userIds, module)),
+  );
+  const pushedUserIds = userIds.filter(userId => !mutingUserIds.has(userId));
   const notification = {
     ...input,
     id: createId(),
@@ -54,12 +60,12 @@ export async function notifyMembers(
   await insertRows(
     context.database,
     'notifications',
-    userIds.map(userId => ({ ...notification, userId })),
+    userIds.map(userId => ({ ...notification, userId, isMuted: mutingUserIds.has(userId) })),
   );
   await enqueueJobs(
     context,
     pushJob,
-    splitIntoChunks(userIds, PUSH_CHUNK_SIZE).map(chunk => ({
+    splitIntoChunks(pushedUserIds, PUSH_CHUNK_SIZE).map(chunk => ({
       notificationId: notification.id,
       userIds: chunk,
     })),

@@ -1,4 +1,5 @@
-import type { NotificationType } from '@gatefold/contract';
+import type { ModuleKey, NotificationType } from '@gatefold/contract';
+import type { Generated } from 'kysely';
 
 export type NotificationsTables = {
   notifications: {
@@ -10,7 +11,10 @@ export type NotificationsTables = {
     subjectMemberId: string | null;
     /** `MessageParams` as JSON. */
     params: string;
+    /** The user had muted its module, so it was not pushed. */
+    isMuted: Generated<boolean>;
     readAt: Date | null;
     createdAt: Date;
   };
+  notificationMutes: { userId: string; module: ModuleKey };
 };

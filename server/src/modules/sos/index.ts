@@ -1,3 +1,41 @@
+import { hasPermission } from '@gatefold/contract';
 import type { ServerModule } from '../serverModule';
+import { sosHandlers } from './sos.handlers';
+import { escalationJob, smsJob, testExpiryJob } from './sos.jobs';
+import { countConsoleAlerts, lockActiveAlerts, updateAlerts } from './sosAlerts.repository';
+import { discardAlert } from './sosChanges';
+import { dispatchAlert } from './sosDispatch.service';
 
-export const sosModule: ServerModule<'sos'> = { key: 'sos', handlers: {} };
+export const sosModule: ServerModule<'sos'> = {
+  key: 'sos',
+  handlers: sosHandlers,
+  jobs: [smsJob, escalationJob, testExpiryJob],
+
+  getHomeSummary: async context =>
+    hasPermission(context.member, 'sos:read')
+      ? { consoleAlertCount: await countConsoleAlerts(context) }
+      : undefined,
+
+  // The sender must not keep waiting for a responder who has lost access.
+  async handleMemberDeactivation(context, memberId) {
+    for (const alert of await lockActiveAlerts(context, 'responderId', memberId))
+      await dispatchAlert(context, alert.id);
+  },
+
+  async erasePersonalData(context, memberId) {
+    await updateAlerts(
+      context,
+      { memberId },
+      {
+        lat: null,
+        lng: null,
+        accuracyM: null,
+        lastLocationAt: null,
+        unitId: null,
+        resolvedNote: null,
+      },
+    );
+    for (const alert of await lockActiveAlerts(context, 'memberId', memberId))
+      await discardAlert(context, alert.id);
+  },
+};

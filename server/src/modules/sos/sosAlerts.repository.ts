@@ -1,0 +1,135 @@
+import { addMilliseconds, DAY_MS, hasPermission, type Page } from '@gatefold/contract';
+import type { Insertable } from 'kysely';
+import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
+import { paginate } from '../../database/paginate';
+import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import type { RequestQuery } from '../serverModule';
+import type { SosAlertRow, StoredSosAlert } from './sos.tables';
+
+const RECENT_PERIOD_MS = 7 * DAY_MS;
+
+const getRecentPeriodStart = ({ clock }: OrganizationContext): Date =>
+  addMilliseconds(clock.now(), -RECENT_PERIOD_MS);
+
+function selectAlerts({ database, organizationId }: OrganizationScope) {
+  return database
+    .selectFrom('sosAlerts')
+    .leftJoin('members as senders', 'senders.id', 'sosAlerts.memberId')
+    .leftJoin('members as responders', 'responders.id', 'sosAlerts.responderId')
+    .leftJoin('units', 'units.id', 'sosAlerts.unitId')
+    .selectAll('sosAlerts')
+    .select([
+      'senders.fullName as memberName',
+      'senders.phone as memberPhone',
+      'responders.fullName as responderName',
+      'units.label as unitLabel',
+    ])
+    .where('sosAlerts.organizationId', '=', organizationId);
+}
+
+/** Own alerts; with `sos:read` also the console and the last seven days; with `sos:admin` all. */
+function selectReadableAlerts(context: MemberContext) {
+  const { member } = context;
+  const query = selectAlerts(context);
+  if (hasPermission(member, 'sos:admin')) return query;
+  if (!hasPermission(member, 'sos:read')) return query.where('sosAlerts.memberId', '=', member.id);
+  return query.where(expression =>
+    expression.or([
+      expression('sosAlerts.memberId', '=', member.id),
+      expression('sosAlerts.isOnConsole', '=', true),
+      expression('sosAlerts.closedAt', '>=', getRecentPeriodStart(context)),
+    ]),
+  );
+}
+
+export function listReadableAlerts(
+  context: MemberContext,
+  filter: RequestQuery<'listSosAlerts'>,
+): Promise<Page<StoredSosAlert>> {
+  const { view, status } = filter;
+  let query = selectReadableAlerts(context);
+  if (view === 'own') query = query.where('sosAlerts.memberId', '=', context.member.id);
+  else if (view) query = query.where('sosAlerts.isOnConsole', '=', view === 'console');
+  if (view === 'recent')
+    query = query.where('sosAlerts.createdAt', '>=', getRecentPeriodStart(context));
+  if (status) query = query.where('sosAlerts.status', '=', status);
+  return paginate(query, filter, 'desc', {
+    'sosAlerts.createdAt': 'instant',
+    'sosAlerts.id': 'id',
+  });
+}
+
+export function findReadableAlert(
+  context: MemberContext,
+  triggerId: string,
+): Promise<StoredSosAlert | undefined> {
+  return selectReadableAlerts(context)
+    .innerJoin('sosTriggers', 'sosTriggers.alertId', 'sosAlerts.id')
+    .where('sosTriggers.id', '=', triggerId)
+    .executeTakeFirst();
+}
+
+export function findAlert(
+  scope: OrganizationScope,
+  id: string,
+): Promise<StoredSosAlert | undefined> {
+  return selectAlerts(scope).where('sosAlerts.id', '=', id).executeTakeFirst();
+}
+
+function selectAlertRows({ database, organizationId }: OrganizationScope) {
+  return database.selectFrom('sosAlerts').where('organizationId', '=', organizationId);
+}
+
+export function lockAlert(scope: OrganizationScope, id: string): Promise<SosAlertRow | undefined> {
+  return selectAlertRows(scope).selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
+export function lockActiveAlerts(
+  scope: OrganizationScope,
+  memberColumn: 'memberId' | 'responderId',
+  memberId: string,
+): Promise<SosAlertRow[]> {
+  return selectAlertRows(scope)
+    .selectAll()
+    .where(memberColumn, '=', memberId)
+    .where('closedAt', 'is', null)
+    .forUpdate()
+    .execute();
+}
+
+export function countConsoleAlerts(scope: OrganizationScope): Promise<number> {
+  return countRowsUpToLimit(scope.database, selectAlertRows(scope).where('isOnConsole', '=', true));
+}
+
+export async function summarizeRecentAlerts(
+  context: OrganizationContext,
+): Promise<{ alertCount: number; averageResponseTimeMs: number | null }> {
+  const { alertCount, average } = await selectAlertRows(context)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('alertCount'),
+      fn.avg<number | null>('responseTimeMs').as('average'),
+    ])
+    .where('createdAt', '>=', getRecentPeriodStart(context))
+    .where('isTest', '=', false)
+    .executeTakeFirstOrThrow();
+  return { alertCount, averageResponseTimeMs: average === null ? null : Math.round(average) };
+}
+
+export function insertAlert(
+  { database, organizationId }: OrganizationScope,
+  alert: Omit<Insertable<SosAlertRow>, 'organizationId'>,
+): Promise<void> {
+  return insertRows(database, 'sosAlerts', [{ ...alert, organizationId }]);
+}
+
+export async function updateAlerts(
+  { database, organizationId }: OrganizationScope,
+  filter: { id: string } | { memberId: string },
+  changes: Partial<SosAlertRow>,
+): Promise<void> {
+  await database
+    .updateTable('sosAlerts')
+    .set(expression => ({ ...changes, version: expression('version', '+', 1) }))
+    .where(expression => expression.and({ ...filter, organizationId }))
+    .execute();
+}

@@ -1,0 +1,126 @@
+import { isActiveSosStatus, SECOND_MS } from '@gatefold/contract';
+import type { MemberContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { listMemberUnits } from '../members/memberLinks.repository';
+import type { RequestBody } from '../serverModule';
+import type { StoredSosAlert } from './sos.tables';
+import { lockOwnAlert } from './sosAccess';
+import { findReadableAlert, insertAlert, lockActiveAlerts } from './sosAlerts.repository';
+import { applyAlertChanges, getAlert } from './sosChanges';
+import { dispatchAlert } from './sosDispatch.service';
+import { notifyAboutAlert } from './sosMessages';
+import { requireActiveAlert } from './sosResponder.service';
+import { buildPositionChanges, isWithinMergeWindow, resolveReportedTime } from './sosRules';
+import {
+  deleteEarlyCancellation,
+  insertEarlyCancellation,
+  insertTrigger,
+  lockSender,
+} from './sosSenders.repository';
+
+const SMS_POSITION_DELAY_MS = 4 * SECOND_MS;
+
+type Trigger = RequestBody<'createSosAlert'>;
+
+async function createAlert(context: MemberContext, id: string, trigger: Trigger): Promise<void> {
+  const now = context.clock.now();
+  const triggeredAt = resolveReportedTime(trigger.triggeredAt, now);
+  const [unit] = await listMemberUnits(context, context.member.id);
+  await insertAlert(context, {
+    ...buildPositionChanges(null, trigger, now),
+    id,
+    version: 0,
+    memberId: context.member.id,
+    unitId: unit?.unitId,
+    trigger: trigger.trigger,
+    isTest: trigger.isTest ?? false,
+    status: 'open',
+    isOnConsole: true,
+    triggeredAt,
+    lastTriggeredAt: triggeredAt,
+    createdAt: now,
+    openedAt: now,
+    responderCount: 0,
+    hasSecurityStaff: false,
+    smsStatus: 'skipped',
+    dispatchCount: 0,
+    escalationCount: 0,
+  });
+}
+
+/** A real alert stays on the console, because the sender may have been forced to cancel it. */
+async function markAlertCancelled(
+  context: MemberContext,
+  { id, isTest }: { id: string; isTest: boolean },
+): Promise<StoredSosAlert> {
+  const alert = await applyAlertChanges(context, id, {
+    status: 'cancelled',
+    closedAt: context.clock.now(),
+    isOnConsole: !isTest,
+  });
+  if (!isTest) await notifyAboutAlert(context, alert, 'sos.cancelled');
+  return alert;
+}
+
+/** Creates an alert, or merges the trigger into the sender's active alert with the same `isTest`. */
+export function raiseAlert(
+  memberContext: MemberContext,
+  triggerId: string,
+  body: Trigger,
+): Promise<StoredSosAlert> {
+  const trigger = { ...body, locatedAt: body.locatedAt ?? body.triggeredAt };
+  const { isTest = false } = trigger;
+  const smsDelayMs = trigger.isLocating ? SMS_POSITION_DELAY_MS : 0;
+
+  return runInTransaction(memberContext, async context => {
+    await lockSender(context);
+    const activeAlerts = await lockActiveAlerts(context, 'memberId', context.member.id);
+    const activeAlert = activeAlerts.find(alert => alert.isTest === isTest);
+    const id = activeAlert?.id ?? triggerId;
+    if (!activeAlert) await createAlert(context, id, trigger);
+    await insertTrigger(context, triggerId, id);
+
+    if (await deleteEarlyCancellation(context, triggerId))
+      return markAlertCancelled(context, { id, isTest });
+    if (!activeAlert) return dispatchAlert(context, id, { smsDelayMs });
+
+    const now = context.clock.now();
+    const lastTriggeredAt = resolveReportedTime(trigger.triggeredAt, now);
+    const changes = buildPositionChanges(activeAlert.lastLocationAt, trigger, now);
+    return isWithinMergeWindow(activeAlert, lastTriggeredAt, now)
+      ? applyAlertChanges(context, id, changes)
+      : dispatchAlert(context, id, { smsDelayMs, changes: { ...changes, lastTriggeredAt } });
+  });
+}
+
+/** An unknown `triggerId` gives 404 and is remembered, in case the request overtook its trigger. */
+export async function cancelAlert(
+  memberContext: MemberContext,
+  triggerId: string,
+): Promise<StoredSosAlert> {
+  await runInTransaction(memberContext, async context => {
+    await lockSender(context);
+    if (!(await findReadableAlert(context, triggerId)))
+      await insertEarlyCancellation(context, triggerId);
+  });
+  return runInTransaction(memberContext, async context => {
+    await lockSender(context);
+    const alert = await lockOwnAlert(context, triggerId);
+    if (alert.status === 'cancelled') return getAlert(context, alert.id);
+    requireActiveAlert(alert);
+    return markAlertCancelled(context, alert);
+  });
+}
+
+export function updatePosition(
+  memberContext: MemberContext,
+  triggerId: string,
+  position: RequestBody<'updateSosPosition'>,
+): Promise<StoredSosAlert> {
+  return runInTransaction(memberContext, async context => {
+    const { id, status, lastLocationAt } = await lockOwnAlert(context, triggerId);
+    if (!isActiveSosStatus(status)) return getAlert(context, id);
+    const changes = buildPositionChanges(lastLocationAt, position, context.clock.now());
+    return applyAlertChanges(context, id, changes);
+  });
+}
