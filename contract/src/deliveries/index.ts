@@ -1,1 +1,2 @@
 export * from './deliveries.contract';
+export * from './deliveries.schemas';

@@ -1,1 +1,5 @@
-export type DeliveriesParams = Record<never, never>;
+export type DeliveriesParams = {
+  Deliveries: undefined;
+  DeliveryForm: undefined;
+  DeliveryDetail: { deliveryId: string };
+};

@@ -1,10 +1,4 @@
-import {
-  addMilliseconds,
-  DAY_MS,
-  hasPermission,
-  type PermissionKey,
-  type PhotoSize,
-} from '@gatefold/contract';
+import { addMilliseconds, DAY_MS, type PermissionKey, type PhotoSize } from '@gatefold/contract';
 import type {
   MemberContext,
   OrganizationContext,
@@ -15,6 +9,7 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 import { createId } from '../../utils/ids';
+import { canReadModuleRecord } from '../recordAccess';
 import { encodePhoto } from './encodePhoto';
 import { deletePhotoFilesJob, getPhotoFileKey } from './photoFiles';
 import {
@@ -59,17 +54,6 @@ export async function storePhoto(context: MemberContext, bytes: Buffer): Promise
 async function canReadPhoto(context: MemberContext, photo: PhotoRow): Promise<boolean> {
   if (!photo.module || !photo.recordId) return photo.uploaderMemberId === context.member.id;
   return canReadModuleRecord(context, photo.module, photo.recordId);
-}
-
-/** Requires the module to be enabled, its `read` permission, and its `canReadRecord` hook to agree. */
-export async function canReadModuleRecord(
-  context: MemberContext,
-  module: PermissionKey,
-  recordId: string,
-): Promise<boolean> {
-  if (!hasPermission(context.member, `${module}:read`)) return false;
-  const serverModule = context.modules.find(({ key }) => key === module);
-  return (await serverModule?.canReadRecord?.(context, recordId)) ?? false;
 }
 
 export async function readPhoto(
@@ -160,6 +144,13 @@ export async function deletePhotos(
   await runInTransaction(context, async transaction =>
     deleteLockedPhotos(transaction, await lockPhotos(transaction, photoIds)),
   );
+}
+
+export async function deleteEntryPhotos(
+  context: OrganizationContext,
+  entryIds: readonly string[],
+): Promise<void> {
+  await deletePhotos(context, [...(await listPhotoIds(context, entryIds)).values()].flat());
 }
 
 /** Deletes the photos that the member attached to records of `module`, or with null, left unattached. */
