@@ -1,1 +1,42 @@
-export async function seedVendors(): Promise<void> {}
+import type { SampleContext } from './sampleContext';
+
+const PLUMBER = {
+  name: 'Herrera Plumbing',
+  serviceType: 'Plumbing',
+  contactName: 'Pablo Herrera',
+  contactPhone: '+12025550171',
+  contactEmail: 'service@herrera.example',
+  notes: 'Takes emergency calls at night.',
+};
+
+const OTHER_VENDORS = [
+  {
+    name: 'Cumbre Elevators',
+    serviceType: 'Elevators',
+    contactName: 'Nora Beltrán',
+    contactPhone: '+12025550172',
+  },
+  {
+    name: 'Verde Vivo',
+    serviceType: 'Gardening',
+    contactName: 'Julián Paz',
+    contactPhone: '+12025550173',
+  },
+  { name: 'Azul Pool Care', serviceType: 'Pool cleaning', contactPhone: '+12025550174' },
+];
+
+export async function seedVendors({ members, facility }: SampleContext): Promise<void> {
+  const { admin, vendor } = members;
+  const plumber = await admin.call('createVendor', { body: PLUMBER });
+  await admin.call('linkVendorMember', { params: { id: plumber.id, memberId: vendor.memberId } });
+  for (const body of OTHER_VENDORS) await admin.call('createVendor', { body });
+
+  const painter = await admin.call('createVendor', {
+    body: { name: 'Colorín Painters', serviceType: 'Painting' },
+  });
+  await admin.call('setVendorArchived', { params: { id: painter.id }, body: { isArchived: true } });
+
+  await facility.admin.call('createVendor', {
+    body: { name: 'Polar Refrigeration', serviceType: 'Cold rooms', contactPhone: '+12025550175' },
+  });
+}

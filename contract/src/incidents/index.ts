@@ -1,1 +1,2 @@
 export * from './incidents.contract';
+export * from './incidents.schemas';

@@ -1,1 +1,2 @@
 export * from './vendors.contract';
+export * from './vendors.schemas';

@@ -1,3 +1,50 @@
 import type { incidents as english } from '../en/incidents';
 
-export const incidents: typeof english = {};
+const body = '{{summary}}';
+
+export const incidents: typeof english = {
+  incident: 'Incidente',
+  empty: 'No hay incidentes aquí. Reporta lo que seguridad deba saber.',
+  openFigure: 'Incidentes abiertos',
+  report: 'Reportar incidente',
+  sendReport: 'Enviar reporte',
+  reported: 'Incidente reportado',
+  emergencyHint: 'Si alguien está en peligro ahora, usa SOS.',
+  category: 'Categoría',
+  severity: 'Gravedad',
+  description: '¿Qué pasó?',
+  descriptionHint: 'Cuándo, dónde exactamente y quién estuvo',
+  fromSosAlert: 'Abierto desde una alerta SOS',
+  fromRound: 'Abierto durante una ronda',
+  checkpoint: 'Punto de control {{number}}',
+  map: 'Mapa del lugar del incidente',
+  close: 'Cerrar incidente',
+  resolution: 'Resolución',
+  reopen: 'Reabrir incidente',
+  reopened: 'Reabierto',
+  filters: { open: 'Abiertos', closed: 'Cerrados' },
+  statuses: { open: 'Abierto', closed: 'Cerrado' },
+  severities: { low: 'Baja', medium: 'Media', high: 'Alta', critical: 'Crítica' },
+  categories: {
+    suspicious_activity: 'Actividad sospechosa',
+    theft: 'Robo',
+    damage: 'Daños',
+    noise: 'Ruido',
+    parking: 'Estacionamiento',
+    accident: 'Accidente',
+    medical: 'Salud',
+    fire: 'Incendio',
+    other: 'Otro',
+  },
+  notifications: {
+    reported: { title: 'Nuevo incidente', body },
+    reported_severe: { title: 'Incidente grave', body },
+    commented: { title: 'Nuevo comentario en un incidente', body },
+    closed: { title: 'Incidente cerrado', body },
+    reopened: { title: 'Incidente reabierto', body },
+  },
+  audit: {
+    closed: 'Cerró un incidente que reportó {{subject}}',
+    reopened: 'Reabrió un incidente que reportó {{subject}}',
+  },
+};

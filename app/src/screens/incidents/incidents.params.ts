@@ -1,4 +1,5 @@
 export type IncidentsParams = {
+  Incidents: undefined;
   IncidentForm:
     | {
         sosAlertId?: string;
@@ -8,4 +9,5 @@ export type IncidentsParams = {
         lng?: string;
       }
     | undefined;
+  IncidentDetail: { incidentId: string };
 };

@@ -1,1 +1,5 @@
-export type MaintenanceParams = Record<never, never>;
+export type MaintenanceParams = {
+  Tickets: undefined;
+  TicketForm: undefined;
+  TicketDetail: { ticketId: string };
+};

@@ -1,3 +1,19 @@
 import type { AppModule } from '@apptypes/appModule';
+import { VendorDetailScreen } from './VendorDetailScreen';
+import { VendorFormScreen } from './VendorFormScreen';
+import type { VendorsParams } from './vendors.params';
+import { VendorsScreen } from './VendorsScreen';
 
-export const vendorsModule: AppModule = { key: 'vendors', screens: {} };
+export const vendorsModule: AppModule<VendorsParams> = {
+  key: 'vendors',
+  mainScreen: 'Vendors',
+  screens: {
+    Vendors: { component: VendorsScreen, path: 'vendors', access: ['vendors:read'] },
+    VendorForm: { component: VendorFormScreen, path: 'vendors/form', access: ['vendors:write'] },
+    VendorDetail: {
+      component: VendorDetailScreen,
+      path: 'vendors/:vendorId',
+      access: ['vendors:read'],
+    },
+  },
+};

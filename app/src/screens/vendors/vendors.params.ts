@@ -1,1 +1,5 @@
-export type VendorsParams = Record<never, never>;
+export type VendorsParams = {
+  Vendors: undefined;
+  VendorForm: { vendorId?: string } | undefined;
+  VendorDetail: { vendorId: string };
+};

@@ -1,0 +1,4 @@
+export * from './ReportCard';
+export * from './ReportDescription';
+export * from './ReportTimeline';
+export * from './TimelineNoteButton';

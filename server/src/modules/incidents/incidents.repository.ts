@@ -1,0 +1,108 @@
+import { hasPermission, type IncidentRecord, type Page } from '@gatefold/contract';
+import type { Insertable, Updateable } from 'kysely';
+import type { MemberContext, OrganizationScope } from '../../context';
+import { paginate } from '../../database/paginate';
+import { containsText, countRowsUpToLimit } from '../../database/queries';
+import type { Tables } from '../../database/tables';
+import { includePhotoIds } from '../photos/photos.service';
+import type { RequestQuery } from '../serverModule';
+
+export type IncidentRow = Tables['incidents'];
+
+/** The incidents that the caller reported, or all with `incidents:admin`. */
+function selectReadableIncidents({ database, organizationId, member }: MemberContext) {
+  const query = database
+    .selectFrom('incidents')
+    .where('incidents.organizationId', '=', organizationId);
+  return hasPermission(member, 'incidents:admin')
+    ? query
+    : query.where('reporterMemberId', '=', member.id);
+}
+
+function selectIncidentRecords(context: MemberContext) {
+  return selectReadableIncidents(context)
+    .leftJoin('members', 'members.id', 'incidents.reporterMemberId')
+    .leftJoin('locations', 'locations.id', 'incidents.locationId')
+    .selectAll('incidents')
+    .select(['members.fullName as reporterName', 'locations.name as locationName']);
+}
+
+export async function listIncidents(
+  context: MemberContext,
+  filter: RequestQuery<'listIncidents'>,
+): Promise<Page<IncidentRecord>> {
+  const { status, search } = filter;
+  let query = selectIncidentRecords(context);
+  if (status) query = query.where('incidents.status', '=', status);
+  if (search)
+    query = query.where(
+      containsText(['incidents.description', 'locations.name', 'members.fullName'], search),
+    );
+  const page = await paginate(query, filter, 'desc', {
+    'incidents.createdAt': 'instant',
+    'incidents.id': 'id',
+  });
+  return { ...page, items: await includePhotoIds(context, page.items) };
+}
+
+export function countOpenIncidents(context: MemberContext): Promise<number> {
+  return countRowsUpToLimit(
+    context.database,
+    selectReadableIncidents(context).where('status', '=', 'open'),
+  );
+}
+
+export async function findIncident(
+  context: MemberContext,
+  id: string,
+): Promise<IncidentRecord | undefined> {
+  const incidents = await selectIncidentRecords(context).where('incidents.id', '=', id).execute();
+  return (await includePhotoIds(context, incidents))[0];
+}
+
+export function lockReadableIncident(
+  context: MemberContext,
+  id: string,
+): Promise<IncidentRow | undefined> {
+  return selectReadableIncidents(context)
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function insertIncident(
+  { database, organizationId }: OrganizationScope,
+  incident: Omit<Insertable<IncidentRow>, 'organizationId'>,
+): Promise<void> {
+  await database
+    .insertInto('incidents')
+    .values({ ...incident, organizationId })
+    .execute();
+}
+
+export async function updateIncidentRow(
+  { database, organizationId }: OrganizationScope,
+  id: string,
+  changes: Updateable<IncidentRow>,
+): Promise<void> {
+  await database
+    .updateTable('incidents')
+    .set(changes)
+    .where('organizationId', '=', organizationId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** An incident that a responder opened from the member's SOS alert also holds the member's position. */
+export async function eraseIncidentPositions(
+  { database, organizationId }: OrganizationScope,
+  memberId: string,
+): Promise<void> {
+  await database
+    .updateTable('incidents')
+    .set({ lat: null, lng: null })
+    .where('organizationId', '=', organizationId)
+    .where('reporterMemberId', '=', memberId)
+    .execute();
+}

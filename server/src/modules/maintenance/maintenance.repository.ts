@@ -1,0 +1,156 @@
+import {
+  ACTIVE_TICKET_STATUSES,
+  hasPermission,
+  type MaintenanceTicketRecord,
+  type Page,
+} from '@gatefold/contract';
+import type { Insertable, Updateable } from 'kysely';
+import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
+import { paginate } from '../../database/paginate';
+import { containsText, containsUnitLabel, countRowsUpToLimit } from '../../database/queries';
+import type { Tables } from '../../database/tables';
+import { includePhotoIds } from '../photos/photos.service';
+import type { RequestQuery } from '../serverModule';
+import { findMemberVendor } from '../vendors/vendorMembers.repository';
+
+export type TicketRow = Tables['maintenanceTickets'];
+type TicketFilter = Partial<RequestQuery<'listMaintenanceTickets'>>;
+
+/** `callerVendorId` is the vendor whose tickets count as assigned to the caller. */
+export type TicketContext = MemberContext & { callerVendorId: string | undefined };
+
+export async function createTicketContext(context: MemberContext): Promise<TicketContext> {
+  const { member } = context;
+  const vendor = member.modules.includes('vendors')
+    ? await findMemberVendor(context, member.id)
+    : undefined;
+  return { ...context, callerVendorId: vendor?.archivedAt ? undefined : vendor?.id };
+}
+
+/** The tickets that the caller reported or is assigned, or all with `maintenance:admin`. */
+function selectReadableTickets(
+  { database, organizationId, member, callerVendorId }: TicketContext,
+  { status, assignedToMe, vendorId }: TicketFilter,
+) {
+  let query = database
+    .selectFrom('maintenanceTickets as tickets')
+    .where('tickets.organizationId', '=', organizationId);
+  if (assignedToMe || !hasPermission(member, 'maintenance:admin')) {
+    query = query.where(({ or }) =>
+      or({
+        assigneeMemberId: member.id,
+        ...(callerVendorId && { vendorId: callerVendorId }),
+        ...(!assignedToMe && { reporterMemberId: member.id }),
+      }),
+    );
+  }
+  if (vendorId) query = query.where('vendorId', '=', vendorId);
+  if (status)
+    query = query.where(
+      'tickets.status',
+      'in',
+      status === 'active' ? ACTIVE_TICKET_STATUSES : [status],
+    );
+  return query;
+}
+
+function selectTicketRecords(context: TicketContext, filter: TicketFilter) {
+  return selectReadableTickets(context, filter)
+    .leftJoin('members as reporters', 'reporters.id', 'tickets.reporterMemberId')
+    .leftJoin('members as assignees', 'assignees.id', 'tickets.assigneeMemberId')
+    .leftJoin('vendors', 'vendors.id', 'tickets.vendorId')
+    .leftJoin('units', 'units.id', 'tickets.unitId')
+    .leftJoin('locations', 'locations.id', 'tickets.locationId')
+    .selectAll('tickets')
+    .select([
+      'reporters.fullName as reporterName',
+      'assignees.fullName as assigneeName',
+      'vendors.name as vendorName',
+      'units.label as unitLabel',
+      'locations.name as locationName',
+    ]);
+}
+
+export async function listTickets(
+  context: TicketContext,
+  filter: RequestQuery<'listMaintenanceTickets'>,
+): Promise<Page<MaintenanceTicketRecord>> {
+  const { search } = filter;
+  let query = selectTicketRecords(context, filter);
+  if (search) {
+    query = query.where(({ or }) =>
+      or([
+        containsUnitLabel('units.label', search),
+        containsText(['tickets.description', 'locations.name'], search),
+      ]),
+    );
+  }
+  const page = await paginate(query, filter, 'desc', {
+    'tickets.createdAt': 'instant',
+    'tickets.id': 'id',
+  });
+  return { ...page, items: await includePhotoIds(context, page.items) };
+}
+
+export function countTickets(context: TicketContext, filter: TicketFilter): Promise<number> {
+  return countRowsUpToLimit(context.database, selectReadableTickets(context, filter));
+}
+
+export async function findTicket(
+  context: TicketContext,
+  id: string,
+  reporterMemberId?: string,
+): Promise<MaintenanceTicketRecord | undefined> {
+  let query = selectTicketRecords(context, {}).where('tickets.id', '=', id);
+  if (reporterMemberId) query = query.where('reporterMemberId', '=', reporterMemberId);
+  return (await includePhotoIds(context, await query.execute()))[0];
+}
+
+export function lockReadableTicket(
+  context: TicketContext,
+  id: string,
+): Promise<TicketRow | undefined> {
+  return selectReadableTickets(context, {})
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function lockAssignedTickets(
+  { database, organizationId }: OrganizationScope,
+  memberId: string,
+): Promise<TicketRow[]> {
+  return database
+    .selectFrom('maintenanceTickets')
+    .selectAll()
+    .where('organizationId', '=', organizationId)
+    .where('assigneeMemberId', '=', memberId)
+    .where('status', 'in', ACTIVE_TICKET_STATUSES)
+    .forUpdate()
+    .execute();
+}
+
+export async function insertTicket(
+  { database, organizationId, clock }: OrganizationContext,
+  ticket: Omit<Insertable<TicketRow>, 'organizationId' | 'createdAt' | 'updatedAt'>,
+): Promise<void> {
+  const now = clock.now();
+  await database
+    .insertInto('maintenanceTickets')
+    .values({ ...ticket, organizationId, createdAt: now, updatedAt: now })
+    .execute();
+}
+
+export async function updateTicket(
+  { database, organizationId, clock }: OrganizationContext,
+  id: string,
+  changes: Updateable<TicketRow>,
+): Promise<void> {
+  await database
+    .updateTable('maintenanceTickets')
+    .set({ ...changes, updatedAt: clock.now() })
+    .where('organizationId', '=', organizationId)
+    .where('id', '=', id)
+    .execute();
+}

@@ -1,0 +1,67 @@
+import { hasPermission, type Permission } from '@gatefold/contract';
+import type { MemberContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
+import { listRecipients } from '../notifications/recipients.repository';
+import {
+  deleteVendorMember,
+  findMemberVendor,
+  insertVendorMember,
+} from './vendorMembers.repository';
+import { recordVendorChange, runWithLockedVendor } from './vendors.service';
+
+/** A link grants access to tickets, so it takes the permission that assigns them. */
+function requireMaintenanceAdmin({ member }: MemberContext): void {
+  if (!hasPermission(member, 'maintenance:admin')) {
+    throw new ApiError(
+      'permission_denied',
+      "Changing a vendor's members requires maintenance:admin",
+    );
+  }
+}
+
+/** A member with `maintenance:admin` reads every ticket, which a link could not restrict. */
+async function requireEligibleMember(context: MemberContext, memberId: string): Promise<void> {
+  const isGranted = async (permission: Permission): Promise<boolean> =>
+    (await listRecipients(context, { permission, memberIds: [memberId] })).length > 0;
+  if (!(await isGranted('maintenance:read')) || (await isGranted('maintenance:admin'))) {
+    throw new ApiError(
+      'vendor_member_ineligible',
+      `memberId (${memberId}) must be an active member whose maintenance level is read or write`,
+    );
+  }
+}
+
+export function linkVendorMember(
+  memberContext: MemberContext,
+  vendorId: string,
+  memberId: string,
+): Promise<void> {
+  requireMaintenanceAdmin(memberContext);
+  return runWithLockedVendor(memberContext, vendorId, async (context, vendor) => {
+    await requireEligibleMember(context, memberId);
+    const linkedVendor = await findMemberVendor(context, memberId);
+    if (linkedVendor?.id === vendorId) return;
+    if (linkedVendor) {
+      throw new ApiError(
+        'vendor_member_taken',
+        `memberId (${memberId}) is linked to vendor ${linkedVendor.id}`,
+        { params: { name: linkedVendor.name } },
+      );
+    }
+    await insertVendorMember(context, { memberId, vendorId });
+    await recordVendorChange(context, 'vendors.member_linked', vendor, memberId);
+  });
+}
+
+export function unlinkVendorMember(
+  memberContext: MemberContext,
+  vendorId: string,
+  memberId: string,
+): Promise<void> {
+  requireMaintenanceAdmin(memberContext);
+  return runWithLockedVendor(memberContext, vendorId, async (context, vendor) => {
+    if ((await findMemberVendor(context, memberId))?.id !== vendorId) return;
+    await deleteVendorMember(context, memberId);
+    await recordVendorChange(context, 'vendors.member_unlinked', vendor, memberId);
+  });
+}
