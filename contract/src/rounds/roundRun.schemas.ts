@@ -14,6 +14,8 @@ import { photoIdsSchema } from '../photos';
 import { CHECKPOINT_LIMIT, checkpointSchema } from './roundRoute.schemas';
 
 export const ROUND_OUTCOMES = ['completed', 'incomplete', 'missed'] as const;
+export type RoundOutcome = (typeof ROUND_OUTCOMES)[number];
+
 const roundRunStatusSchema = z.enum(['in_progress', ...ROUND_OUTCOMES]);
 export type RoundRunStatus = z.infer<typeof roundRunStatusSchema>;
 

@@ -8,10 +8,11 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { createAttendanceFixture, DEPOT_POSITION, GATE_POSITION } from '../../support/attendance';
+import { eraseMember } from '../../support/erasure';
 
 const server = setUpTestServer();
-const listMarchShifts = caller =>
-  caller.call('listShifts', { query: { from: '2027-03-01', to: '2027-03-31' } });
+const MARCH = { from: '2027-03-01', to: '2027-03-31' };
+const listMarchShifts = caller => caller.call('listShifts', { query: MARCH });
 
 test('counts 18:30 to 07:10 as one shift of 12 h 40 min', async () => {
   const { employee, recordAttendance } = await createAttendanceFixture(server);
@@ -141,4 +142,18 @@ test('takes a suspended member off duty', async () => {
     body: { status: 'suspended' },
   });
   expect((await supervisor.call('listOnDutyMembers')).items).toEqual([]);
+});
+
+test("erases a member's name and positions, and keeps their hours in the timesheet", async () => {
+  const { organization, employee, supervisor, recordAttendance, getShift } =
+    await createAttendanceFixture(server);
+  await recordAttendance('in');
+  const record = await recordAttendance('out', server.clock.getInstant(HOUR_MS));
+  await eraseMember(organization, employee);
+
+  const erasedPosition = { lat: null, lng: null, distanceM: null };
+  expect((await getShift(record)).records).toMatchObject([erasedPosition, erasedPosition]);
+  expect((await supervisor.call('listTimesheet', { query: MARCH })).items).toMatchObject([
+    { memberName: null, durationMinutes: 60 },
+  ]);
 });

@@ -10,6 +10,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../../support/api';
+import { eraseMember } from '../../support/erasure';
 import { buildCheckpoints, createRoundsFixture, runJobsAt } from '../../support/rounds';
 
 const server = setUpTestServer();
@@ -145,4 +146,21 @@ test('shows a run and its photos to its guard and supervisors only', async () =>
   expect((await guard.send('createRoundRun', repeat)).status).toBe(200);
   expectError(await otherGuard.send('createRoundRun', repeat), 409, 'id_conflict');
   expectError(await foreignAdministrator.send('createRoundRun', repeat), 404, 'not_found');
+});
+
+test("erases a guard's name, positions, notes and photos, and keeps the run", async () => {
+  const { organization, guard, startRun, sendVisit, getRun } = await createRoundsFixture(server);
+  const run = await startRun();
+  await sendVisit(run, 0, {
+    accuracyM: 5,
+    note: 'Lamp is out',
+    photoIds: [await uploadTestPhoto(guard)],
+  });
+  await guard.call('finishRoundRun', { params: { id: run.id }, body: { note: 'Felt ill' } });
+  await eraseMember(organization, guard);
+  expect(await getRun(run)).toMatchObject({
+    guardName: null,
+    note: null,
+    visits: [{ lat: null, lng: null, accuracyM: null, distanceM: null, note: null, photoIds: [] }],
+  });
 });

@@ -10,6 +10,8 @@ export const attendance = {
   allow: 'Allow',
   nearest: 'Nearest',
   flaggedMessage: 'Saved and marked for review: {{reasons}}',
+  earlyCheckOutTitle: 'Check out already?',
+  earlyCheckOutMessage: 'You checked in less than a minute ago.',
   forgot: 'I forgot to check out',
   forgotTitle: 'Start a new shift?',
   forgotMessage:
@@ -23,7 +25,6 @@ export const attendance = {
   timesheetHint: 'Hours, corrections and export',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  hours: 'Hours',
   shifts: 'Shifts',
   shiftCount_one: '{{count}} shift',
   shiftCount_other: '{{count}} shifts',

@@ -22,6 +22,7 @@ export const rounds = {
     missed: 'Missed',
   },
   filters: {
+    all: 'All',
     in_progress: 'In progress',
     completed: 'Completed',
     incomplete: 'Incomplete',
@@ -68,7 +69,7 @@ export const rounds = {
     note: 'Note',
     photos: 'Photos',
     addNote: 'Note or photo',
-    noteAfterVisit: 'You can add a note and photos once this checkpoint is checked off.',
+    visitedAt: 'Visited at {{time}}',
     reportIncident: 'Report an incident',
   },
   run: {
@@ -88,8 +89,6 @@ export const rounds = {
   },
   supervision: {
     title: 'Supervision',
-    onDuty: 'On duty',
-    nobodyOnDuty: 'Nobody is checked in.',
     noneInProgress: 'Nobody is walking a round right now.',
     week: 'Last 7 days',
     manage: 'Routes and schedules',

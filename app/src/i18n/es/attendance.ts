@@ -12,6 +12,8 @@ export const attendance: typeof english = {
   allow: 'Permitir',
   nearest: 'El más cercano',
   flaggedMessage: 'Se guardó y quedó por revisar: {{reasons}}',
+  earlyCheckOutTitle: '¿Ya quieres registrar tu salida?',
+  earlyCheckOutMessage: 'Registraste tu entrada hace menos de un minuto.',
   forgot: 'Olvidé registrar mi salida',
   forgotTitle: '¿Iniciar un turno nuevo?',
   forgotMessage:
@@ -25,7 +27,6 @@ export const attendance: typeof english = {
   timesheetHint: 'Horas, correcciones y exportación',
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',
-  hours: 'Horas',
   shifts: 'Turnos',
   shiftCount_one: '{{count}} turno',
   shiftCount_other: '{{count}} turnos',

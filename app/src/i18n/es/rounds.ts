@@ -24,6 +24,7 @@ export const rounds: typeof english = {
     missed: 'Omitida',
   },
   filters: {
+    all: 'Todas',
     in_progress: 'En curso',
     completed: 'Completas',
     incomplete: 'Incompletas',
@@ -70,7 +71,7 @@ export const rounds: typeof english = {
     note: 'Nota',
     photos: 'Fotos',
     addNote: 'Nota o foto',
-    noteAfterVisit: 'Podrás agregar una nota y fotos cuando este punto quede registrado.',
+    visitedAt: 'Visitado: {{time}}',
     reportIncident: 'Reportar un incidente',
   },
   run: {
@@ -90,8 +91,6 @@ export const rounds: typeof english = {
   },
   supervision: {
     title: 'Supervisión',
-    onDuty: 'En turno',
-    nobodyOnDuty: 'Nadie ha registrado su entrada.',
     noneInProgress: 'Nadie está haciendo una ronda ahora.',
     week: 'Últimos 7 días',
     manage: 'Rutas y horarios',

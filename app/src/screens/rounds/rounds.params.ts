@@ -1,1 +1,12 @@
-export type RoundsParams = Record<never, never>;
+import type { RoundOutcome } from '@gatefold/contract';
+
+export type RoundsParams = {
+  Rounds: undefined;
+  RoundWalk: undefined;
+  RoundRuns: { status?: RoundOutcome } | undefined;
+  RoundRunDetail: { runId: string };
+  RoundRoutes: undefined;
+  RoundRouteForm: { routeId?: string } | undefined;
+  RoundRouteDetail: { routeId: string };
+  RoundScheduleForm: { routeId: string; scheduleId?: string };
+};

@@ -1,0 +1,60 @@
+import { createRoundRouteSchema, type RoundRoute } from '@gatefold/contract';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@apptypes/navigation';
+import { TextField } from '@components/inputs';
+import { FormLayout, LoadedScreen } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useLocalization } from '@hooks/useLocalization';
+import { useSchemaForm } from '@hooks/useSchemaForm';
+import { useCreateRoundRoute, useRoundRoute, useUpdateRoundRoute } from '@services/rounds.service';
+import { showToast } from '@utils/showToast';
+import { CheckpointsField } from './CheckpointsField';
+
+function RouteForm({ title, route }: { title: string; route?: RoundRoute }): ReactElement {
+  const { t } = useLocalization();
+  const { replace, goBack } = useAppNavigation();
+  const createRoute = useCreateRoundRoute();
+  const updateRoute = useUpdateRoundRoute();
+  const form = useSchemaForm({
+    schema: createRoundRouteSchema,
+    defaultValues: { name: route?.name ?? '', checkpoints: route?.checkpoints ?? [] },
+    async onSubmit(values, id) {
+      if (route) {
+        await updateRoute({ params: { id: route.id }, body: values });
+        goBack();
+      } else {
+        await createRoute({ body: { ...values, id } });
+        replace('RoundRouteDetail', { routeId: id });
+      }
+      showToast(t('common.saved'));
+    },
+  });
+
+  return (
+    <FormLayout title={title} form={form}>
+      <TextField
+        label={t('rounds.editor.routeName')}
+        icon="map-marker-path"
+        autoFocus={!route}
+        {...form.bindField('name')}
+      />
+      <CheckpointsField {...form.bindField('checkpoints')} />
+    </FormLayout>
+  );
+}
+
+export function RoundRouteFormScreen({
+  route: { params },
+}: ScreenProps<'RoundRouteForm'>): ReactElement {
+  const { t } = useLocalization();
+  const id = params?.routeId ?? '';
+  const query = useRoundRoute({ params: { id } }, { enabled: Boolean(id) });
+  const title = t(id ? 'rounds.editor.editRoute' : 'rounds.editor.newRoute');
+  if (!id) return <RouteForm title={title} />;
+
+  return (
+    <LoadedScreen title={title} query={query}>
+      {route => <RouteForm title={title} route={route} />}
+    </LoadedScreen>
+  );
+}

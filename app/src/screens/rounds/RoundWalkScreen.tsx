@@ -1,0 +1,109 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '@components/buttons';
+import { EmptyState, Notice, SectionHeading } from '@components/common';
+import { OutboxStatus } from '@components/common/OutboxStatus';
+import { ScreenLayout } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useDevicePermission } from '@hooks/useDevicePermission';
+import { useLocalization } from '@hooks/useLocalization';
+import { findVisit, listUnvisitedCheckpoints, selectLocalRun } from '@services/rounds/localRun';
+import type { LocalRun } from '@store/rounds.slice';
+import { useAppSelector } from '@store/useAppSelector';
+import type { Tone } from '@theme/colors';
+import { RouteMap } from './RouteMap';
+import { WalkCheckpointCard } from './WalkCheckpointCard';
+import { WalkFooter } from './WalkFooter';
+import { WalkPanel } from './WalkPanel';
+
+function LocationNotice(): ReactElement {
+  const { t } = useLocalization();
+  const { status, isDenied, fixPermission } = useDevicePermission('location');
+  if (!isDenied && status !== 'limited')
+    return <Notice icon="crosshairs-gps" message={t('rounds.walk.readingHint')} />;
+  return (
+    <Notice
+      tone="red"
+      message={t('rounds.walk.permissionHint')}
+      action={{ label: t('rounds.walk.allow'), onPress: fixPermission }}
+    />
+  );
+}
+
+/** A component of its own, so that a new position does not render the checkpoint cards again. */
+function WalkMap(props: ComponentProps<typeof RouteMap>): ReactElement {
+  const { t } = useLocalization();
+  const position = useAppSelector(state => state.rounds.position);
+  return (
+    <RouteMap
+      {...props}
+      otherPins={
+        position
+          ? [
+              {
+                id: 'guard',
+                lat: position.lat,
+                lng: position.lng,
+                label: t('rounds.walk.you'),
+                tone: 'red',
+              },
+            ]
+          : []
+      }
+    />
+  );
+}
+
+function WalkContent({ run }: { run: LocalRun }): ReactElement {
+  const { t } = useLocalization();
+  const nextIndex = run.endedAt
+    ? -1
+    : run.checkpoints.findIndex((_, index) => !findVisit(run, index));
+
+  function getTone(index: number): Tone {
+    if (index === nextIndex) return 'gold';
+    return findVisit(run, index) ? 'green' : 'navy';
+  }
+
+  return (
+    <>
+      <WalkPanel run={run} />
+      {nextIndex >= 0 && <LocationNotice />}
+      <WalkMap checkpoints={run.checkpoints} getTone={getTone} />
+      <SectionHeading title={t('rounds.checkpoints')} />
+      {run.checkpoints.map((checkpoint, index) => (
+        <WalkCheckpointCard
+          key={checkpoint.id}
+          run={run}
+          checkpoint={checkpoint}
+          index={index}
+          tone={getTone(index)}
+          isNext={index === nextIndex}
+        />
+      ))}
+      <OutboxStatus queue="rounds" />
+    </>
+  );
+}
+
+export function RoundWalkScreen(): ReactElement {
+  const { t } = useLocalization();
+  const { goBack } = useAppNavigation();
+  const run = useAppSelector(selectLocalRun);
+  const isActive = run !== undefined && !run.endedAt;
+
+  return (
+    <ScreenLayout
+      title={t(isActive ? 'rounds.walk.inProgress' : 'rounds.round')}
+      subtitle={run?.routeName}
+      footer={
+        isActive ? (
+          <WalkFooter unvisitedCheckpoints={listUnvisitedCheckpoints(run)} />
+        ) : (
+          <Button label={t('common.done')} onPress={goBack} />
+        )
+      }
+    >
+      {run ? <WalkContent run={run} /> : <EmptyState icon="walk" message={t('rounds.walk.none')} />}
+    </ScreenLayout>
+  );
+}
