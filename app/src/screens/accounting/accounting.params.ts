@@ -1,1 +1,16 @@
-export type AccountingParams = Record<never, never>;
+export type AccountingParams = {
+  Accounts: undefined;
+  OwnAccount: undefined;
+  UnitBalances: { arrears?: string } | undefined;
+  UnitLedger: { unitId: string };
+  LedgerEntryForm: { unitId?: string; kind?: string } | undefined;
+  LedgerEntryDetail: { entryId: string };
+  ChargeBatches: undefined;
+  ChargeBatchForm: undefined;
+  RecurringCharges: undefined;
+  RecurringChargeForm: { chargeId?: string } | undefined;
+  RecurringChargeDetail: { chargeId: string };
+  PaymentReports: undefined;
+  PaymentReportForm: { unitId?: string } | undefined;
+  PaymentReportDetail: { reportId: string };
+};

@@ -1,0 +1,99 @@
+import {
+  getDueDate,
+  getMonthOfDate,
+  getNextDueDate,
+  MINUTE_MS,
+  shiftMonth,
+} from '@gatefold/contract';
+import type { OrganizationContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { ApiError } from '../../http/ApiError';
+import type { RecurringJobDefinition } from '../../jobs/defineJob';
+import { addDays, getLocalDate } from '../../utils/calendar';
+import { createId } from '../../utils/ids';
+import { notifyMembers } from '../notifications/notifications.service';
+import { getOrganization } from '../organization/organization.repository';
+import { postBatch } from './chargeBatches.service';
+import { publishAccountingChange } from './posting.service';
+import {
+  findRecurringCharge,
+  listScheduledCharges,
+  updateRecurringChargeRow,
+} from './recurringCharges.repository';
+
+/**
+ * Posts one batch for each due date up to `today`. Call it in a transaction: `nextDate` advances
+ * under the row's lock together with the batches, so concurrent runs post each month once.
+ */
+export async function postDueBatches(
+  context: OrganizationContext,
+  id: string,
+  today: string,
+): Promise<void> {
+  const charge = await findRecurringCharge(context, id, { forUpdate: true });
+  if (!charge || charge.status === 'paused' || charge.nextDate > today) return;
+
+  if (!(await getOrganization(context)).modules.includes('accounting')) {
+    // Otherwise, enabling the module again would charge every month in between.
+    return updateRecurringChargeRow(context, id, {
+      nextDate: getNextDueDate(today, charge.dayOfMonth),
+    });
+  }
+
+  let { nextDate } = charge;
+  try {
+    while (nextDate <= today) {
+      await postBatch(
+        { ...context, member: undefined },
+        createId(),
+        { ...charge, date: nextDate },
+        id,
+      );
+      nextDate = getDueDate(shiftMonth(getMonthOfDate(nextDate), 1), charge.dayOfMonth);
+    }
+    await updateRecurringChargeRow(context, id, { nextDate, status: 'active' });
+  } catch (error) {
+    // `postBatch` throws an `ApiError` only from the allocation, before its first write.
+    if (!(error instanceof ApiError)) throw error;
+    await updateRecurringChargeRow(context, id, { nextDate, status: 'blocked' });
+    if (charge.status === 'blocked') return;
+    await notifyMembers(
+      context,
+      { permission: 'accounting:admin' },
+      {
+        type: 'accounting.recurring_charge_blocked',
+        recordId: id,
+        params: { description: charge.description },
+      },
+    );
+    publishAccountingChange(context);
+  }
+}
+
+export const recurringChargesJob: RecurringJobDefinition = {
+  type: 'accounting.post_recurring_charges',
+  intervalMs: 5 * MINUTE_MS,
+  async run(serverContext) {
+    const now = serverContext.clock.now();
+    // No time zone is more than a day ahead of UTC.
+    const charges = await listScheduledCharges(
+      serverContext.database,
+      addDays(getLocalDate(now, 'UTC'), 1),
+    );
+    for (const { id, organizationId, nextDate, timeZone } of charges) {
+      const today = getLocalDate(now, timeZone);
+      if (nextDate > today) continue;
+      try {
+        await runInTransaction({ ...serverContext, organizationId }, context =>
+          postDueBatches(context, id, today),
+        );
+      } catch (error) {
+        // The next run retries this charge, and the other organizations do not wait for it.
+        serverContext.logger.error(
+          { err: error, recurringChargeId: id },
+          'Recurring charge failed',
+        );
+      }
+    }
+  },
+};
