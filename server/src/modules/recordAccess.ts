@@ -7,8 +7,7 @@ export async function canReadModuleRecord(
   module: PermissionKey,
   recordId: string,
 ): Promise<boolean> {
-  // A member reads their own SOS alerts without a permission.
-  if (module !== 'sos' && !hasPermission(context.member, `${module}:read`)) return false;
+  if (!hasPermission(context.member, `${module}:read`)) return false;
   const serverModule = context.modules.find(({ key }) => key === module);
   return (await serverModule?.canReadRecord?.(context, recordId)) ?? false;
 }

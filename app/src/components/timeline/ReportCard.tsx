@@ -32,18 +32,20 @@ export function ReportCard({
   const [photoId] = report.photoIds;
   return (
     <ListCard {...card} tone={urgency?.tone} edgeTone={urgency?.tone}>
-      <Row>
-        <Column gap={4} fill>
-          <AppText numberOfLines={2}>{report.description}</AppText>
-          <Row gap={spacing.small}>
-            {urgency && <StatusPill {...urgency} />}
-            <AppText variant="caption" tone="secondary" numberOfLines={1}>
-              {joinDetails(formatDateTime(report.createdAt), personName)}
-            </AppText>
-          </Row>
-        </Column>
-        {photoId ? <PhotoThumbnail photoId={photoId} size={56} /> : null}
-      </Row>
+      <Column gap={6}>
+        <Row>
+          <Column fill>
+            <AppText numberOfLines={3}>{report.description}</AppText>
+          </Column>
+          {photoId ? <PhotoThumbnail photoId={photoId} size={56} /> : null}
+        </Row>
+        <Row gap={spacing.small}>
+          {urgency && <StatusPill {...urgency} />}
+          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+            {joinDetails(formatDateTime(report.createdAt), personName)}
+          </AppText>
+        </Row>
+      </Column>
     </ListCard>
   );
 }

@@ -5,6 +5,7 @@ import {
   type MemberUnit,
   type Page,
 } from '@gatefold/contract';
+import type { NotNull } from 'kysely';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
 import { containsText, containsUnitLabel, countRowsUpToLimit } from '../../database/queries';
@@ -49,9 +50,10 @@ function selectDeliveries(
   );
 }
 
+/** Left joins make MySQL start at `deliveries`, whose indexes give the sort order. */
 function selectDeliveryRecords(context: MemberContext, units: ReadableUnits) {
   return selectDeliveries(context, units)
-    .innerJoin('units', 'units.id', 'deliveries.unitId')
+    .leftJoin('units', 'units.id', 'deliveries.unitId')
     .leftJoin('members as loggedBy', 'loggedBy.id', 'deliveries.loggedByMemberId')
     .leftJoin('members as closedBy', 'closedBy.id', 'deliveries.closedByMemberId')
     .selectAll('deliveries')
@@ -59,7 +61,8 @@ function selectDeliveryRecords(context: MemberContext, units: ReadableUnits) {
       'units.label as unitLabel',
       'loggedBy.fullName as loggedByName',
       'closedBy.fullName as closedByName',
-    ]);
+    ])
+    .$narrowType<{ unitLabel: NotNull }>();
 }
 
 export async function listDeliveries(

@@ -94,15 +94,36 @@ export async function updateIncidentRow(
     .execute();
 }
 
-/** An incident that a responder opened from the member's SOS alert also holds the member's position. */
-export async function eraseIncidentPositions(
+/** The incidents that the member reported, and those opened from their SOS alerts. */
+export async function listPersonalIncidentIds(
   { database, organizationId }: OrganizationScope,
   memberId: string,
+): Promise<string[]> {
+  const incidents = await database
+    .selectFrom('incidents')
+    .leftJoin('sosAlerts', 'sosAlerts.id', 'incidents.sosAlertId')
+    .select('incidents.id')
+    .where('incidents.organizationId', '=', organizationId)
+    .where(({ or }) => or({ reporterMemberId: memberId, 'sosAlerts.memberId': memberId }))
+    .execute();
+  return incidents.map(incident => incident.id);
+}
+
+/** Clears the positions, and deletes the notifications, which quote the description. */
+export async function anonymizeIncidents(
+  { database, organizationId }: OrganizationScope,
+  ids: readonly string[],
 ): Promise<void> {
+  if (ids.length === 0) return;
   await database
     .updateTable('incidents')
     .set({ lat: null, lng: null })
     .where('organizationId', '=', organizationId)
-    .where('reporterMemberId', '=', memberId)
+    .where('id', 'in', ids)
+    .execute();
+  await database
+    .deleteFrom('notifications')
+    .where('organizationId', '=', organizationId)
+    .where('recordId', 'in', ids)
     .execute();
 }

@@ -8,6 +8,7 @@ import { requireLocation } from '../organization/locations.service';
 import { attachPhotos } from '../photos/photos.service';
 import { canReadModuleRecord } from '../recordAccess';
 import type { RequestBody, ResponseBody } from '../serverModule';
+import { findReadableAlert } from '../sos/sosAlerts.repository';
 import { listTimelineEntries } from '../timeline/timeline.repository';
 import {
   appendMemberEntry,
@@ -55,14 +56,15 @@ export async function getIncidentDetail(
   };
 }
 
-async function requireReadableSources(
-  context: MemberContext,
-  { sosAlertId, roundRunId }: RequestBody<'createIncident'>,
-): Promise<void> {
-  if (sosAlertId && !(await canReadModuleRecord(context, 'sos', sosAlertId)))
-    throw new ApiError('not_found', `sosAlertId (${sosAlertId}) was not found`);
-  if (roundRunId && !(await canReadModuleRecord(context, 'rounds', roundRunId)))
+async function requireReadableRun(context: MemberContext, roundRunId: string): Promise<void> {
+  if (!(await canReadModuleRecord(context, 'rounds', roundRunId)))
     throw new ApiError('not_found', `roundRunId (${roundRunId}) was not found`);
+}
+
+/** A sender knows their alert by the id of any of its triggers. */
+async function resolveReadableAlertId(context: MemberContext, sosAlertId: string): Promise<string> {
+  return requireFound(await findReadableAlert(context, sosAlertId), `sosAlertId (${sosAlertId})`)
+    .id;
 }
 
 export function createIncident(
@@ -72,11 +74,12 @@ export function createIncident(
 ): Promise<IncidentRecord> {
   return runInTransaction(memberContext, async context => {
     const now = context.clock.now();
-    await requireReadableSources(context, body);
+    if (body.roundRunId) await requireReadableRun(context, body.roundRunId);
     if (body.locationId) await requireLocation(context, body.locationId);
     await insertIncident(context, {
       ...body,
       id,
+      sosAlertId: body.sosAlertId && (await resolveReadableAlertId(context, body.sosAlertId)),
       status: 'open',
       reporterMemberId: context.member.id,
       createdAt: now,

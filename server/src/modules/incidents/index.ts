@@ -2,7 +2,12 @@ import { hasPermission } from '@gatefold/contract';
 import type { ServerModule } from '../serverModule';
 import { eraseReportData } from '../timeline/timeline.service';
 import { incidentsHandlers } from './incidents.handlers';
-import { countOpenIncidents, eraseIncidentPositions, findIncident } from './incidents.repository';
+import {
+  anonymizeIncidents,
+  countOpenIncidents,
+  findIncident,
+  listPersonalIncidentIds,
+} from './incidents.repository';
 
 export const incidentsModule: ServerModule<'incidents'> = {
   key: 'incidents',
@@ -14,7 +19,8 @@ export const incidentsModule: ServerModule<'incidents'> = {
       : null,
   }),
   async erasePersonalData(context, memberId) {
-    await eraseIncidentPositions(context, memberId);
-    await eraseReportData(context, 'incidents', memberId);
+    const incidentIds = await listPersonalIncidentIds(context, memberId);
+    await anonymizeIncidents(context, incidentIds);
+    await eraseReportData(context, 'incidents', memberId, incidentIds);
   },
 };

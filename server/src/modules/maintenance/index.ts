@@ -3,13 +3,24 @@ import type { ServerModule } from '../serverModule';
 import { eraseReportData } from '../timeline/timeline.service';
 import { unassignMemberTickets } from './assignment.service';
 import { maintenanceHandlers } from './maintenance.handlers';
-import { countTickets, createTicketContext, findTicket } from './maintenance.repository';
+import {
+  countTickets,
+  createTicketContext,
+  findTicket,
+  listReportedTicketIds,
+} from './maintenance.repository';
 
 export const maintenanceModule: ServerModule<'maintenance'> = {
   key: 'maintenance',
   handlers: maintenanceHandlers,
   handleMemberDeactivation: unassignMemberTickets,
-  erasePersonalData: (context, memberId) => eraseReportData(context, 'maintenance', memberId),
+  erasePersonalData: async (context, memberId) =>
+    eraseReportData(
+      context,
+      'maintenance',
+      memberId,
+      await listReportedTicketIds(context, memberId),
+    ),
   canReadRecord: async (context, id) =>
     Boolean(await findTicket(await createTicketContext(context), id)),
   async getHomeSummary(memberContext) {

@@ -131,6 +131,18 @@ export function lockAssignedTickets(
     .execute();
 }
 
+export async function listReportedTicketIds(
+  { database, organizationId }: OrganizationScope,
+  reporterMemberId: string,
+): Promise<string[]> {
+  const tickets = await database
+    .selectFrom('maintenanceTickets')
+    .select('id')
+    .where(({ and }) => and({ organizationId, reporterMemberId }))
+    .execute();
+  return tickets.map(ticket => ticket.id);
+}
+
 export async function insertTicket(
   { database, organizationId, clock }: OrganizationContext,
   ticket: Omit<Insertable<TicketRow>, 'organizationId' | 'createdAt' | 'updatedAt'>,

@@ -26,28 +26,21 @@ export async function createTextRedactor(
     );
 }
 
-/** Deletes the member's comments, and redacts the reports that they made or worked on. */
+/** Deletes the member's comments, and redacts `personalReportIds` and the reports that they worked on. */
 export async function redactReports(
   scope: OrganizationScope,
   module: TimelineKey['module'],
   memberId: string,
+  personalReportIds: readonly string[],
 ): Promise<void> {
   const { database, organizationId } = scope;
-  const table = REPORT_TABLES[module];
-  const reports = await database
+  const entries = await database
     .selectFrom('timelineEntries')
-    .select('recordId as id')
+    .select('recordId')
     .where(({ and }) => and({ organizationId, module }))
     .where(({ or }) => or({ authorMemberId: memberId, assigneeMemberId: memberId }))
-    .union(
-      database
-        .selectFrom(table)
-        .select('id')
-        .where('organizationId', '=', organizationId)
-        .where('reporterMemberId', '=', memberId),
-    )
     .execute();
-  const reportIds = reports.map(report => report.id);
+  const reportIds = [...new Set([...personalReportIds, ...entries.map(entry => entry.recordId)])];
   if (reportIds.length === 0) return;
 
   const redactColumn = await createTextRedactor(scope, memberId);
@@ -63,7 +56,7 @@ export async function redactReports(
     .where('recordId', 'in', reportIds)
     .execute();
   await database
-    .updateTable(table)
+    .updateTable(REPORT_TABLES[module])
     .set({ description: redactColumn('description') })
     .where('id', 'in', reportIds)
     .execute();

@@ -148,7 +148,8 @@ export async function eraseReportData(
   context: OrganizationContext,
   module: TimelineModule,
   memberId: string,
+  personalReportIds: readonly string[],
 ): Promise<void> {
   await deleteMemberPhotos(context, memberId, module);
-  await redactReports(context, module, memberId);
+  await redactReports(context, module, memberId, personalReportIds);
 }
