@@ -4,6 +4,7 @@ import type { DevicePermission } from '@device/types';
 import type { DeviceSimulator } from '../simulator/DeviceSimulator';
 import { TEST_EMAIL_DOMAIN, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { CapturedMessages } from './CapturedMessages';
+import { CardReader } from './CardReader';
 import './simulator.css';
 
 /** About 11 m. */
@@ -124,6 +125,9 @@ function SimulatorPanel({ simulator }: { simulator: DeviceSimulator }): ReactEle
           }
         />
       ))}
+
+      <h2>Card reader</h2>
+      <CardReader />
 
       <h2>Notification shade</h2>
       {state.notifications.map(({ id, title, body }) => (

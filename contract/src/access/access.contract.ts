@@ -1,3 +1,112 @@
+import * as z from 'zod';
+import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { defineContract } from '../core/route';
+import {
+  accessPointBodySchema,
+  accessPointSchema,
+  createCredentialSchema,
+  credentialQuerySchema,
+  credentialSchema,
+  credentialSettingsSchema,
+} from './access.schemas';
 
-export const accessContract = defineContract({ key: 'access', routes: {} });
+export const accessContract = defineContract({
+  key: 'access',
+  errors: {
+    access_point_name_taken: 409,
+    access_point_in_use: 409,
+    credential_value_taken: 409,
+    credential_not_active: 409,
+  },
+  notificationEvents: ['credential_lost'],
+  auditEvents: [
+    'point_created',
+    'point_renamed',
+    'point_deleted',
+    'credential_issued',
+    'credential_updated',
+    'credential_lost',
+    'credential_revoked',
+  ],
+  routes: {
+    listAccessPoints: {
+      method: 'GET',
+      path: '/access-points',
+      summary: 'List access points by name',
+      auth: 'member',
+      permissions: ['access:read'],
+      query: pageQuerySchema,
+      response: createPageSchema(accessPointSchema),
+    },
+    createAccessPoint: {
+      method: 'POST',
+      path: '/access-points',
+      summary: 'Add an access point',
+      auth: 'member',
+      permissions: ['access:admin'],
+      body: accessPointBodySchema,
+      response: accessPointSchema,
+      status: 201,
+    },
+    updateAccessPoint: {
+      method: 'PATCH',
+      path: '/access-points/:id',
+      summary: 'Rename an access point',
+      auth: 'member',
+      permissions: ['access:admin'],
+      body: accessPointBodySchema.pick({ name: true }),
+      response: accessPointSchema,
+    },
+    deleteAccessPoint: {
+      method: 'DELETE',
+      path: '/access-points/:id',
+      summary: 'Delete an access point that nothing refers to',
+      auth: 'member',
+      permissions: ['access:admin'],
+    },
+    listCredentials: {
+      method: 'GET',
+      path: '/credentials',
+      summary: 'List credentials, newest first',
+      auth: 'member',
+      permissions: ['access:read'],
+      query: credentialQuerySchema,
+      response: createPageSchema(credentialSchema),
+    },
+    createCredential: {
+      method: 'POST',
+      path: '/credentials',
+      summary: 'Issue a card or register a plate',
+      auth: 'member',
+      permissions: ['access:admin'],
+      body: createCredentialSchema,
+      response: credentialSchema,
+      status: 201,
+    },
+    getCredential: {
+      method: 'GET',
+      path: '/credentials/:id',
+      summary: 'Get a credential',
+      auth: 'member',
+      permissions: ['access:read'],
+      response: credentialSchema,
+    },
+    updateCredential: {
+      method: 'PATCH',
+      path: '/credentials/:id',
+      summary: 'Change or revoke a credential',
+      auth: 'member',
+      permissions: ['access:admin'],
+      body: credentialSettingsSchema.extend({ status: z.literal('revoked').optional() }),
+      response: credentialSchema,
+    },
+    reportCredentialLost: {
+      method: 'POST',
+      path: '/credentials/:id/loss-report',
+      summary: 'Report a credential as lost, which blocks it',
+      auth: 'member',
+      permissions: ['access:write'],
+      response: credentialSchema,
+    },
+  },
+});

@@ -1,1 +1,3 @@
 export * from './access.contract';
+export * from './access.schemas';
+export * from './accessRules';

@@ -1,1 +1,3 @@
+export * from './accessEvent.schemas';
 export * from './gate.contract';
+export * from './gate.schemas';

@@ -1,1 +1,2 @@
 export * from './integrations.contract';
+export * from './integrations.schemas';

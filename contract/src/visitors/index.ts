@@ -1,2 +1,3 @@
+export * from './accessRequest.schemas';
 export * from './visitors.contract';
 export * from './visitors.schemas';

@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { accessScheduleSchema, identifierSchema } from '../access';
 import { generateCode, isValidCode, normalizeCode, type RandomBytesSource } from '../core/codes';
 import { pageQuerySchema } from '../core/paging';
 import {
+  allowBlank,
   clientIdShape,
   createIssue,
   idSchema,
@@ -41,6 +43,8 @@ export const createPassSchema = z
     code: passCodeSchema.optional(),
     /** One of the host's units. Default: the first that they occupy. */
     unitId: idSchema.optional(),
+    plate: allowBlank(identifierSchema),
+    schedule: accessScheduleSchema.nullish(),
   })
   .refine(
     pass => pass.validTo >= pass.validFrom,
@@ -69,7 +73,14 @@ export const passSchema = z.object({
   validFrom: instantSchema,
   validTo: instantSchema,
   multiUse: z.boolean(),
+  plate: z.string().nullable(),
+  schedule: accessScheduleSchema.nullable(),
   status: z.enum(PASS_STATUSES),
+  isOnSite: z.boolean(),
+  lastEntryAt: instantSchema.nullable(),
+  lastExitAt: instantSchema.nullable(),
+  /** The visitor's page. */
+  url: z.string(),
   createdAt: instantSchema,
 });
 export type Pass = z.input<typeof passSchema>;

@@ -1,19 +1,25 @@
 import {
+  addMilliseconds,
   hasAnyPermission,
   idSchema,
   isPermissionEnabled,
+  MINUTE_MS,
   type ModuleKey,
   type Permission,
   type RouteDefinition,
 } from '@gatefold/contract';
 import type { FastifyRequest } from 'fastify';
-import type { MemberContext, ServerContext, UserContext } from '../context';
+import type { EquipmentContext, MemberContext, ServerContext, UserContext } from '../context';
 import { isSessionExpired, isSessionTouchDue } from '../modules/identity/sessionExpiry';
 import {
   findSessionWithMembership,
   touchSessions,
   type SessionWithMembership,
 } from '../modules/identity/sessions.repository';
+import {
+  findIntegrationByKeyHash,
+  updateActiveIntegration,
+} from '../modules/integrations/integrations.repository';
 import { hashSecret } from '../utils/secrets';
 import { ApiError } from './ApiError';
 import { enforceRateLimit } from './rateLimits';
@@ -82,6 +88,26 @@ async function authorizeSession(
     : userContext;
 }
 
+async function authorizeEquipment(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<EquipmentContext> {
+  const apiKey = request.headers['x-api-key'];
+  const integration =
+    typeof apiKey === 'string' &&
+    (await findIntegrationByKeyHash(context.database, hashSecret(apiKey)));
+  if (!integration) throw new ApiError('unauthenticated', 'X-API-Key header has no valid key');
+  const { id, organizationId, timeZone, modules, lastSeenAt } = integration;
+  if (!modules.includes('integrations'))
+    throw new ApiError('module_disabled', 'The integrations module is disabled');
+
+  const equipmentContext = { ...context, organizationId, timeZone, integration };
+  const now = context.clock.now();
+  if (!lastSeenAt || now >= addMilliseconds(lastSeenAt, MINUTE_MS))
+    await updateActiveIntegration(equipmentContext, id, { lastSeenAt: now });
+  return equipmentContext;
+}
+
 /** The one authorization check. It resolves to the context that the route's handler receives. */
 export async function authorizeRequest(
   context: ServerContext,
@@ -96,8 +122,7 @@ export async function authorizeRequest(
     return context;
   }
   try {
-    if (route.auth === 'apiKey')
-      throw new ApiError('unauthenticated', 'X-API-Key header has no valid key');
+    if (route.auth === 'apiKey') return await authorizeEquipment(context, request);
     return await authorizeSession(context, request, route);
   } catch (error) {
     if (error instanceof ApiError && error.code === 'unauthenticated')

@@ -7,4 +7,7 @@ export const grants = {
   'POST ~/passes': HOSTS,
   'GET ~/passes/:id': HOSTS,
   'PATCH ~/passes/:id': HOSTS,
+  'GET ~/pass-counts': HOSTS,
+  'PATCH ~/access-requests/:id': HOSTS,
+  'GET /visits/:token': 'public',
 };

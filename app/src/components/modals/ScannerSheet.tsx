@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, LoadingIndicator, Notice } from '@components/common';
-import type { PermissionStatus } from '@device/types';
+import { useDevicePermission } from '@hooks/useDevicePermission';
 import { useLocalization } from '@hooks/useLocalization';
 import { useRuntime } from '@services/RuntimeContext';
 import { brandColors } from '@theme/colors';
@@ -18,13 +18,13 @@ type ScannerSheetProps = {
 /** Asks for the camera and reads one QR code. Open while it is mounted. */
 export function ScannerSheet({ title, onScan, onClose }: ScannerSheetProps): ReactElement {
   const { t } = useLocalization();
-  const { CodeScanner, permissionManager, feedback } = useRuntime().device;
-  const [status, setStatus] = useState<PermissionStatus>();
+  const { CodeScanner, feedback } = useRuntime().device;
+  const { status, isDenied, requestPermission, fixPermission } = useDevicePermission('camera');
+  const [isUnavailable, setIsUnavailable] = useState(false);
   const hasScanned = useRef(false);
 
-  useEffect(() => {
-    void permissionManager.requestPermission('camera').then(setStatus);
-  }, [permissionManager]);
+  const requestCamera = useEffectEvent(requestPermission);
+  useEffect(() => void requestCamera(), []);
 
   // The camera reports a code on every frame that shows it.
   function handleScan(text: string): void {
@@ -38,24 +38,26 @@ export function ScannerSheet({ title, onScan, onClose }: ScannerSheetProps): Rea
   return (
     <BottomSheet title={title} onClose={onClose}>
       {status === undefined && <LoadingIndicator />}
-      {status === 'granted' && (
+      {status === 'granted' && !isUnavailable && (
         <>
           <View style={styles.preview}>
-            <CodeScanner onScan={handleScan} onUnavailable={() => setStatus('unsupported')} />
+            <CodeScanner onScan={handleScan} onUnavailable={() => setIsUnavailable(true)} />
           </View>
           <AppText tone="secondary" align="center">
             {t('gate.scanner.hint')}
           </AppText>
         </>
       )}
-      {status === 'unsupported' && <Notice tone="gold" message={t('gate.scanner.unavailable')} />}
-      {(status === 'denied' || status === 'blocked') && (
+      {(status === 'unsupported' || isUnavailable) && (
+        <Notice tone="gold" message={t('gate.scanner.unavailable')} />
+      )}
+      {isDenied && (
         <Notice
           tone="gold"
           message={t('gate.scanner.denied')}
           action={{
             label: t('gate.scanner.allow'),
-            onPress: () => void permissionManager.openSettings('camera'),
+            onPress: () => void fixPermission(),
           }}
         />
       )}

@@ -1,1 +1,6 @@
-export type AccessParams = Record<never, never>;
+export type AccessParams = {
+  Credentials: undefined;
+  CredentialForm: { credentialId?: string } | undefined;
+  CredentialDetail: { credentialId: string };
+  AccessPoints: undefined;
+};

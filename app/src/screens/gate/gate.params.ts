@@ -1,1 +1,7 @@
-export type GateParams = Record<never, never>;
+export type GateParams = {
+  Gate: undefined;
+  WalkIn: undefined;
+  OnSite: undefined;
+  AccessLog: { filter?: 'flagged' } | undefined;
+  Denylist: undefined;
+};

@@ -1,1 +1,5 @@
-export type IntegrationsParams = Record<never, never>;
+export type IntegrationsParams = {
+  Integrations: undefined;
+  IntegrationForm: { integrationId?: string } | undefined;
+  IntegrationDetail: { integrationId: string };
+};

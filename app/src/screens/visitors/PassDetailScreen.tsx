@@ -1,68 +1,91 @@
-import { formatCode } from '@gatefold/contract';
+import { formatCode, type Pass } from '@gatefold/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@apptypes/navigation';
-import { ActionButton } from '@components/buttons';
-import { AppText, FactList, QrCode, SummaryPanel } from '@components/common';
+import { AppText, Column, FactList, QrCode, SummaryPanel } from '@components/common';
 import { DetailLayout } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
-import { useRuntime } from '@services/RuntimeContext';
-import { usePass, useUpdatePass } from '@services/visitors.service';
+import { usePass } from '@services/visitors.service';
 import { brandColors } from '@theme/colors';
+import { formatAccessSchedule } from '@utils/formatAccessSchedule';
 import { joinDetails } from '@utils/text';
+import { PassActions, PassMainAction } from './PassActions';
 import { describePassStatus } from './passAppearance';
 
-export function PassDetailScreen({ route }: ScreenProps<'PassDetail'>): ReactElement {
-  const { t, formatDateTime } = useLocalization();
-  const { sharing } = useRuntime().device;
-  const params = { id: route.params.passId };
-  const query = usePass({ params });
-  const updatePass = useUpdatePass();
+function PassSummary({ pass }: { pass: Pass }): ReactElement {
+  const localization = useLocalization();
+  const { t, formatDateTime } = localization;
+  return (
+    <>
+      <SummaryPanel
+        label={t(pass.multiUse ? 'visitors.multiUse' : 'visitors.singleUse')}
+        status={describePassStatus(pass, t)}
+      >
+        {pass.status === 'active' && (
+          <QrCode value={pass.code} accessibilityLabel={t('visitors.qrCode')} />
+        )}
+        <Column gap={0}>
+          <AppText
+            variant="display"
+            color={brandColors.white}
+            align="center"
+            selectable
+            style={styles.code}
+          >
+            {formatCode(pass.code)}
+          </AppText>
+          <AppText variant="caption" color={brandColors.paleNavy} align="center">
+            {t(`visitors.codeHints.${pass.status}`)}
+          </AppText>
+        </Column>
+      </SummaryPanel>
+      <FactList
+        facts={[
+          { label: t('visitors.validFrom'), value: formatDateTime(pass.validFrom) },
+          { label: t('visitors.validTo'), value: formatDateTime(pass.validTo) },
+          {
+            label: t('access.schedule'),
+            value: pass.schedule && formatAccessSchedule(pass.schedule, localization),
+          },
+          {
+            label: t('visitors.visiting'),
+            value: joinDetails(pass.hostName ?? t('common.formerMember'), pass.unitLabel),
+          },
+          { label: t('visitors.plate'), value: pass.plate },
+          {
+            label: t('visitors.lastEntry'),
+            value: pass.lastEntryAt && formatDateTime(pass.lastEntryAt),
+          },
+          {
+            label: t('visitors.lastExit'),
+            value: pass.lastExitAt && formatDateTime(pass.lastExitAt),
+          },
+        ]}
+      />
+    </>
+  );
+}
 
+export function PassDetailScreen({ route }: ScreenProps<'PassDetail'>): ReactElement {
+  const { t } = useLocalization();
+  const query = usePass({ params: { id: route.params.passId } });
   return (
     <DetailLayout
       title={t('visitors.passTitle')}
-      subtitle={query.data?.visitorName}
+      subtitle={
+        query.data && joinDetails(query.data.visitorName, t(`visitors.types.${query.data.type}`))
+      }
       query={query}
-      renderFooter={pass => (
-        <ActionButton
-          icon="content-copy"
-          label={t('common.copy')}
-          successMessage={t('common.copied')}
-          onPress={() => sharing.copyText(pass.code)}
-        />
-      )}
+      renderFooter={pass => <PassMainAction pass={pass} />}
     >
       {pass => (
         <>
-          <SummaryPanel
-            label={t(pass.multiUse ? 'visitors.multiUse' : 'visitors.singleUse')}
-            status={describePassStatus(pass, t)}
-          >
-            <QrCode value={pass.code} accessibilityLabel={t('visitors.qrCode')} />
-            <AppText variant="display" color={brandColors.white} align="center" selectable>
-              {formatCode(pass.code)}
-            </AppText>
-          </SummaryPanel>
-          <FactList
-            facts={[
-              { label: t('visitors.validFrom'), value: formatDateTime(pass.validFrom) },
-              { label: t('visitors.validTo'), value: formatDateTime(pass.validTo) },
-              { label: t('visitors.visiting'), value: joinDetails(pass.hostName, pass.unitLabel) },
-            ]}
-          />
-          {pass.status === 'active' && (
-            <ActionButton
-              variant="redText"
-              label={t('visitors.revoke')}
-              confirmation={{
-                title: t('visitors.revokeTitle'),
-                message: t('visitors.revokeMessage', { name: pass.visitorName }),
-              }}
-              onPress={() => updatePass({ params, body: { status: 'revoked' } })}
-            />
-          )}
+          <PassSummary pass={pass} />
+          <PassActions pass={pass} />
         </>
       )}
     </DetailLayout>
   );
 }
+
+const styles = StyleSheet.create({ code: { letterSpacing: 5 } });

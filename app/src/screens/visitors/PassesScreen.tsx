@@ -1,4 +1,4 @@
-import { formatCode, PASS_STATUSES, type PassStatus } from '@gatefold/contract';
+import { formatCode, PASS_STATUSES, type Pass, type PassStatus } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
 import { ListCard } from '@components/common';
 import { FilterOptionGroup } from '@components/inputs';
@@ -7,20 +7,52 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { describeMembership, useMembership, usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
-import { usePasses } from '@services/visitors.service';
+import { useHomeSummary } from '@services/home.service';
+import { usePassCounts, usePasses } from '@services/visitors.service';
+import { moduleIcons } from '@theme/icons';
 import { joinDetails } from '@utils/text';
-import { describePassStatus, PASS_TYPE_ICONS } from './passAppearance';
+import { IncomingRequests } from './IncomingRequests';
+import { describePassStatus, formatPassValidity, PASS_TYPE_ICONS } from './passAppearance';
+
+function PassCard({ pass }: { pass: Pass }): ReactElement {
+  const localization = useLocalization();
+  const { navigate } = useAppNavigation();
+  const isOwnPass = useMembership().id === pass.hostMemberId;
+  const activeTone = pass.status === 'active' ? 'gold' : undefined;
+  return (
+    <ListCard
+      icon={PASS_TYPE_ICONS[pass.type]}
+      tone={pass.type === 'vendor' ? 'gold' : 'navy'}
+      title={pass.visitorName}
+      subtitle={joinDetails(
+        !isOwnPass && (pass.unitLabel ?? pass.hostName),
+        formatPassValidity(pass, localization),
+        formatCode(pass.code).replace(' ', '\u00a0'),
+      )}
+      status={describePassStatus(pass, localization.t)}
+      edgeTone={pass.isOnSite ? 'navy' : activeTone}
+      onPress={() => navigate('PassDetail', { passId: pass.id })}
+    />
+  );
+}
 
 export function PassesScreen(): ReactElement {
-  const { t, formatTimeRange } = useLocalization();
+  const { t } = useLocalization();
   const { navigate } = useAppNavigation();
   const membership = useMembership();
   const canCreate = usePermission('visitors:write');
+  const canOpenGate = usePermission('gate:read');
   const [status, setStatus] = useState<PassStatus | undefined>('active');
   const search = useSearch();
   const passes = usePasses({ query: { status, search: search.term } });
+  const counts = usePassCounts().data;
+  const summary = useHomeSummary().data;
   const statusOptions = [
-    ...PASS_STATUSES.map(value => ({ value, label: t(`visitors.statuses.${value}`) })),
+    ...PASS_STATUSES.map(value => ({
+      value,
+      label: t(`visitors.statuses.${value}`),
+      count: counts?.[value],
+    })),
     { value: undefined, label: t('common.all') },
   ];
 
@@ -28,26 +60,26 @@ export function PassesScreen(): ReactElement {
     <ListLayout
       title={t('home.modules.visitors')}
       subtitle={describeMembership(membership)}
+      headerActions={[
+        canOpenGate && {
+          icon: moduleIcons.gate,
+          label: t('home.modules.gate'),
+          onPress: () => navigate('Gate'),
+        },
+      ]}
       query={passes}
       search={search}
-      header={<FilterOptionGroup options={statusOptions} value={status} onChange={setStatus} />}
+      header={
+        <>
+          <IncomingRequests summary={summary} />
+          <FilterOptionGroup options={statusOptions} value={status} onChange={setStatus} />
+        </>
+      }
       empty={{ icon: 'ticket-account', message: t('visitors.empty') }}
       createAction={
         canCreate && { label: t('visitors.newPass'), onPress: () => navigate('PassForm') }
       }
-      renderItem={pass => (
-        <ListCard
-          icon={PASS_TYPE_ICONS[pass.type]}
-          title={pass.visitorName}
-          subtitle={joinDetails(
-            formatTimeRange(pass.validFrom, pass.validTo),
-            formatCode(pass.code),
-          )}
-          status={describePassStatus(pass, t)}
-          edgeTone={pass.status === 'active' ? 'gold' : undefined}
-          onPress={() => navigate('PassDetail', { passId: pass.id })}
-        />
-      )}
+      renderItem={pass => <PassCard pass={pass} />}
     />
   );
 }

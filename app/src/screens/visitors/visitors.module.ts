@@ -1,4 +1,5 @@
 import type { AppModule } from '@apptypes/appModule';
+import { IncomingRequests } from './IncomingRequests';
 import { PassDetailScreen } from './PassDetailScreen';
 import { PassesScreen } from './PassesScreen';
 import { PassFormScreen } from './PassFormScreen';
@@ -16,4 +17,8 @@ export const visitorsModule: AppModule<VisitorsParams> = {
       access: ['visitors:read'],
     },
   },
+  getBadgeCount: summary => summary.visitors?.accessRequests.length,
+  HomeTopSection: IncomingRequests,
+  resolveNotificationTarget: ({ type, recordId }) =>
+    type === 'visitors.arrived' && recordId ? ['PassDetail', { passId: recordId }] : ['Passes'],
 };

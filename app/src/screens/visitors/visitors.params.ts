@@ -1,5 +1,5 @@
 export type VisitorsParams = {
   Passes: undefined;
-  PassForm: undefined;
+  PassForm: { sourcePassId?: string } | undefined;
   PassDetail: { passId: string };
 };

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../serverModule';
+import { integrationsHandlers } from './integrations.handlers';
 
 export const integrationsModule: ServerModule<'integrations'> = {
   key: 'integrations',
-  handlers: {},
+  handlers: integrationsHandlers,
 };

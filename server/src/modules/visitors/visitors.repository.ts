@@ -1,16 +1,58 @@
-import { hasPermission, type Page, type PassRecord, type PassStatus } from '@gatefold/contract';
+import {
+  hasPermission,
+  normalizeCode,
+  type Page,
+  type PassRecord,
+  type PassStatus,
+} from '@gatefold/contract';
 import type { Updateable } from 'kysely';
-import type { MemberContext, OrganizationScope } from '../../context';
+import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit } from '../../database/queries';
-import type { Tables } from '../../database/tables';
+import { containsText, countRowsUpToLimit, insertRows } from '../../database/queries';
+import type { Database, Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
+import { buildPass } from './passState';
 
 type PassRow = Tables['passes'];
 type PassFilter = { status?: PassStatus; search?: string; hostMemberId?: string };
 
-export function derivePassStatus(pass: PassRecord, now: Date): PassRecord {
-  return pass.status === 'active' && pass.validTo < now ? { ...pass, status: 'expired' } : pass;
+export type LinkedPass = Pick<
+  PassRow,
+  'visitorName' | 'code' | 'plate' | 'validFrom' | 'validTo' | 'schedule' | 'multiUse' | 'status'
+> &
+  Pick<PassRecord, 'hostName' | 'unitLabel'> & { organizationName: string; timeZone: string };
+
+/** The columns that hosts and guards both see. */
+export const PASS_COLUMNS = [
+  'passes.id',
+  'passes.hostMemberId',
+  'passes.unitId',
+  'passes.visitorName',
+  'passes.plate',
+  'passes.type',
+  'passes.code',
+  'passes.validFrom',
+  'passes.validTo',
+  'passes.schedule',
+  'passes.multiUse',
+  'passes.status',
+  'passes.lastEntryAt',
+  'passes.lastExitAt',
+  'passes.isOnSite',
+] as const;
+
+function selectPasses(database: Database) {
+  return database
+    .selectFrom('passes')
+    .leftJoin('members', 'members.id', 'passes.hostMemberId')
+    .leftJoin('units', 'units.id', 'passes.unitId')
+    .select([
+      ...PASS_COLUMNS,
+      'passes.linkToken',
+      'passes.createdAt',
+      'members.fullName as hostName',
+      'units.label as unitLabel',
+    ]);
 }
 
 /** The passes that the caller may read: their own, or all with `visitors:admin`. */
@@ -20,16 +62,17 @@ function selectReadablePasses(
 ) {
   const { status, search } = filter;
   const hostMemberId = hasPermission(member, 'visitors:admin') ? filter.hostMemberId : member.id;
-  let query = database
-    .selectFrom('passes')
-    .leftJoin('members', 'members.id', 'passes.hostMemberId')
-    .leftJoin('units', 'units.id', 'passes.unitId')
-    .selectAll('passes')
-    .select(['members.fullName as hostName', 'units.label as unitLabel'])
-    .where('passes.organizationId', '=', organizationId);
+  let query = selectPasses(database).where('passes.organizationId', '=', organizationId);
 
   if (hostMemberId) query = query.where('passes.hostMemberId', '=', hostMemberId);
-  if (search) query = query.where(containsText(['passes.visitorName', 'passes.code'], search));
+  if (search) {
+    query = query.where(({ eb, or }) =>
+      or([
+        containsText(['passes.visitorName', 'passes.plate'], search),
+        eb('passes.code', '=', normalizeCode(search)),
+      ]),
+    );
+  }
   if (status === 'active' || status === 'expired') {
     return query
       .where('passes.status', '=', 'active')
@@ -46,8 +89,7 @@ export async function listPasses(
     'passes.createdAt': 'instant',
     'passes.id': 'id',
   });
-  const now = context.clock.now();
-  return { ...page, items: page.items.map(pass => derivePassStatus(pass, now)) };
+  return { ...page, items: page.items.map(row => buildPass(context, row)) };
 }
 
 export function countPasses(context: MemberContext, status: PassStatus): Promise<number> {
@@ -59,34 +101,43 @@ export async function findPass(
   id: string,
   filter: PassFilter = {},
 ): Promise<PassRecord | undefined> {
-  const pass = await selectReadablePasses(context, filter)
+  const row = await selectReadablePasses(context, filter)
     .where('passes.id', '=', id)
     .executeTakeFirst();
-  return pass && derivePassStatus(pass, context.clock.now());
+  return row && buildPass(context, row);
 }
 
-export async function insertPass(
+/** Finds nothing while the organization has the visitors module disabled. */
+export function findPassByLinkToken(
+  database: Database,
+  linkToken: string,
+): Promise<LinkedPass | undefined> {
+  return selectPasses(database)
+    .innerJoin('organizations', 'organizations.id', 'passes.organizationId')
+    .innerJoin('organizationModules', 'organizationModules.organizationId', 'passes.organizationId')
+    .select(['organizations.name as organizationName', 'organizations.timeZone'])
+    .where('organizationModules.module', '=', 'visitors')
+    .where('passes.linkToken', '=', linkToken)
+    .executeTakeFirst();
+}
+
+export function insertPass(
   { database, organizationId }: OrganizationScope,
   pass: Omit<PassRow, 'organizationId'>,
 ): Promise<void> {
-  await database
-    .insertInto('passes')
-    .values({ ...pass, organizationId })
-    .execute();
+  return insertRows(database, 'passes', [{ ...pass, organizationId }]);
 }
 
-/** Resolves to false when the pass is used or revoked. */
-export async function updateActivePass(
-  { database, organizationId }: OrganizationScope,
-  id: string,
+/** Resolves to false when no pass matches `filter`. */
+export async function updatePasses(
+  { database, organizationId, clock }: OrganizationContext,
+  filter: Partial<Pick<PassRow, 'id' | 'hostMemberId' | 'unitId' | 'status'>>,
   changes: Updateable<PassRow>,
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('passes')
-    .set(changes)
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .where('status', '=', 'active')
+    .set({ ...changes, updatedAt: clock.now() })
+    .where(({ and }) => and({ ...filter, organizationId }))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

@@ -1,12 +1,33 @@
 import { randomBytes } from 'node:crypto';
-import { generatePassCode, type PassRecord } from '@gatefold/contract';
-import type { MemberContext } from '../../context';
+import {
+  generatePassCode,
+  normalizePlate,
+  normalizeVisitorName,
+  type PassRecord,
+} from '@gatefold/contract';
+import type { MemberContext, OrganizationContext } from '../../context';
 import { isDuplicateKeyError } from '../../database/errors';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
+import { generateToken } from '../../utils/secrets';
+import { assertValidityOrder, serializeSchedule } from '../access/validity';
 import { listMemberUnits } from '../members/memberLinks.repository';
 import type { RequestBody } from '../serverModule';
-import { derivePassStatus, findPass, insertPass, updateActivePass } from './visitors.repository';
+import { buildPass } from './passState';
+import { findPass, insertPass, updatePasses } from './visitors.repository';
+
+/** Gates refresh their offline cache on this change. */
+export function publishPassChange(context: OrganizationContext, hostMemberId: string): void {
+  publishChange(
+    context,
+    { memberIds: [hostMemberId], permissions: ['visitors:admin', 'gate:write'] },
+    'visitors',
+  );
+}
+
+export async function getPass(context: MemberContext, id: string): Promise<PassRecord> {
+  return requireFound(await findPass(context, id), 'pass');
+}
 
 export async function createPass(
   context: MemberContext,
@@ -21,14 +42,24 @@ export async function createPass(
         `unitId (${body.unitId})`,
       )
     : units[0];
+  const now = clock.now();
   const pass = {
     ...body,
     id,
     hostMemberId: member.id,
     unitId: unit?.unitId ?? null,
+    plate: body.plate ?? null,
+    nameKey: normalizeVisitorName(body.visitorName),
+    plateKey: body.plate ? normalizePlate(body.plate) : null,
     code: body.code ?? generatePassCode(randomBytes),
+    linkToken: generateToken(),
+    schedule: serializeSchedule(body.schedule) ?? null,
     status: 'active' as const,
-    createdAt: clock.now(),
+    lastEntryAt: null,
+    lastExitAt: null,
+    isOnSite: false,
+    createdAt: now,
+    updatedAt: now,
   };
 
   try {
@@ -38,10 +69,8 @@ export async function createPass(
     if (!body.code) return createPass(context, id, body);
     throw new ApiError('pass_code_taken', 'code belongs to another pass of the organization');
   }
-  return derivePassStatus(
-    { ...pass, hostName: member.fullName, unitLabel: unit?.label ?? null },
-    clock.now(),
-  );
+  publishPassChange(context, member.id);
+  return buildPass(context, { ...pass, hostName: member.fullName, unitLabel: unit?.label ?? null });
 }
 
 export async function updatePass(
@@ -49,19 +78,20 @@ export async function updatePass(
   id: string,
   changes: RequestBody<'updatePass'>,
 ): Promise<PassRecord> {
-  const pass = requireFound(await findPass(context, id), 'pass');
-  const { validTo = pass.validTo, status = 'active' } = changes;
-  if (pass.status === 'revoked' && status === 'revoked') return pass;
-  if (validTo < pass.validFrom) {
-    throw new ApiError(
-      'end_before_start',
-      `validTo (${validTo.toISOString()}) must not be earlier than validFrom (${pass.validFrom.toISOString()})`,
-      { path: 'validTo' },
-    );
-  }
-  if (!(await updateActivePass(context, id, { validTo, status }))) {
+  const pass = await getPass(context, id);
+  if (pass.status === 'revoked' && changes.status === 'revoked') return pass;
+  assertValidityOrder(pass.validFrom, changes.validTo);
+  if (!(await updatePasses(context, { id, status: 'active' }, changes)))
     throw new ApiError('pass_not_editable', 'A used or revoked pass cannot be changed');
-  }
-  publishChange(context, { memberIds: [pass.hostMemberId] }, 'visitors');
-  return derivePassStatus({ ...pass, validTo, status }, context.clock.now());
+  publishPassChange(context, pass.hostMemberId);
+  return getPass(context, id);
+}
+
+export async function updateHostPasses(
+  context: OrganizationContext,
+  filter: { hostMemberId: string; unitId?: string },
+  changes: { status?: 'revoked' },
+): Promise<void> {
+  if (await updatePasses(context, { ...filter, status: 'active' }, changes))
+    publishPassChange(context, filter.hostMemberId);
 }

@@ -1,0 +1,109 @@
+import { createCredentialSchema, type Credential } from '@gatefold/contract';
+import type { ReactElement } from 'react';
+import * as z from 'zod';
+import type { ScreenProps } from '@apptypes/navigation';
+import { Card } from '@components/common';
+import { DateTimeField, MultipleChoiceField, TextField } from '@components/inputs';
+import { AccessScheduleField } from '@components/inputs/AccessScheduleField';
+import { FormLayout, LoadedScreen } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useLocalization } from '@hooks/useLocalization';
+import { useSchemaForm } from '@hooks/useSchemaForm';
+import {
+  useAccessPointOptions,
+  useCreateCredential,
+  useCredential,
+  useUpdateCredential,
+} from '@services/access.service';
+import { showToast } from '@utils/showToast';
+import { joinDetails } from '@utils/text';
+import {
+  buildCredentialBody,
+  CredentialIdentityFields,
+  type CredentialFormValues,
+} from './CredentialIdentityFields';
+
+const formSchema = z
+  .custom<CredentialFormValues>()
+  .transform(buildCredentialBody)
+  .pipe(createCredentialSchema);
+
+function CredentialForm({ credential }: { credential?: Credential }): ReactElement {
+  const { t } = useLocalization();
+  const { goBack } = useAppNavigation();
+  const createCredential = useCreateCredential();
+  const updateCredential = useUpdateCredential();
+  const accessPointOptions = useAccessPointOptions();
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: {
+      memberId: '',
+      kind: 'card',
+      value: '',
+      label: '',
+      validFrom: null,
+      validTo: null,
+      schedule: null,
+      ...credential,
+      isWiegand: false,
+      wiegand: {},
+      accessPointIds: credential?.accessPoints.map(({ id }) => id) ?? [],
+    },
+    async onSubmit(values, id) {
+      const body = buildCredentialBody(values);
+      await (credential
+        ? updateCredential({ params: { id: credential.id }, body })
+        : createCredential({ body: { ...body, id } }));
+      showToast(t('common.saved'));
+      goBack();
+    },
+  });
+
+  return (
+    <FormLayout
+      title={t(credential ? 'access.editCredential' : 'access.newCredential')}
+      subtitle={joinDetails(credential?.value, credential?.holderName)}
+      form={form}
+    >
+      {!credential && <CredentialIdentityFields form={form} />}
+      <TextField
+        label={t('access.label')}
+        placeholder={t(`access.labelPlaceholders.${form.values.kind}`)}
+        isOptional
+        {...form.bindField('label')}
+      />
+      {accessPointOptions.length > 0 && (
+        <MultipleChoiceField
+          label={t('access.accessPoints')}
+          hint={t('access.allAccessPointsHint')}
+          options={accessPointOptions}
+          {...form.bindField('accessPointIds')}
+        />
+      )}
+      {(['validFrom', 'validTo'] as const).map(name => (
+        <DateTimeField
+          key={name}
+          label={t(`visitors.${name}`)}
+          isOptional
+          onClear={() => form.setValue(name, null)}
+          {...form.bindField(name)}
+        />
+      ))}
+      <Card>
+        <AccessScheduleField {...form.bindField('schedule')} />
+      </Card>
+    </FormLayout>
+  );
+}
+
+export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): ReactElement {
+  const { t } = useLocalization();
+  const id = route.params?.credentialId;
+  const query = useCredential({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
+  if (!id) return <CredentialForm />;
+  return (
+    <LoadedScreen title={t('access.editCredential')} query={query}>
+      {credential => <CredentialForm credential={credential} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,126 @@
+import { ACCESS_LOG_SEARCH_DAYS, type AccessEventRecord, type Page } from '@gatefold/contract';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { MemberContext, OrganizationScope } from '../../context';
+import { paginate } from '../../database/paginate';
+import {
+  containsText,
+  containsUnitLabel,
+  countRowsUpToLimit,
+  insertRows,
+} from '../../database/queries';
+import type { Tables } from '../../database/tables';
+import { addDays, getDayBounds, getLocalDate } from '../../utils/calendar';
+import type { RequestQuery } from '../serverModule';
+
+type AccessEventRow = Tables['accessEvents'];
+export type NewAccessEvent = Omit<Insertable<AccessEventRow>, 'organizationId'>;
+
+function selectAccessEvents({ database, organizationId }: OrganizationScope) {
+  return database
+    .selectFrom('accessEvents')
+    .leftJoin('members', 'members.id', 'accessEvents.memberId')
+    .leftJoin('members as guards', 'guards.id', 'accessEvents.guardMemberId')
+    .leftJoin('members as uploaders', 'uploaders.id', 'accessEvents.uploaderMemberId')
+    .leftJoin('units', 'units.id', 'accessEvents.unitId')
+    .leftJoin('accessPoints', 'accessPoints.id', 'accessEvents.accessPointId')
+    .leftJoin('integrations', 'integrations.id', 'accessEvents.integrationId')
+    .selectAll('accessEvents')
+    .select([
+      'members.fullName as memberName',
+      'guards.fullName as guardName',
+      'uploaders.fullName as uploaderName',
+      'units.label as unitLabel',
+      'accessPoints.name as accessPointName',
+      'integrations.name as integrationName',
+    ])
+    .where('accessEvents.organizationId', '=', organizationId);
+}
+
+export function listAccessEvents(
+  context: MemberContext,
+  filter: RequestQuery<'listAccessEvents'>,
+): Promise<Page<AccessEventRecord>> {
+  const { clock, timeZone } = context;
+  const { result, direction, conflictStatus, unitId, to, search } = filter;
+  const from =
+    filter.from ??
+    (search && addDays(to ?? getLocalDate(clock.now(), timeZone), -ACCESS_LOG_SEARCH_DAYS));
+
+  let query = selectAccessEvents(context).where(({ and }) =>
+    and({ result, direction, conflictStatus, unitId }),
+  );
+  if (from) query = query.where('at', '>=', getDayBounds(from, timeZone).start);
+  if (to) query = query.where('at', '<', getDayBounds(to, timeZone).end);
+  if (search) {
+    query = query.where(({ or }) =>
+      or([
+        containsText(['visitorName', 'members.fullName'], search),
+        containsUnitLabel('plate', search),
+        containsUnitLabel('code', search),
+      ]),
+    );
+  }
+  return paginate(query, filter, 'desc', { 'accessEvents.at': 'instant', 'accessEvents.id': 'id' });
+}
+
+export function findAccessEvent(
+  scope: OrganizationScope,
+  id: string,
+): Promise<AccessEventRecord | undefined> {
+  return selectAccessEvents(scope).where('accessEvents.id', '=', id).executeTakeFirst();
+}
+
+export function insertAccessEvent(
+  { database, organizationId }: OrganizationScope,
+  event: NewAccessEvent,
+): Promise<void> {
+  return insertRows(database, 'accessEvents', [{ ...event, organizationId }]);
+}
+
+/** Resolves to false when no event matches `filter`. */
+export async function updateAccessEvents(
+  { database, organizationId }: OrganizationScope,
+  filter: Partial<Selectable<AccessEventRow>>,
+  changes: Updateable<AccessEventRow>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('accessEvents')
+    .set(changes)
+    .where(({ and }) => and({ ...filter, organizationId }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export function countOpenConflicts(
+  { database, organizationId }: OrganizationScope,
+  passId?: string,
+): Promise<number> {
+  return countRowsUpToLimit(
+    database,
+    database
+      .selectFrom('accessEvents')
+      .where(({ and }) => and({ organizationId, passId, conflictStatus: 'open' })),
+  );
+}
+
+/** The number of allowed entries on each of `dates`, in one statement of index-only range counts. */
+export async function countDailyEntries(
+  { database, organizationId, timeZone }: MemberContext,
+  dates: readonly string[],
+): Promise<{ date: string; count: number }[]> {
+  const counts = await database
+    .selectNoFrom(
+      dates.map((date, index) => {
+        const { start, end } = getDayBounds(date, timeZone);
+        return database
+          .selectFrom('accessEvents')
+          .select(sql<number>`count(*)`.as('count'))
+          .where(({ and }) => and({ organizationId, result: 'allowed', direction: 'in' }))
+          .where('at', '>=', start)
+          .where('at', '<', end)
+          .as(`day${index}`);
+      }),
+    )
+    .executeTakeFirstOrThrow();
+  return dates.map((date, index) => ({ date, count: Number(counts[`day${index}`]) }));
+}

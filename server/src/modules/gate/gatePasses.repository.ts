@@ -1,0 +1,117 @@
+import {
+  addMilliseconds,
+  GATE_SNAPSHOT_DURATION_MS,
+  type GatePassRecord,
+} from '@gatefold/contract';
+import { sql, type InferResult } from 'kysely';
+import type { OrganizationScope } from '../../context';
+import type { Tables } from '../../database/tables';
+import { groupBy } from '../../utils/collections';
+import { listScheduleIntervals, parseSchedule } from '../access/validity';
+import { derivePassStatus } from '../visitors/passState';
+import { PASS_COLUMNS } from '../visitors/visitors.repository';
+import { selectDenylistNote } from './denylist.repository';
+
+type ZonedScope = OrganizationScope & { timeZone: string };
+
+export type PresentedPass = GatePassRecord &
+  Pick<Tables['passes'], 'hostMemberId' | 'unitId' | 'isOnSite'> & { denylistNote: string | null };
+
+/** Subqueries in place of joins, so that `for update` locks the pass alone. */
+function selectGatePasses(scope: OrganizationScope) {
+  return scope.database
+    .selectFrom('passes')
+    .select([
+      ...PASS_COLUMNS,
+      sql<string | null>`(select full_name from members where id = passes.host_member_id)`.as(
+        'hostName',
+      ),
+      sql<string>`(select status from members where id = passes.host_member_id)`.as('hostStatus'),
+      sql<string | null>`(select label from units where id = passes.unit_id)`.as('unitLabel'),
+      selectDenylistNote(scope, 'name', sql.ref('passes.nameKey')).as('nameNote'),
+      selectDenylistNote(scope, 'plate', sql.ref('passes.plateKey')).as('plateNote'),
+    ])
+    .where('passes.organizationId', '=', scope.organizationId);
+}
+
+/** Expands each distinct schedule once, because time zone arithmetic dominates a large snapshot. */
+function buildGatePasses(
+  rows: InferResult<ReturnType<typeof selectGatePasses>>,
+  timeZone: string,
+  at: Date,
+): PresentedPass[] {
+  return [...groupBy(rows, row => row.schedule)].flatMap(([scheduleJson, group]) => {
+    const schedule = parseSchedule(scheduleJson);
+    const intervals = listScheduleIntervals(schedule, timeZone, at, GATE_SNAPSHOT_DURATION_MS);
+    return group.map(row => ({
+      ...row,
+      schedule,
+      intervals,
+      status: derivePassStatus(row, at),
+      isMemberActive: row.hostStatus === 'active',
+      denylistNote: row.nameNote ?? row.plateNote,
+    }));
+  });
+}
+
+/** The pass with its schedule as of `at`. With `isLocking`, its row stays locked until the commit. */
+export async function findPassByCode(
+  scope: ZonedScope,
+  code: string,
+  { at, isLocking }: { at: Date; isLocking: boolean },
+): Promise<PresentedPass | undefined> {
+  const query = selectGatePasses(scope).where('code', '=', code);
+  return buildGatePasses(
+    await (isLocking ? query.forUpdate() : query).execute(),
+    scope.timeZone,
+    at,
+  )[0];
+}
+
+/** The passes with the plate that have not ended or whose visitor is on site, earliest end first. */
+export async function listPassesByPlate(
+  scope: ZonedScope,
+  plateKey: string,
+  now: Date,
+): Promise<PresentedPass[]> {
+  const rows = await selectGatePasses(scope)
+    .where('plateKey', '=', plateKey)
+    .where(({ eb, or }) => or([eb('validTo', '>=', now), eb('isOnSite', '=', true)]))
+    .orderBy('validTo')
+    .execute();
+  return buildGatePasses(rows, scope.timeZone, now);
+}
+
+export async function listSnapshotPasses(
+  scope: ZonedScope,
+  now: Date,
+  changedSince: Date | undefined,
+): Promise<GatePassRecord[]> {
+  const query = selectGatePasses(scope).where(
+    'validFrom',
+    '<=',
+    addMilliseconds(now, GATE_SNAPSHOT_DURATION_MS),
+  );
+  const rows = await (
+    changedSince
+      ? query.where('updatedAt', '>=', changedSince)
+      : // Naming every status lets the `validity` index serve the range.
+        query
+          .where('passes.status', 'in', ['active', 'used', 'revoked'])
+          .where('validTo', '>=', now)
+  ).execute();
+  return buildGatePasses(rows, scope.timeZone, now);
+}
+
+export function listSnapshotUnits({
+  database,
+  organizationId,
+}: OrganizationScope): Promise<{ id: string; label: string }[]> {
+  return database
+    .selectFrom('units')
+    .select(['id', 'label'])
+    .where('organizationId', '=', organizationId)
+    .where('archivedAt', 'is', null)
+    .orderBy('sortKey')
+    .execute();
+}

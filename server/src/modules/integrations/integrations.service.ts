@@ -1,0 +1,107 @@
+import { randomBytes } from 'node:crypto';
+import { generateApiKey, hasPermission, type IntegrationRecord } from '@gatefold/contract';
+import type { MemberContext } from '../../context';
+import { isDuplicateKeyError } from '../../database/errors';
+import { runInTransaction } from '../../database/transaction';
+import { ApiError, requireFound } from '../../http/ApiError';
+import { publishChange } from '../../realtime/publish';
+import { hashSecret } from '../../utils/secrets';
+import { recordAuditEvent } from '../audit/audit.service';
+import type { RequestBody, ResponseBody } from '../serverModule';
+import {
+  findIntegration,
+  insertIntegration,
+  updateActiveIntegration,
+} from './integrations.repository';
+
+export async function getIntegration(
+  context: MemberContext,
+  id: string,
+): Promise<IntegrationRecord> {
+  return requireFound(await findIntegration(context, id), 'integration');
+}
+
+/** A key with an access point can read that point's card numbers and plates. */
+function assertCanSetAccessPoint({ member }: MemberContext): void {
+  if (!hasPermission(member, 'access:admin'))
+    throw new ApiError('permission_denied', 'Setting accessPointId requires access:admin');
+}
+
+async function applyChange(
+  outerContext: MemberContext,
+  id: string,
+  event: 'registered' | 'updated' | 'key_rotated' | 'revoked',
+  change: (context: MemberContext) => Promise<void>,
+): Promise<IntegrationRecord> {
+  try {
+    return await runInTransaction(outerContext, async context => {
+      await change(context);
+      const integration = await getIntegration(context, id);
+      await recordAuditEvent(context, {
+        action: `integrations.${event}`,
+        recordId: id,
+        params: { name: integration.name },
+      });
+      publishChange(context, { permissions: ['integrations:read'] }, 'integrations');
+      return integration;
+    });
+  } catch (error) {
+    if (!isDuplicateKeyError(error, 'integrations_key_hash')) throw error;
+    throw new ApiError('api_key_taken', 'apiKey belongs to another integration');
+  }
+}
+
+async function saveChanges(
+  context: MemberContext,
+  id: string,
+  changes: Parameters<typeof updateActiveIntegration>[2],
+): Promise<void> {
+  if (await updateActiveIntegration(context, id, changes)) return;
+  const { status } = await getIntegration(context, id);
+  throw new ApiError(
+    'integration_revoked',
+    `An integration with status ${status} cannot be changed`,
+  );
+}
+
+export async function createIntegration(
+  outerContext: MemberContext,
+  id: string,
+  { apiKey = generateApiKey(randomBytes), ...settings }: RequestBody<'createIntegration'>,
+): Promise<ResponseBody<'createIntegration'>> {
+  if (settings.accessPointId) assertCanSetAccessPoint(outerContext);
+  const integration = await applyChange(outerContext, id, 'registered', context =>
+    insertIntegration(context, {
+      ...settings,
+      id,
+      keyHash: hashSecret(apiKey),
+      status: 'active',
+      createdAt: context.clock.now(),
+    }),
+  );
+  return { ...integration, apiKey };
+}
+
+export async function updateIntegration(
+  outerContext: MemberContext,
+  id: string,
+  changes: RequestBody<'updateIntegration'>,
+): Promise<IntegrationRecord> {
+  const integration = await getIntegration(outerContext, id);
+  if (integration.status === changes.status) return integration;
+  if (changes.accessPointId !== undefined) assertCanSetAccessPoint(outerContext);
+  return applyChange(outerContext, id, changes.status ?? 'updated', context =>
+    saveChanges(context, id, changes),
+  );
+}
+
+export async function rotateIntegrationKey(
+  outerContext: MemberContext,
+  id: string,
+  apiKey = generateApiKey(randomBytes),
+): Promise<ResponseBody<'rotateIntegrationKey'>> {
+  const integration = await applyChange(outerContext, id, 'key_rotated', context =>
+    saveChanges(context, id, { keyHash: hashSecret(apiKey) }),
+  );
+  return { ...integration, apiKey };
+}
