@@ -76,6 +76,12 @@ type ModuleHooks = {
     memberId: string,
     unitId: string,
   ): Promise<void>;
+  /** The member no longer owns the unit, and may stay in it as a tenant or in the household. */
+  handleOwnershipEnd?(
+    context: OrganizationContext,
+    memberId: string,
+    unitId: string,
+  ): Promise<void>;
   /** Removes the member's name, contact details, positions and private content. The `members` row is still intact. */
   erasePersonalData?(context: OrganizationContext, memberId: string): Promise<void>;
   /** Decides access to the photos that are attached to a record of this module. */

@@ -64,6 +64,11 @@ export async function replaceMemberUnits(
   const unassignedUnits = previousUnits.filter(unit => !unitIds.includes(unit.unitId));
   await runDepartureHooks(context, memberId, unassignedUnits);
   const units = await listMemberUnits(context, memberId);
+  for (const { unitId } of previousUnits.filter(unit => unit.relation === 'owner')) {
+    if (units.some(unit => unit.unitId === unitId && unit.relation === 'owner')) continue;
+    for (const module of context.modules)
+      await module.handleOwnershipEnd?.(context, memberId, unitId);
+  }
   return {
     unassignedUnits,
     assignedUnits: units.filter(unit => !isDeepStrictEqual(unit, previousById.get(unit.unitId))),
