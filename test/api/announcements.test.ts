@@ -10,6 +10,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../support/api';
+import { eraseMember } from '../support/erasure';
 
 const CONTENT = { title: 'Water off 🚱', body: '09:00 to 13:00\nTowers A and B' };
 
@@ -160,4 +161,15 @@ test("refuses an empty audience and another organization's ids", async () => {
   const params = await publishAnnouncement();
   for (const routeName of ['getAnnouncement', 'deleteAnnouncement'])
     expectError(await other.admin.send(routeName, { params }), 404, 'not_found');
+});
+
+test('erasing a member deletes their reads and keeps their announcements without a name', async () => {
+  const writer = await createTestMember(organization, { permissions: { announcements: 'write' } });
+  const params = await publishAnnouncement({}, writer);
+  await markRead(owner, params.id);
+  for (const member of [owner, writer]) await eraseMember(organization, member);
+  expect(await admin.call('getAnnouncement', { params })).toMatchObject({
+    authorName: null,
+    readership: { readCount: 0 },
+  });
 });

@@ -10,6 +10,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../support/api';
+import { eraseMember } from '../support/erasure';
 
 const FIRST_MESSAGE = { subject: 'Parking', body: 'Is a space free?' };
 
@@ -135,4 +136,14 @@ test('stores the longest message whole, and refuses a longer or blank one', asyn
   expect((await getThread(admin)).lastMessageExcerpt).toBe(`${'🏠'.repeat(159)}…`);
   expectError(await sendMessage(resident, 'a'.repeat(4001)), 422, 'validation_failed');
   expectError(await sendMessage(resident, ' \n '), 422, 'validation_failed');
+});
+
+test('erasing a member deletes their threads, messages and the notifications that quote them', async () => {
+  await sendMessage(admin, 'Hello Ana.');
+  await eraseMember(organization, resident);
+  expect((await admin.call('listMessageThreads')).items).toEqual([]);
+  const { items } = await admin.call('listNotifications');
+  expect(items.filter(item => item.recordId === params.id)).toEqual([]);
+  const messages = server.database.selectFrom('messages').selectAll();
+  expect(await messages.where('threadId', '=', params.id).execute()).toEqual([]);
 });

@@ -108,7 +108,6 @@ const areaSlotSchema = z.object({
 export type AreaSlot = z.input<typeof areaSlotSchema>;
 
 export const areaCalendarSchema = createPageSchema(areaSlotSchema).extend({
-  date: z.string(),
   isClosed: z.boolean(),
   closureReason: z.string().nullable(),
 });

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createTestMember, expectError, setUpTestServer } from '../../support/api';
+import { createTestMember, expectError, runConcurrently, setUpTestServer } from '../../support/api';
+import { eraseMember } from '../../support/erasure';
 import {
   createReservationFixture,
   createTestArea,
@@ -106,4 +107,21 @@ test.each([
   await admin.call(routeName, { params: { id: resident.memberId }, body });
   expect((await getReservation(admin, reservation)).cancellationReason).toBe('member_left');
   expect((await area.sendReservation(housemate, '16:00', '19:00')).status).toBe(201);
+});
+
+test('a reservation made during a move-out does not stay with the unit', async () => {
+  const court = await createTestArea(admin, { maxActivePerUnit: 10 });
+  await Promise.all([
+    admin.call('updateMember', { params: { id: resident.memberId }, body: { units: [] } }),
+    runConcurrently(10, index =>
+      court.sendReservation(resident, `${10 + index}:00`, `${11 + index}:00`, { unitId }),
+    ),
+  ]);
+  expect(await listIds(admin, { period: 'upcoming' })).toEqual([]);
+});
+
+test('erasing a member keeps their reservation without the name and the note', async () => {
+  await sendStatusChange(admin, reservation, 'rejected', 'Sorry, Ana');
+  await eraseMember(organization, resident);
+  expect(await getReservation(admin, reservation)).toMatchObject({ memberName: null, note: null });
 });

@@ -1,4 +1,5 @@
-import type { AnnouncementDetail } from '@gatefold/contract';
+import { SECOND_MS, type AnnouncementDetail } from '@gatefold/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { ActionButton, Button } from '@components/buttons';
@@ -14,6 +15,7 @@ import {
 import { DetailLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
+import { usePermission } from '@hooks/useMembership';
 import {
   useAnnouncement,
   useDeleteAnnouncement,
@@ -22,6 +24,9 @@ import {
 } from '@services/announcements.service';
 import { useRoles } from '@services/organization.service';
 import { joinDetails } from '@utils/text';
+
+/** The read count is polled, because a change event for each reader would cause thousands of refetches. */
+const READ_COUNT_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function Readership({ announcement }: { announcement: AnnouncementDetail }): ReactElement {
   const { t, formatRoleName } = useLocalization();
@@ -60,7 +65,10 @@ export function AnnouncementDetailScreen({
   const { navigate, goBack } = useAppNavigation();
   const { announcementId } = route.params;
   const params = { id: announcementId };
-  const query = useAnnouncement({ params });
+  const isFocused = useIsFocused();
+  const canPublish = usePermission('announcements:write');
+  const refetchInterval = canPublish && isFocused ? READ_COUNT_POLL_INTERVAL_MS : undefined;
+  const query = useAnnouncement({ params }, { refetchInterval });
   const markRead = useMarkAnnouncementsRead();
   const updateAnnouncement = useUpdateAnnouncement();
   const deleteAnnouncement = useDeleteAnnouncement();

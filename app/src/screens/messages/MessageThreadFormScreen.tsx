@@ -1,6 +1,5 @@
 import { createMessageThreadSchema } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '@apptypes/navigation';
 import { Notice } from '@components/common';
 import { MemberField, TextField } from '@components/inputs';
 import { FormLayout } from '@components/layouts';
@@ -10,13 +9,13 @@ import { usePermission } from '@hooks/useMembership';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useCreateMessageThread } from '@services/messages.service';
 
-export function MessageThreadFormScreen({ route }: ScreenProps<'MessageThreadForm'>): ReactElement {
+export function MessageThreadFormScreen(): ReactElement {
   const { t } = useLocalization();
   const { replace } = useAppNavigation();
   const isAdministration = usePermission('messages:admin');
   const createThread = useCreateMessageThread();
   // An empty `memberId` fails validation, which makes the recipient a required field.
-  const memberId = isAdministration ? (route.params?.memberId ?? '') : undefined;
+  const memberId = isAdministration ? '' : undefined;
   const form = useSchemaForm({
     schema: createMessageThreadSchema,
     defaultValues: { memberId, subject: '', body: '' },

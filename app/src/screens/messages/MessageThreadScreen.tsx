@@ -7,6 +7,7 @@ import { ScreenHeader } from '@components/headers';
 import { LoadedScreen, ScreenFrame } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
+import { RequestError } from '@services/api.errors';
 import { useMessages, useMessageThread } from '@services/messages.service';
 import { readableWidth, spacing } from '@theme/layout';
 import { describeCorrespondent } from './describeCorrespondent';
@@ -21,7 +22,7 @@ function Conversation({ thread }: { thread: MessageThread }): ReactElement {
   const { t } = useLocalization();
   const canWrite = usePermission('messages:write');
   const query = useMessages({ params: { id: thread.id } });
-  const messages = query.data ?? [];
+  const messages = query.error instanceof RequestError ? [] : (query.data ?? []);
   const list = useRef<FlatList<Message>>(null);
   useReadReceipt(thread, messages[0]);
   const scrollToLatest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -34,8 +35,8 @@ function Conversation({ thread }: { thread: MessageThread }): ReactElement {
       <View style={query.error ? styles.error : undefined}>
         <QueryStateView query={query}>{() => null}</QueryStateView>
       </View>
-      {/* Inverted, so that the latest message stays above the keyboard. An inverted FlashList
-          reverses the mouse wheel in a browser. */}
+      {/* Inverted, so that the latest message stays above the keyboard. FlatList, unlike FlashList,
+          also inverts mouse wheel events in a browser. */}
       <FlatList
         ref={list}
         inverted

@@ -1,5 +1,5 @@
 export type MessagesParams = {
   MessageThreads: undefined;
-  MessageThreadForm: { memberId?: string } | undefined;
+  MessageThreadForm: undefined;
   MessageThread: { threadId: string };
 };

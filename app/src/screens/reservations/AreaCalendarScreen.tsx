@@ -27,7 +27,7 @@ function getCurrentCalendarDate({ openTime, closeTime }: Area, timeZone: string)
 }
 
 function AreaCalendar({ area }: { area: Area }): ReactElement {
-  const { t, timeZone, formatDay, formatTimeRange } = useLocalization();
+  const { t, timeZone, formatDate, formatDateWeekday, formatTimeRange } = useLocalization();
   const { navigate } = useAppNavigation();
   const canBook = usePermission('reservations:write');
   const [date, setDate] = useState(() => getCurrentCalendarDate(area, timeZone));
@@ -89,7 +89,7 @@ function AreaCalendar({ area }: { area: Area }): ReactElement {
       footer={canBook && footer}
     >
       <DayPicker value={date} onChange={selectDate} />
-      <SectionHeading title={formatDay(date)} />
+      <SectionHeading title={`${formatDateWeekday(date)} ${formatDate(date)}`} />
       <QueryStateView query={calendar}>{renderDay}</QueryStateView>
       {area.description ? <Notice message={area.description} /> : null}
       {sheet.isOpen && range && (

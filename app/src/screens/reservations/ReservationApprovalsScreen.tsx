@@ -4,9 +4,8 @@ import { AppText, ListCard } from '@components/common';
 import { ListLayout } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
 import { useReservations } from '@services/reservations.service';
-import { joinDetails } from '@utils/text';
 import { ApprovalButtons, RefusalSheet } from './ReservationActions';
-import { AREA_ICONS, describeHolder } from './reservationAppearance';
+import { AREA_ICONS, describeHolderAndGuests } from './reservationAppearance';
 
 export function ReservationApprovalsScreen(): ReactElement {
   const { t, formatTimeRange } = useLocalization();
@@ -32,12 +31,7 @@ export function ReservationApprovalsScreen(): ReactElement {
             title={reservation.areaName}
             subtitle={formatTimeRange(reservation.start, reservation.end)}
           >
-            <AppText>
-              {joinDetails(
-                describeHolder(reservation, t),
-                t('reservations.guestCount', { count: reservation.guests }),
-              )}
-            </AppText>
+            <AppText>{describeHolderAndGuests(reservation, t)}</AppText>
             <ApprovalButtons
               isCompact
               reservationId={reservation.id}

@@ -1,6 +1,6 @@
 import type { Area, Reservation } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
-import { ListCard } from '@components/common';
+import { AppText, ListCard } from '@components/common';
 import { FilterOptionGroup } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -9,23 +9,30 @@ import { describeMembership, useMembership, usePermission } from '@hooks/useMemb
 import { useHomeSummary } from '@services/home.service';
 import { useAreas, useReservations } from '@services/reservations.service';
 import { AreaCard } from './AreaCard';
-import { AREA_ICONS, describeHolder, describeReservationStatus } from './reservationAppearance';
+import {
+  AREA_ICONS,
+  describeHolderAndGuests,
+  describeReservationStatus,
+} from './reservationAppearance';
 
 const VIEWS = ['areas', 'own', 'upcoming', 'history'] as const;
 
 function ReservationCard({ reservation }: { reservation: Reservation }): ReactElement {
-  const { t, formatTimeRange } = useLocalization();
+  const { t, getLocalDate, formatDay, formatTime } = useLocalization();
   const { navigate } = useAppNavigation();
   const isOwn = useMembership().id === reservation.memberId;
-  const timeRange = formatTimeRange(reservation.start, reservation.end);
+  const { start, end } = reservation;
+  const timeRange = t('common.range', { start: formatTime(start), end: formatTime(end) });
   return (
     <ListCard
       icon={AREA_ICONS[reservation.areaKind]}
       title={reservation.areaName}
-      subtitle={isOwn ? timeRange : `${timeRange}\n${describeHolder(reservation, t)}`}
+      subtitle={`${formatDay(getLocalDate(start))}\n${timeRange}`}
       status={describeReservationStatus(reservation, t)}
       onPress={() => navigate('ReservationDetail', { reservationId: reservation.id })}
-    />
+    >
+      {!isOwn && <AppText>{describeHolderAndGuests(reservation, t)}</AppText>}
+    </ListCard>
   );
 }
 

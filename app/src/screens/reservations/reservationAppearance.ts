@@ -26,8 +26,15 @@ export function describeReservationStatus({ status }: Reservation, t: Translate)
   return { label: t(`reservations.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 
-export function describeHolder({ memberName, unitLabel }: Reservation, t: Translate): string {
-  return joinDetails(memberName ?? t('common.formerMember'), unitLabel);
+export function describeHolderAndGuests(
+  { memberName, unitLabel, guests }: Reservation,
+  t: Translate,
+): string {
+  return joinDetails(
+    memberName ?? t('common.formerMember'),
+    unitLabel,
+    t('reservations.guestCount', { count: guests }),
+  );
 }
 
 function describeAreaHours({ openTime, closeTime }: Area, t: Translate): string {

@@ -56,7 +56,7 @@ export const reservationsModule: AppModule<ReservationsParams> = {
           title: next.areaName,
           subtitle: joinDetails(
             formatTimeRange(next.start, next.end),
-            t(`reservations.statuses.${next.status}`),
+            next.status === 'pending' && t('reservations.statuses.pending'),
           ),
           target: ['ReservationDetail', { reservationId: next.id }],
         },

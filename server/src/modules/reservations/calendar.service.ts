@@ -46,7 +46,6 @@ export async function getAreaCalendar(
 
   const canReadAll = hasPermission(member, 'reservations:admin');
   return {
-    date,
     isClosed,
     closureReason: findClosure(area, date)?.reason ?? null,
     nextCursor: null,

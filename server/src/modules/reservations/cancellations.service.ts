@@ -14,6 +14,7 @@ import { notifyMembers } from '../notifications/notifications.service';
 import { getOrganization } from '../organization/organization.repository';
 import { findArea } from './areas.repository';
 import {
+  lockActiveMember,
   lockFutureReservations,
   lockReservation,
   updateReservationRows,
@@ -74,6 +75,7 @@ export async function cancelMemberReservations(
   context: OrganizationContext,
   filter: { memberId: string; unitId?: string },
 ): Promise<void> {
+  await lockActiveMember(context, filter.memberId);
   await cancelReservations(context, await lockFutureReservations(context, filter), 'member_left');
 }
 
