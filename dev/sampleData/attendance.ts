@@ -59,7 +59,7 @@ async function seedWorker(
       irregularity === 'outsideRadius' ? -0.003 : undefined,
     );
 
-    clock.advanceTime(SHIFT_MS + ((index * 13) % 35) * MINUTE_MS);
+    clock.advanceTime(SHIFT_MS + ((index * caller.user.fullName.length) % 45) * MINUTE_MS);
     if (irregularity === 'corrected') {
       await manager.call('correctShift', {
         params: { id: shiftId },

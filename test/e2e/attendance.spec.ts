@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { HOUR_MS, MINUTE_MS } from '@gatefold/contract';
-import { convertToLocalDateTime, shiftDate } from '../../app/src/utils/dates';
+import { addDays, formatLocalDateTime, getLocalDate } from '@gatefold/server/utils/calendar';
 import { createAttendanceFixture, DEPOT_POSITION } from '../support/attendance';
 import {
   callSimulator,
@@ -12,6 +12,7 @@ import {
   test,
 } from '../support/e2e';
 
+const TIME_ZONE = 'America/Mexico_City';
 const ALL_DATES = { from: '2000-01-01', to: '2100-01-01' };
 
 async function createOpenShiftFixture(server, shiftAgeMs) {
@@ -58,10 +59,8 @@ test('an employee reports a forgotten check-out and the supervisor corrects it',
   await expect(findText(employeePage, 'No check-out')).toBeVisible();
 
   const page = await openApp(supervisor, { path: `/check-in/shifts/${record.shiftId}` });
-  const { date, time } = convertToLocalDateTime(
-    Date.parse(record.at) + 8 * HOUR_MS,
-    'America/Mexico_City',
-  );
+  const endedAt = new Date(Date.parse(record.at) + 8 * HOUR_MS);
+  const [date, time] = formatLocalDateTime(endedAt, TIME_ZONE).slice(0, 16).split(' ');
   await pressButton(page, 'Correct or approve');
   await fillFields(page, { 'End: Date': date, 'End: Time': time, Reason: 'Confirmed by phone' });
   await pressButton(page, 'Save');
@@ -72,8 +71,7 @@ test('an employee reports a forgotten check-out and the supervisor corrects it',
 test('a supervisor adds a shift and exports the timesheet', async ({ server, openApp }) => {
   const { supervisor } = await createAttendanceFixture(server);
   const page = await openApp(supervisor, { path: '/check-in' });
-  const today = convertToLocalDateTime(Date.now(), 'America/Mexico_City').date;
-  const date = shiftDate(today, -1, 'month');
+  const date = addDays(`${getLocalDate(new Date(), TIME_ZONE).slice(0, 7)}-01`, -10);
   await pressButton(page, /Timesheet/);
   await pressButton(page, 'Add shift');
   await selectOption(page, 'Employee', 'Elena Peña');

@@ -5,7 +5,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useLocalization } from '@hooks/useLocalization';
 import { joinDetails } from '@utils/text';
-import { describeShiftDuration, describeShiftStatus } from './shiftAppearance';
+import { describeFlags, describeShiftDuration, describeShiftStatus } from './shiftAppearance';
 
 export function ShiftCard({ shift }: { shift: ShiftSummary }): ReactElement {
   const localization = useLocalization();
@@ -14,6 +14,10 @@ export function ShiftCard({ shift }: { shift: ShiftSummary }): ReactElement {
   const nowMs = useCurrentTime(MINUTE_MS);
   const status = describeShiftStatus(shift, t);
   const start = formatTime(shift.startedAt);
+  const details = joinDetails(
+    shift.endedAt ? t('common.range', { start, end: formatTime(shift.endedAt) }) : start,
+    shift.locationName,
+  );
 
   return (
     <ListCard
@@ -21,12 +25,9 @@ export function ShiftCard({ shift }: { shift: ShiftSummary }): ReactElement {
       tone={status?.tone}
       title={joinDetails(
         formatDay(getLocalDate(shift.startedAt)),
-        describeShiftDuration(shift, nowMs, localization),
+        shift.status !== 'unfinished' && describeShiftDuration(shift, nowMs, localization),
       )}
-      subtitle={joinDetails(
-        shift.endedAt ? t('common.range', { start, end: formatTime(shift.endedAt) }) : start,
-        shift.locationName,
-      )}
+      subtitle={shift.needsReview ? `${details}\n${describeFlags(shift.flags, t)}` : details}
       status={status}
       onPress={() => navigate('ShiftDetail', { shiftId: shift.id })}
     />

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AppText, Column, ListCard, ProgressBar, Row, StatusPill } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
-import { joinDetails } from '@utils/text';
 import { describeGuard, describeRunStatus, RUN_STATUS_APPEARANCES } from './runAppearance';
 
 export function RunCard({ run }: { run: RoundRunSummary }): ReactElement {
@@ -16,7 +15,7 @@ export function RunCard({ run }: { run: RoundRunSummary }): ReactElement {
     <ListCard
       {...RUN_STATUS_APPEARANCES[status]}
       title={run.routeName}
-      subtitle={joinDetails(formatDateTime(run.startedAt), describeGuard(run, t))}
+      subtitle={`${formatDateTime(run.startedAt)}\n${describeGuard(run, t)}`}
       status={describeRunStatus(status, t)}
       onPress={() => navigate('RoundRunDetail', { runId: run.id })}
     >

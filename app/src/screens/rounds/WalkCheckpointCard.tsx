@@ -1,7 +1,7 @@
 import { checkpointNoteSchema, type Checkpoint } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { Button } from '@components/buttons';
-import { AppText, EqualColumns, ListCard } from '@components/common';
+import { AppText, ListCard, Row } from '@components/common';
 import { TextField } from '@components/inputs';
 import { FormSheet } from '@components/modals';
 import { PhotoField, PhotoGallery } from '@components/photos';
@@ -84,7 +84,7 @@ export function WalkCheckpointCard({
         <PhotoGallery photoIds={visit.photoIds} thumbnailSize={64} />
       )}
       {(visit !== undefined || (isNext && canReportIncident)) && (
-        <EqualColumns>
+        <Row wrap gap={4}>
           {visit && (
             <Button
               variant="outline"
@@ -101,7 +101,7 @@ export function WalkCheckpointCard({
               onPress={reportIncident}
             />
           )}
-        </EqualColumns>
+        </Row>
       )}
       {visit && noteSheet.isOpen && (
         <NoteSheet title={checkpoint.name} visit={visit} onClose={noteSheet.close} />
