@@ -31,3 +31,44 @@ test('a resident reports an incident and the supervisor closes it with a resolut
   await expect(findText(residentPage, 'Found in the storeroom')).toBeVisible();
   await expect(residentPage.getByRole('button', { name: 'Reopen incident' })).toHaveCount(0);
 });
+
+async function submitIncident(page) {
+  await pressButton(page, 'Accident', 'radio');
+  await fillFields(page, { 'What happened?': 'A fall on the stairs' });
+  await pressButton(page, 'Send report');
+}
+
+test('an incident opened from an SOS alert links back to the alert', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, resident } = await createTestHousehold(server);
+  const { id } = await resident.call('createSosAlert', { body: { trigger: 'screen' } });
+  await admin.call('updateSosAlert', { params: { id }, body: { status: 'acknowledged' } });
+  const path = `/sos/alerts/${id}`;
+  const page = await openApp(admin, { path });
+
+  await pressButton(page, 'Open an incident');
+  await submitIncident(page);
+  await pressButton(page, 'Opened from an SOS alert');
+  await expect(page).toHaveURL(path);
+});
+
+test('an incident opened from a checkpoint links back to the round run', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createTestHousehold(server);
+  const route = await admin.call('createRoundRoute', {
+    body: { name: 'Perimeter', checkpoints: [{ name: 'Gate', lat: 19.4, lng: -99.1 }] },
+  });
+  const { id } = await admin.call('createRoundRun', { body: { routeId: route.id } });
+  const page = await openApp(admin, {
+    path: `/incidents/new?roundRunId=${id}&checkpointIndex=0&lat=19.4&lng=-99.1`,
+  });
+
+  await submitIncident(page);
+  await expect(page.getByLabel('Map of where the incident happened')).toBeVisible();
+  await page.getByRole('button', { name: /Opened during a round.*Checkpoint 1/ }).click();
+  await expect(page).toHaveURL(`/rounds/history/${id}`);
+});

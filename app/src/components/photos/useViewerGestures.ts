@@ -59,8 +59,8 @@ export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGes
       offsetX.set(offsetX.get() + changeX);
       if (scale.get() > 1) offsetY.set(offsetY.get() + changeY);
     },
-    onDeactivate({ translationX }) {
-      if (scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
         turnPage(translationX < 0 ? 1 : -1);
       else animateToScale(scale.get());
     },

@@ -18,7 +18,7 @@ export const vendors: typeof english = {
   ticketCount_one: '{{count}} reporte',
   ticketCount_other: '{{count}} reportes',
   openTickets: 'Reportes abiertos',
-  noOpenTickets: 'Ninguno por ahora. Asígnalos desde Mantenimiento.',
+  noOpenTickets: 'Ninguno por ahora. Asígnalos desde Reparaciones.',
   showMore: 'Ver más',
   members: 'Su personal en Gatefold',
   linkMember: 'Vincular a un miembro',
@@ -40,7 +40,7 @@ export const vendors: typeof english = {
     vendor_has_history: 'Este proveedor aparece en reportes, así que solo se puede archivar.',
     vendor_member_taken: 'Este miembro ya está vinculado a {{name}}.',
     vendor_member_ineligible:
-      'Elige a un miembro activo que pueda usar Mantenimiento, pero no lo administre.',
+      'Elige a un miembro activo que pueda usar Reparaciones, pero no lo administre.',
   },
   audit: {
     created: 'Agregó al proveedor {{name}}',

@@ -13,6 +13,7 @@ export function IncidentSource({ incident }: { incident: Incident }): ReactEleme
   const { navigate } = useAppNavigation();
   const isReporter = useMembership().id === incident.reporterMemberId;
   const canOpenAlert = usePermission('sos:read') || isReporter;
+  const canOpenRun = usePermission(isReporter ? 'rounds:read' : 'rounds:admin');
 
   return (
     <>
@@ -33,6 +34,7 @@ export function IncidentSource({ incident }: { incident: Incident }): ReactEleme
               ? null
               : t('incidents.checkpoint', { number: checkpointIndex + 1 })
           }
+          onPress={canOpenRun ? () => navigate('RoundRunDetail', { runId: roundRunId }) : undefined}
         />
       ) : null}
       {lat !== null && lng !== null && (
