@@ -174,3 +174,20 @@ test('a denylisted name warns the guard, and the denial is exported from the log
     'denied,denylisted,pass,Marta Gómez',
   );
 });
+
+test("the camera reads the QR code of the visitor's page", async ({ server, openApp }) => {
+  const { gate, page } = await openGate(server, openApp);
+  const { url } = await gate.createPass({ visitorName: 'Rosa Peña' });
+  const [imageUrl] = /data:image[^"]+/.exec(await (await fetch(url)).text());
+  await page.evaluate(async src => {
+    const image = Object.assign(new Image(), { src });
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+    setInterval(() => canvas.getContext('2d').drawImage(image, 120, 40, 400, 400), 100);
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  }, imageUrl);
+
+  await pressButton(page, 'Scan a pass');
+  await expectVerdict(page, 'Valid pass');
+  await expect(findText(page, 'Rosa Peña')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, generatePassCode, HOUR_MS, MINUTE_MS } from '@gatefold/contract';
 import { insertRows } from '@gatefold/server/database/queries';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -214,4 +215,16 @@ test('restores 5,000 cached passes from values under 2 MB each', async () => {
   expect(Math.max(...listCacheValues(phone).map(value => Buffer.byteLength(value)))).toBeLessThan(
     2_000_000,
   );
+});
+
+test('decides from the cache when the server has not answered after 3 s', async () => {
+  const { code } = await gate.createPass();
+  const { phone, app } = await startGateApp();
+  const verdict = app.gate.checkCode(code, 'in');
+  await setImmediate();
+  phone.scheduler.advanceTime(3000);
+  expect(await verdict).toMatchObject({ valid: true, source: 'cache' });
+
+  await app.gate.refreshCache();
+  expect((await app.gate.checkCode(code, 'in')).source).toBe('server');
 });

@@ -15,10 +15,10 @@ import { AccessEventCard } from './AccessEventCard';
 
 const QUICK_FILTERS = {
   all: {},
+  flagged: { conflictStatus: 'open' },
+  denied: { result: 'denied' },
   entries: { direction: 'in', result: 'allowed' },
   exits: { direction: 'out' },
-  denied: { result: 'denied' },
-  flagged: { conflictStatus: 'open' },
 } satisfies Record<string, AccessEventFilter>;
 type QuickFilterKey = keyof typeof QUICK_FILTERS;
 
@@ -61,7 +61,7 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
   const search = useSearch();
   const query = { ...QUICK_FILTERS[quickFilterKey], ...sheetFilter, search: search.term };
   const events = useAccessEvents({ query });
-  const filterKeys: QuickFilterKey[] = ['all', 'flagged', 'denied', 'entries', 'exits'];
+  const filterKeys = Object.keys(QUICK_FILTERS) as QuickFilterKey[];
 
   return (
     <>

@@ -73,7 +73,7 @@ function AccessRequestCard({
       ))}
       <EqualColumns>
         <ActionButton
-          variant="outline"
+          variant={status === 'pending' ? 'redText' : 'outline'}
           isCompact
           label={t('gate.deny')}
           onPress={() => recordDecision('deny')}

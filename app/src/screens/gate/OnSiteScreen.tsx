@@ -16,7 +16,7 @@ function VisitorCard({ visitor, nowMs }: { visitor: OnSiteVisitor; nowMs: number
   const canWrite = usePermission('gate:write');
   const recordEvent = useRecordEvent();
   const name = visitor.visitorName ?? visitor.code ?? '';
-  const overstayTone = nowMs > Date.parse(visitor.expectedExitAt) ? 'red' : undefined;
+  const overstayTone = nowMs > Date.parse(visitor.expectedExitAt) ? 'gold' : undefined;
 
   return (
     <ListCard

@@ -1,4 +1,4 @@
-import type { Pass, PassStatus, PassType } from '@gatefold/contract';
+import { DAY_MS, type Pass, type PassStatus, type PassType } from '@gatefold/contract';
 import type { Status } from '@components/common';
 import type { Localization } from '@i18n/createLocalization';
 import type { Translate } from '@i18n/types';
@@ -27,12 +27,17 @@ export function describePassStatus(
   return { label: t(`visitors.statuses.${status}`), tone: STATUS_TONES[status] };
 }
 
-/** "Today, 18:00 to 20:00", or the weekly schedule. */
+/** "Today, 18:00 to 20:00", "2 Jan to 2 Feb" for a pass of several days, or the weekly schedule. */
 export function formatPassValidity(
   { schedule, validFrom, validTo }: Pick<Pass, 'schedule' | 'validFrom' | 'validTo'>,
   localization: Localization,
 ): string {
-  return schedule
-    ? formatAccessSchedule(schedule, localization)
-    : localization.formatTimeRange(validFrom, validTo);
+  const { t, formatTimeRange, formatDate, getLocalDate } = localization;
+  if (schedule) return formatAccessSchedule(schedule, localization);
+  if (Date.parse(validTo) - Date.parse(validFrom) <= 2 * DAY_MS)
+    return formatTimeRange(validFrom, validTo);
+  return t('common.range', {
+    start: formatDate(getLocalDate(validFrom)),
+    end: formatDate(getLocalDate(validTo)),
+  });
 }
