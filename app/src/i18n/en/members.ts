@@ -17,7 +17,7 @@ export const members = {
   suspend: 'Suspend',
   suspendTitle: 'Suspend {{name}}?',
   suspendMessage:
-    'They lose access at once, SOS included, and their passes stop working. You can reactivate them later.',
+    'They lose access at once, SOS included. Their passes stop working and their bookings are cancelled. You can reactivate them later.',
   filters: {
     all: 'All',
     pending: 'Pending',
@@ -179,7 +179,7 @@ export const members = {
       none: 'No change',
     },
     figures: {
-      mailCount: 'Invitations by e-mail',
+      mailCount: 'E-mail invitations',
       codeCount: 'Codes to hand over',
       newUnitCount: 'New {{term.units}}',
     },
@@ -210,7 +210,8 @@ export const members = {
       'The row of column titles is missing. Copy it too: unit, name, email, phone, role, relation.',
     import_column_repeated:
       'The column “{{title}}” means the same as an earlier one. Rename or remove one of them.',
-    import_quotes_invalid: 'A quotation mark is not closed or is out of place.',
+    import_quotes_invalid:
+      'The table cannot be read from here on. Look for a quotation mark that is not closed or is out of place.',
     import_extra_cells:
       'This row has more cells than there are titles. Put text that contains a comma in quotation marks.',
     import_role_unknown: 'There is no role with this name.',

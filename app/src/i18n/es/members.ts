@@ -19,7 +19,7 @@ export const members: typeof english = {
   suspend: 'Suspender',
   suspendTitle: '¿Suspender a {{name}}?',
   suspendMessage:
-    'Pierde el acceso de inmediato, incluido el SOS, y sus pases dejan de funcionar. Puedes reactivar su acceso después.',
+    'Pierde el acceso de inmediato, incluido el SOS. Sus pases dejan de funcionar y sus reservaciones se cancelan. Puedes reactivar su acceso después.',
   filters: {
     all: 'Todos',
     pending: 'Pendientes',
@@ -212,7 +212,8 @@ export const members: typeof english = {
       'Falta la fila de títulos. Cópiala también: unidad, nombre, correo, teléfono, rol, relación.',
     import_column_repeated:
       'La columna “{{title}}” significa lo mismo que otra anterior. Cambia el título de una o quítala.',
-    import_quotes_invalid: 'Hay unas comillas sin cerrar o fuera de lugar.',
+    import_quotes_invalid:
+      'La tabla no se puede leer a partir de aquí. Busca unas comillas sin cerrar o fuera de lugar.',
     import_extra_cells:
       'Esta fila tiene más celdas que títulos. Pon entre comillas el texto que lleve comas.',
     import_role_unknown: 'No hay ningún rol con este nombre.',

@@ -6,7 +6,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useRevokeOtherSessions, useRevokeSession, useSessions } from '@services/profile.service';
 
 export function SignedInDevicesScreen(): ReactElement {
-  const { t, formatDay, getLocalDate } = useLocalization();
+  const { t, formatDate, getLocalDate } = useLocalization();
   const sessions = useSessions();
   const revokeSession = useRevokeSession();
   const revokeOtherSessions = useRevokeOtherSessions();
@@ -39,8 +39,8 @@ export function SignedInDevicesScreen(): ReactElement {
             icon="devices"
             title={name}
             subtitle={[
-              t('profile.devices.lastUsed', { date: formatDay(getLocalDate(lastActiveAt)) }),
-              t('profile.devices.signedIn', { date: formatDay(getLocalDate(createdAt)) }),
+              t('profile.devices.lastUsed', { date: formatDate(getLocalDate(lastActiveAt)) }),
+              t('profile.devices.signedIn', { date: formatDate(getLocalDate(createdAt)) }),
             ].join('\n')}
             status={isCurrent ? { label: t('profile.devices.current'), tone: 'green' } : undefined}
           >

@@ -6,7 +6,7 @@ import type {
   UnitAssignment,
 } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, requireFound } from '../../http/ApiError';
 import { recordAuditEvent } from '../audit/audit.service';
 import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
@@ -19,7 +19,7 @@ import {
   requireGrantableRole,
   requireManageableMember,
 } from './memberRules';
-import { updateMemberRow } from './members.repository';
+import { findMember, updateMemberRow } from './members.repository';
 import type { CurrentMemberRow } from './members.tables';
 import { endMembership, runDeactivationHooks } from './memberships.service';
 
@@ -130,9 +130,10 @@ export function approveMembers(
 ): Promise<void> {
   return changeMembers(context, async context => {
     for (const id of memberIds) {
+      if (requireFound(await findMember(context, id), `member (${id})`).status !== 'pending')
+        continue;
       const member = await requireManageableMember(context, id);
-      if (member.status === 'pending')
-        await applyMemberChanges(context, member, { status: 'active' });
+      await applyMemberChanges(context, member, { status: 'active' });
     }
   });
 }

@@ -36,10 +36,13 @@ function RowCard({ importRow }: { importRow: ImportRow }): ReactElement {
   const { organization } = useMembership();
   const { row, action, fullName, email, phone, role, unitLabel, isNewUnit, relation, isOccupant } =
     importRow;
+  const roleName = role && formatRoleName(role);
+  const relationText =
+    relation && hasUnitRelations(organization) && describeRelation({ relation, isOccupant }, t);
   const assignment = joinDetails(
-    role && formatRoleName(role),
+    roleName,
     isNewUnit && unitLabel ? t('members.import.newUnit', { label: unitLabel }) : unitLabel,
-    relation && hasUnitRelations(organization) && describeRelation({ relation, isOccupant }, t),
+    relationText !== roleName && relationText,
   );
   return (
     <ListCard

@@ -11,7 +11,7 @@ import type { NewUnitLink } from '../memberLinks.repository';
 import { canManageMember } from '../memberRules';
 import type { ImportUnit } from './matchUnits';
 import { createCellError, type Entry } from './parseEntry';
-import { listIdentityKeys, type Person, type PersonIndex } from './PersonIndex';
+import { createImportKey, type Person, type PersonIndex } from './PersonIndex';
 
 /** "1,102" is either a label or the unit 1102 in a spreadsheet's number format. */
 const FORMATTED_NUMBER_PATTERN = /^(\d{1,3}([ ,.'’]\d{3})+|\d+[.,]00|\d([.,]\d+)?e\+\d+)$/i;
@@ -121,7 +121,7 @@ export class ImportPlan {
 
   private addPerson(entry: Entry, unit: ImportUnit | undefined): Person {
     const { row, fullName, email, phone, role } = entry;
-    const [importKey = null] = listIdentityKeys(entry, unit?.id);
+    const importKey = createImportKey(entry, unit?.id);
     const person: Person = {
       id: createId(),
       row,

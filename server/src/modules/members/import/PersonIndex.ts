@@ -17,11 +17,15 @@ export type Person = Identity & {
 };
 
 /** From the most to the least specific. A name alone never joins the rows of different units. */
-export function listIdentityKeys({ fullName, email, phone }: Identity, unitId = ''): string[] {
+function listIdentityKeys({ fullName, email, phone }: Identity, unitId = ''): string[] {
   const name = fullName && foldText(fullName);
-  return [email, name && phone && `${name}\n${phone}`, name && `${name}\n${unitId}`].flatMap(key =>
-    key ? hashSecret(key) : [],
+  return [email, name && phone && `${name}\n${phone}`, name && `${name}\n${unitId}`].flatMap(
+    key => key || [],
   );
+}
+
+export function createImportKey(identity: Identity, unitId: string | undefined): string {
+  return hashSecret(listIdentityKeys(identity, unitId)[0] ?? '');
 }
 
 const isCompatible = (first: string | null, second: string | null): boolean =>
@@ -42,7 +46,7 @@ export class PersonIndex {
   findPerson(identity: Identity, unitId: string | undefined): Person | undefined {
     const [primaryKey = '', ...otherKeys] = listIdentityKeys(identity, unitId);
     return (
-      this.personsByImportKey.get(primaryKey) ??
+      this.personsByImportKey.get(createImportKey(identity, unitId)) ??
       this.personsByKey.get(primaryKey) ??
       otherKeys
         .flatMap(key => this.personsByKey.get(key) ?? [])

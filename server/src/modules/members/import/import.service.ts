@@ -1,8 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ImportError, ImportResult, ImportRow, Role } from '@gatefold/contract';
 import type { MemberContext } from '../../../context';
 import { ApiError } from '../../../http/ApiError';
 import { getLocalDate } from '../../../utils/calendar';
-import { groupBy } from '../../../utils/collections';
+import { groupBy, splitIntoChunks } from '../../../utils/collections';
 import { recordAuditEvent } from '../../audit/audit.service';
 import { getOrganization } from '../../organization/organization.repository';
 import { listAllRoles } from '../../organization/roles.repository';
@@ -20,6 +21,20 @@ import { PersonIndex, type Person } from './PersonIndex';
 import { readTable, type Table } from './readTable';
 
 const REPORTED_ERROR_LIMIT = 200;
+const ROWS_PER_EVENT_LOOP_TURN = 250;
+
+/** Yields to the event loop between chunks, so that a large table delays no other request. */
+async function mapInChunks<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const chunk of splitIntoChunks(items, ROWS_PER_EVENT_LOOP_TURN)) {
+    results.push(...chunk.map(mapItem));
+    await setImmediate();
+  }
+  return results;
+}
 
 async function createPlan(
   context: MemberContext,
@@ -51,7 +66,7 @@ async function createPlan(
       .map(entry => unitsByLabel.get(entry.unitLabel ?? '')?.id),
   );
   const plan = new ImportPlan(context, { persons, unitsByLabel, rentedUnitIds });
-  for (const entry of entries) plan.addEntry(entry);
+  await mapInChunks(entries, entry => plan.addEntry(entry));
   return plan;
 }
 
@@ -63,7 +78,7 @@ async function planImport(
     listAllRoles(context),
     getOrganization(context),
   ]);
-  const results = table.rows.map(createEntryParser(roles, organization.type));
+  const results = await mapInChunks(table.rows, createEntryParser(roles, organization.type));
   const plan = await createPlan(
     context,
     roles,

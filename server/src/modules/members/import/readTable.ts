@@ -1,13 +1,11 @@
 import { IMPORT_ROW_LIMIT, type ImportColumn, type ImportError } from '@gatefold/contract';
-import Papa from 'papaparse';
 import { ApiError } from '../../../http/ApiError';
+import { parseRecords } from './parseRecords';
 import { findColumn, type TableColumn } from './vocabulary';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const HEADER_SEARCH_LENGTH = 16 * 1024;
-/** Papa Parse searches ahead for the next delimiter, which is quadratic in a text that has none. */
-const PARSE_CHUNK_LENGTH = 64 * 1024;
-const MISSING_VALUE_PATTERN = /^([-–—?_=*`.]+|#?n\/[ad]|null|none)$/i;
+const HEADER_SEARCH_ROW_COUNT = 100;
 const TOTAL_LABEL_PATTERN = /^(sub|grand )?total(s|es| general)?[\s:\d]*$/i;
 
 export type TableRow = { row: number; cells: Record<ImportColumn, string> };
@@ -15,6 +13,7 @@ export type Table = { rows: TableRow[]; errors: ImportError[]; ignoredColumns: s
 type Header = {
   delimiter: string;
   row: number;
+  bodyOffset: number;
   titles: string[];
   columns: (TableColumn | undefined)[];
 };
@@ -29,54 +28,29 @@ function decodeText(bytes: Buffer): string {
   }
 }
 
-/** Drops invisible characters, the spreadsheet's `="text"` wrapper and markers such as `N/A`. */
-function cleanCell(cell: string): string {
-  const text = cell
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .trim()
-    .replace(/^="(.*)"$/, '$1');
-  return MISSING_VALUE_PATTERN.test(text) ? '' : text;
-}
-
-/** Calls `handleRecord` for each record that is not blank. `row` counts blank records too. */
-function parseRecords(
-  text: string,
-  delimiter: string,
-  handleRecord: (cells: string[], row: number, hasQuoteError: boolean) => void,
-): void {
-  // Papa Parse reads a quote that follows a space as text.
-  const paddedQuotedCell = new RegExp(
-    `(^|[${delimiter}])[ \\u00a0]*("(?:[^"]|""){0,500}")[ \\u00a0]*(?=[${delimiter}]|$)`,
-    'gm',
-  );
-  let row = 0;
-  Papa.parse<string[]>(text.replace(paddedQuotedCell, '$1$2'), {
-    delimiter,
-    newline: '\n',
-    chunkSize: PARSE_CHUNK_LENGTH,
-    step({ data, errors }: Papa.ParseStepResult<string[]>) {
-      row++;
-      const cells = data.map(cell => cell && cleanCell(cell));
-      if (cells.some(Boolean)) handleRecord(cells, row, errors.length > 0);
-    },
-  } as Papa.ParseConfig<string[]>);
-}
-
 /** The header is the first row with the most known columns, under any delimiter. */
 function findHeader(text: string): Header {
   const candidates: (Header & { knownCount: number })[] = [];
-  for (const delimiter of DELIMITERS) {
-    parseRecords(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, (titles, row) => {
-      const columns = titles.map(findColumn);
-      if (columns.some(column => column === 'unit' || column === 'name' || column === 'email'))
-        candidates.push({
-          delimiter,
-          row,
-          titles,
-          columns,
-          knownCount: columns.filter(Boolean).length,
-        });
-    });
+  let bodyOffset = 0;
+  for (const [index, line] of text
+    .slice(0, HEADER_SEARCH_LENGTH)
+    .split('\n', HEADER_SEARCH_ROW_COUNT)
+    .entries()) {
+    bodyOffset += line.length + 1;
+    for (const delimiter of DELIMITERS) {
+      parseRecords(line, delimiter, titles => {
+        const columns = titles.map(findColumn);
+        if (columns.some(column => column === 'unit' || column === 'name' || column === 'email'))
+          candidates.push({
+            delimiter,
+            row: index + 1,
+            bodyOffset,
+            titles,
+            columns,
+            knownCount: columns.filter(Boolean).length,
+          });
+      });
+    }
   }
   const [header] = candidates.sort(
     (first, second) => second.knownCount - first.knownCount || first.row - second.row,
@@ -124,20 +98,27 @@ export function readTable(bytes: Buffer): Table {
   const rows: TableRow[] = [];
   const errors: ImportError[] = [];
 
-  parseRecords(text, header.delimiter, (cells, row, hasQuoteError) => {
-    if (row < header.row || (!hasQuoteError && isLayoutRow(header, cells))) return;
-    if (rows.length + errors.length === IMPORT_ROW_LIMIT) {
-      throw new ApiError(
-        'import_too_many_rows',
-        `The table must have at most ${IMPORT_ROW_LIMIT} rows`,
-        { params: { maximum: IMPORT_ROW_LIMIT } },
-      );
-    }
-    if (hasQuoteError) errors.push({ row, code: 'import_quotes_invalid' });
-    else if (cells.slice(header.titles.length).some(Boolean))
-      errors.push({ row, code: 'import_extra_cells' });
-    else rows.push({ row, cells: selectCells(header, cells) });
-  });
+  const firstRow = header.row + 1;
+  const malformedIndex = parseRecords(
+    text.slice(header.bodyOffset),
+    header.delimiter,
+    (cells, index) => {
+      if (isLayoutRow(header, cells)) return;
+      if (rows.length + errors.length === IMPORT_ROW_LIMIT) {
+        throw new ApiError(
+          'import_too_many_rows',
+          `The table must have at most ${IMPORT_ROW_LIMIT} rows`,
+          { params: { maximum: IMPORT_ROW_LIMIT } },
+        );
+      }
+      const row = firstRow + index;
+      if (cells.slice(header.titles.length).some(Boolean))
+        errors.push({ row, code: 'import_extra_cells' });
+      else rows.push({ row, cells: selectCells(header, cells) });
+    },
+  );
+  if (malformedIndex !== undefined)
+    errors.push({ row: firstRow + malformedIndex, code: 'import_quotes_invalid' });
   return {
     rows,
     errors,
