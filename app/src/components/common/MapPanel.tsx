@@ -23,7 +23,7 @@ export function MapPanel({ pins, height = 180, ...props }: MapPanelProps): React
     color: tone === 'gold' ? gradients.gold[2] : tones[tone].solid,
   }));
   return (
-    <View style={[styles.panel, { height }]}>
+    <View style={[styles.panel, { height, borderColor: tones.navy.tint }]}>
       <MapView
         {...props}
         markers={markers}
@@ -39,4 +39,6 @@ export function MapPanel({ pins, height = 180, ...props }: MapPanelProps): React
   );
 }
 
-const styles = StyleSheet.create({ panel: { borderRadius: radii.button, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  panel: { borderWidth: 1, borderRadius: radii.button, overflow: 'hidden' },
+});

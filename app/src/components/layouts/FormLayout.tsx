@@ -1,7 +1,6 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { ScreenHeaderProps } from '../headers/ScreenHeader';
-import { DiscardSheet } from '../modals/ConfirmationSheet';
+import { DiscardGuard } from '../modals/DiscardGuard';
 import { FormSubmit, type FormSubmitProps } from './FormSubmit';
 import { ScreenLayout } from './ScreenLayout';
 
@@ -15,12 +14,6 @@ export function FormLayout({
   children,
   ...submit
 }: FormLayoutProps): ReactElement {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(submit.form.isDirty && !submit.form.isSubmitting, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
   return (
     <ScreenLayout
       title={title}
@@ -29,12 +22,7 @@ export function FormLayout({
       footer={<FormSubmit {...submit} />}
     >
       {children}
-      {blockedAction && (
-        <DiscardSheet
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard hasUnsavedInput={submit.form.isDirty && !submit.form.isSubmitting} />
     </ScreenLayout>
   );
 }

@@ -2,3 +2,4 @@ export * from './BottomSheet';
 export * from './ConfirmationSheet';
 export * from './FormSheet';
 export * from './OptionSheet';
+export * from './DiscardGuard';

@@ -1,11 +1,10 @@
 import { createMessageSchema } from '@gatefold/contract';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { IconButton } from '@components/buttons';
 import { Column, Notice, Row } from '@components/common';
 import { TextBox } from '@components/inputs';
-import { DiscardSheet } from '@components/modals';
+import { DiscardGuard } from '@components/modals';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useCreateMessage } from '@services/messages.service';
@@ -26,7 +25,6 @@ type MessageComposerProps = { threadId: string; onSent(): void };
 
 export function MessageComposer({ threadId, onSent }: MessageComposerProps): ReactElement {
   const { t } = useLocalization();
-  const navigation = useNavigation();
   const createMessage = useCreateMessage();
   const latestText = useRef('');
   const form = useSchemaForm({
@@ -45,8 +43,6 @@ export function MessageComposer({ threadId, onSent }: MessageComposerProps): Rea
   const isBlank = field.value.trim() === '';
   const errorMessage = field.error ?? form.errorMessage;
   const autoGrowProps = useAutoGrowProps(field.value === '');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(!isBlank, ({ data }) => setBlockedAction(data.action));
 
   function changeText(text: string): void {
     latestText.current = text;
@@ -76,12 +72,7 @@ export function MessageComposer({ threadId, onSent }: MessageComposerProps): Rea
           onPress={form.submit}
         />
       </Row>
-      {blockedAction && (
-        <DiscardSheet
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard hasUnsavedInput={!isBlank} />
     </>
   );
 }
