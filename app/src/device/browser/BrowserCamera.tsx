@@ -20,6 +20,14 @@ const previewStyle: CSSProperties = {
   objectFit: 'cover',
 };
 
+/** A separate download. It resolves to undefined when that download fails. */
+export function loadQrDecoder(): Promise<typeof import('jsqr').default | undefined> {
+  return import('jsqr').then(
+    module => module.default,
+    () => undefined,
+  );
+}
+
 function useCameraStream(onUnavailable: () => void): RefObject<HTMLVideoElement | null> {
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportUnavailable = useEffectEvent(onUnavailable);
@@ -59,7 +67,8 @@ export function BrowserCodeScanner({ onScan, onUnavailable }: CodeScannerProps):
   const videoRef = useCameraStream(onUnavailable);
 
   const scanFrame = useEffectEvent(async () => {
-    const { default: decodeQrCode } = await import('jsqr');
+    const decodeQrCode = await loadQrDecoder();
+    if (!decodeQrCode) return onUnavailable();
     const video = videoRef.current;
     if (!video?.videoWidth) return;
     const context = drawImage(
