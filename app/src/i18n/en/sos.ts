@@ -93,6 +93,7 @@ export const sos = {
     emptyTitle: 'All clear',
     emptyMessage: 'A new alert appears here at once and sounds the alarm.',
     noOnDutyPhone: 'There is no on-duty phone, so alerts send no SMS.',
+    responder: '{{name}} is responding',
     recent: 'Last 7 days',
     ownEmergency: 'Need help yourself?',
   },

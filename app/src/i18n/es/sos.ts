@@ -97,6 +97,7 @@ export const sos: typeof english = {
     emptyTitle: 'Todo en orden',
     emptyMessage: 'Una alerta nueva aparece aquí al instante y hace sonar la alarma.',
     noOnDutyPhone: 'No hay teléfono de guardia, así que las alertas no envían SMS.',
+    responder: '{{name}} la está atendiendo',
     recent: 'Últimos 7 días',
     ownEmergency: '¿Tú necesitas ayuda?',
   },

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/buttons';
 import { AppText, Column, GradientPanel } from '@components/common';
@@ -33,12 +33,17 @@ function CountdownEmblem({ triggeredAt }: { triggeredAt: string }): ReactElement
   return <SosEmblem size={EMBLEM_SIZE} text={String(Math.max(1, remainingSeconds))} />;
 }
 
+/** Keeps the scrolling header and the offline notice clear of the status bar. */
+export function SosStatusBarFill({ phase }: { phase: SosPhase }): ReactElement {
+  const backgroundColor = brandColors[PHASE_EMBLEMS[phase]?.tone ?? 'red'];
+  return <View style={{ height: useSafeAreaInsets().top, backgroundColor }} />;
+}
+
 type SosActiveHeaderProps = { active: ActiveSos; phase: SosPhase };
 
 export function SosActiveHeader({ active, phase }: SosActiveHeaderProps): ReactElement {
   const { t } = useLocalization();
   const { goBack } = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const isQueued = useAppSelector(selectSosDeliveryState) === 'queued';
   const { icon = 'alarm-light', tone = 'red' } = PHASE_EMBLEMS[phase] ?? {};
   const message =
@@ -47,13 +52,13 @@ export function SosActiveHeader({ active, phase }: SosActiveHeaderProps): ReactE
       : t(`sos.phases.${phase}.message`, { name: active.alert?.responderName ?? '' });
 
   return (
-    <GradientPanel tone={tone} style={[styles.header, { paddingTop: insets.top + 32 }]}>
+    <GradientPanel tone={tone} style={styles.header}>
       <IconButton
         variant="header"
         icon="arrow-left"
         label={t('common.back')}
         onPress={goBack}
-        style={[styles.backButton, { top: insets.top + spacing.gap }]}
+        style={styles.backButton}
       />
       {phase === 'countdown' ? (
         <CountdownEmblem triggeredAt={active.triggeredAt} />
@@ -75,10 +80,11 @@ export function SosActiveHeader({ active, phase }: SosActiveHeaderProps): ReactE
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
+    paddingTop: 32,
     paddingBottom: HEADER_OVERLAP + 24,
     borderRadius: 36,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  backButton: { position: 'absolute', left: spacing.screen },
+  backButton: { position: 'absolute', top: spacing.gap, left: spacing.screen },
 });

@@ -21,7 +21,7 @@ import { useAppSelector } from '@store/useAppSelector';
 import { readableWidth, spacing } from '@theme/layout';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
 import { FalseAlarmButton } from './FalseAlarmButton';
-import { HEADER_OVERLAP, SosActiveHeader } from './SosActiveHeader';
+import { HEADER_OVERLAP, SosActiveHeader, SosStatusBarFill } from './SosActiveHeader';
 import { SosLocationStatus } from './SosLocationStatus';
 import { SosTimeline } from './SosTimeline';
 
@@ -93,7 +93,7 @@ export function SosActiveScreen(): ReactElement | null {
   );
 
   return (
-    <ScreenFrame header={null} footer={footer}>
+    <ScreenFrame header={<SosStatusBarFill phase={phase} />} footer={footer}>
       <ScrollView bounces={false}>
         <SosActiveHeader active={active} phase={phase} />
         <Column style={styles.content}>

@@ -1,7 +1,7 @@
 import { SECOND_MS, type SosAlert } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { Touchable } from '@components/buttons';
-import { Card, ListRow } from '@components/common';
+import { AppText, Card, ListRow } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useLocalization } from '@hooks/useLocalization';
@@ -28,13 +28,17 @@ export function SosAlertCard({ alert }: { alert: SosAlert }): ReactElement {
               ? t(`sos.triggers.${alert.trigger}`)
               : t('sos.timeline.reopened'),
             formatRelativeTime(alert.openedAt, nowMs),
-            alert.responderName,
           )}
           status={describeSosStatus(alert, t)}
         />
       </Touchable>
       <SosAlertNotices alert={alert} />
       <SosAlertMap alert={alert} height={150} />
+      {alert.responderName ? (
+        <AppText variant="strongCaption">
+          {t('sos.console.responder', { name: alert.responderName })}
+        </AppText>
+      ) : null}
       <SosAlertActions alert={alert} />
     </Card>
   );

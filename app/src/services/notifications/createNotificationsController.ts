@@ -1,4 +1,4 @@
-import type { Notification, NotificationType } from '@gatefold/contract';
+import { MINUTE_MS, type Notification, type NotificationType } from '@gatefold/contract';
 import * as z from 'zod';
 import type { Unsubscribe } from '@device/types';
 import { watchState, type RootState } from '@store/createStore';
@@ -15,6 +15,9 @@ const ALARM_TYPES: readonly string[] = [
   'sos.reopened',
   'sos.escalated',
 ] satisfies NotificationType[];
+
+/** An older one was missed and may be settled. The alarm monitor sounds if its alert is still open. */
+const ALARM_MAXIMUM_AGE_MS = 10 * MINUTE_MS;
 
 /** Returns false when it cannot show a banner, and the system then shows the notification. */
 type BannerPresenter = (notification: Notification) => boolean;
@@ -47,11 +50,13 @@ export function createNotificationsController(core: RuntimeCore): NotificationsC
 
   function presentNotification(notification: Notification): void {
     const { id, type, organizationId, recordId } = notification;
-    const channelId = ALARM_TYPES.includes(type) ? 'sos' : 'general';
+    const isAlarm = ALARM_TYPES.includes(type);
+    const ageMs = Date.now() - Date.parse(notification.createdAt);
+    const channelId = isAlarm && ageMs < ALARM_MAXIMUM_AGE_MS ? 'sos' : 'general';
     if (channelId === 'general' && presentBanner?.(notification)) return;
     const localization = getLocalization(organizationId);
     // The reminders of one alert replace each other.
-    const displayId = (channelId === 'sos' && recordId) || id;
+    const displayId = (isAlarm && recordId) || id;
     displayedIds.add(displayId);
     notificationPresenter
       .displayNotification({

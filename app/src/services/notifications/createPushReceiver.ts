@@ -5,7 +5,7 @@ import { createPersistedValue } from '../persistedValue';
 import type { Controller, RuntimeCore } from '../runtime.types';
 
 /** Further missed notifications are in the inbox only. */
-const CATCH_UP_LIMIT = 10;
+const CATCH_UP_LIMIT = 20;
 /** Transactions can commit out of order, so each catch-up reaches back behind the previous one. */
 const CATCH_UP_OVERLAP_MS = 5 * MINUTE_MS;
 const RECEIVED_ID_LIMIT = 300;
