@@ -71,7 +71,11 @@ export function PassActions({ pass }: { pass: Pass }): ReactElement {
       )}
       {canWrite && (isActive || pass.status === 'expired') && (
         <EqualColumns>
-          <Button variant="text" label={t('visitors.extend')} onPress={extendSheet.open} />
+          <Button
+            variant={isActive ? 'text' : 'outline'}
+            label={t('visitors.extend')}
+            onPress={extendSheet.open}
+          />
           {isActive && (
             <ActionButton
               variant="redText"
