@@ -1,1 +1,3 @@
 export * from './assemblies.contract';
+export * from './assembly.schemas';
+export * from './motion.schemas';

@@ -1,5 +1,6 @@
 import { calculateDistanceMeters, SECOND_MS, type Coordinates } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
+import { useDevicePermission } from '@hooks/useDevicePermission';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { useRuntime } from '@services/RuntimeContext';
@@ -37,7 +38,8 @@ export function PositionField({
   ...field
 }: PositionFieldProps): ReactElement {
   const { t } = useLocalization();
-  const { permissionManager, locationProvider } = useRuntime().device;
+  const { locationProvider } = useRuntime().device;
+  const { requestPermission } = useDevicePermission('location');
   const [typedText, setTypedText] = useState('');
   const [failure, setFailure] = useState<'denied' | 'unavailable'>();
   const { lat = NaN, lng = NaN } = value ?? {};
@@ -64,7 +66,7 @@ export function PositionField({
   }
 
   async function readDevicePosition(): Promise<void> {
-    const status = await permissionManager.requestPermission('location');
+    const status = await requestPermission();
     if (status !== 'granted' && status !== 'limited') return setFailure('denied');
     const position = await locationProvider.getCurrentPosition(POSITION_OPTIONS);
     if (position) changePosition(position);

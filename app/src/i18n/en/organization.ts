@@ -250,8 +250,7 @@ export const organization = {
     unit_in_use:
       'This {{term.unit}} has people or history, so it cannot be deleted. Archive it to hide it and keep its records.',
     role_name_taken: 'Another role has this name.',
-    role_in_use:
-      'This role is in use. Give its members another role and take it out of any announcement, then delete it.',
+    role_in_use: 'People still have this role. Give them another one, then delete it.',
     role_not_editable: 'This built-in role cannot be changed in this way.',
     sos_permission_required: 'Security and supervisors always respond to SOS alerts.',
     invalid_ownership_share: 'Enter a number above zero, such as 1.25.',

@@ -249,8 +249,7 @@ export const organization: typeof english = {
     unit_in_use:
       'Este {{term.unit}} tiene personas o historial y no se puede eliminar. Archívalo para ocultarlo y conservar sus registros.',
     role_name_taken: 'Otro rol ya tiene este nombre.',
-    role_in_use:
-      'Este rol está en uso. Asigna otro rol a sus miembros y quítalo de los avisos antes de eliminarlo.',
+    role_in_use: 'Todavía hay personas con este rol. Asígnales otro antes de eliminarlo.',
     role_not_editable: 'Este rol predefinido no admite ese cambio.',
     sos_permission_required: 'Seguridad y supervisión siempre atienden las alertas SOS.',
     invalid_ownership_share: 'Escribe un número mayor que cero, como 1.25.',

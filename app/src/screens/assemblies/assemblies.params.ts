@@ -1,1 +1,7 @@
-export type AssembliesParams = Record<never, never>;
+export type AssembliesParams = {
+  Assemblies: undefined;
+  AssemblyForm: { assemblyId?: string } | undefined;
+  AssemblyDetail: { assemblyId: string };
+  AssemblyAttendance: { assemblyId: string };
+  PaperBallots: { assemblyId: string; motionId: string };
+};

@@ -75,6 +75,7 @@ function UnitActions({ unit }: { unit: UnitRecord }): ReactElement {
 function UnitSummary({ unit }: { unit: UnitRecord }): ReactElement {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
+  const canOpenLedger = usePermission('accounting:write');
   const canInvite = usePermission('members:write') && !unit.isArchived;
   return (
     <>
@@ -89,6 +90,15 @@ function UnitSummary({ unit }: { unit: UnitRecord }): ReactElement {
           unit.isArchived ? { label: t('organization.archive.status'), tone: 'gold' } : undefined
         }
       />
+      {canOpenLedger && (
+        <ListCard
+          icon="wallet-outline"
+          tone="gold"
+          title={t('organization.units.ledger')}
+          subtitle={t('organization.units.ledgerHint')}
+          onPress={() => navigate('UnitLedger', { unitId: unit.id })}
+        />
+      )}
       <SectionHeading
         title={t('organization.units.people')}
         action={

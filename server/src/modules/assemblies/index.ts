@@ -1,3 +1,14 @@
 import type { ServerModule } from '../serverModule';
+import { assembliesHandlers } from './assemblies.handlers';
+import { getNextAssembly } from './assemblies.service';
+import { reminderJob } from './assemblyEvents';
+import { handleMemberDeactivation, handleOwnershipEnd } from './proxies.service';
 
-export const assembliesModule: ServerModule<'assemblies'> = { key: 'assemblies', handlers: {} };
+export const assembliesModule: ServerModule<'assemblies'> = {
+  key: 'assemblies',
+  handlers: assembliesHandlers,
+  jobs: [reminderJob],
+  getHomeSummary: getNextAssembly,
+  handleMemberDeactivation,
+  handleOwnershipEnd,
+};

@@ -42,7 +42,7 @@ export async function listRoles(
     .selectFrom('members')
     .select(({ fn }) => ['roleId', fn.countAll<number>().as('memberCount')])
     .where('organizationId', '=', scope.organizationId)
-    .where('status', '!=', 'removed')
+
     .groupBy('roleId')
     .execute();
   const memberCounts = new Map(countRows.map(row => [row.roleId, row.memberCount]));
@@ -81,18 +81,10 @@ export async function updateRoleRow(
     .execute();
 }
 
-/** Removed members are detached first, so that they do not keep the role in use. */
 export async function deleteRoleRow(
   { database, organizationId }: OrganizationScope,
   id: string,
 ): Promise<void> {
-  await database
-    .updateTable('members')
-    .set({ roleId: null })
-    .where('organizationId', '=', organizationId)
-    .where('roleId', '=', id)
-    .where('status', '=', 'removed')
-    .execute();
   await database
     .deleteFrom('roles')
     .where('organizationId', '=', organizationId)

@@ -1,0 +1,95 @@
+import type { MajorityType, MotionOutcome, Quorum, Vote, VoteChoice } from '@gatefold/contract';
+
+const SHARE_DECIMAL_COUNT = 6;
+
+export type VotingUnit = {
+  unitId: string;
+  label: string;
+  ownershipShare: string | null;
+  isPresent: boolean;
+};
+type VotingRules = { isWeighted: boolean; quorumPercent: number };
+
+const MAJORITY_CONDITIONS: Record<MajorityType, (yes: bigint, no: bigint) => boolean> = {
+  simple: (yes, no) => yes > no,
+  two_thirds: (yes, no) => 3n * yes >= 2n * (yes + no),
+  three_quarters: (yes, no) => 4n * yes >= 3n * (yes + no),
+};
+
+/** A decimal share as an integer number of millionths. */
+function parseShare(share: string): bigint {
+  const [integerDigits, fractionDigits = ''] = share.split('.');
+  return BigInt(integerDigits + fractionDigits.padEnd(SHARE_DECIMAL_COUNT, '0'));
+}
+
+function formatShare(millionths: bigint): string {
+  const digits = String(millionths).padStart(SHARE_DECIMAL_COUNT + 1, '0');
+  return `${digits.slice(0, -SHARE_DECIMAL_COUNT)}.${digits.slice(-SHARE_DECIMAL_COUNT)}`.replace(
+    /\.?0+$/,
+    '',
+  );
+}
+
+function sumWeights(units: readonly VotingUnit[], { isWeighted }: VotingRules): bigint {
+  if (!isWeighted) return BigInt(units.length);
+  return units.reduce((sum, unit) => sum + parseShare(unit.ownershipShare ?? '0'), 0n);
+}
+
+/** Rounds down, so that a value below a threshold is never displayed as reaching it. */
+function calculatePercent(part: bigint, total: bigint): number {
+  return total === 0n ? 0 : Number((part * 10_000n) / total) / 100;
+}
+
+export function calculateQuorum(units: readonly VotingUnit[], rules: VotingRules): Quorum {
+  const presentUnits = units.filter(unit => unit.isPresent);
+  const presentWeight = sumWeights(presentUnits, rules);
+  const totalWeight = sumWeights(units, rules);
+  return {
+    unitCount: units.length,
+    presentUnitCount: presentUnits.length,
+    presentPercent: calculatePercent(presentWeight, totalWeight),
+    isMet: presentWeight * 100n >= (totalWeight || 1n) * BigInt(rules.quorumPercent),
+  };
+}
+
+/** A motion passes with a quorum, at least one yes vote, and its majority of the yes and no votes. */
+export function calculateOutcome(
+  units: readonly VotingUnit[],
+  votes: readonly Vote[],
+  rules: VotingRules,
+  majorityType: MajorityType,
+): MotionOutcome {
+  const votesByUnitId = new Map(votes.map(vote => [vote.unitId, vote]));
+  function tallyChoice(choice: VoteChoice): { unitCount: number; weight: bigint } {
+    const voters = units.filter(unit => votesByUnitId.get(unit.unitId)?.choice === choice);
+    return { unitCount: voters.length, weight: sumWeights(voters, rules) };
+  }
+  const yes = tallyChoice('yes');
+  const no = tallyChoice('no');
+  const abstain = tallyChoice('abstain');
+  const hadQuorum = calculateQuorum(units, rules).isMet;
+  const hasMajority = yes.weight > 0n && MAJORITY_CONDITIONS[majorityType](yes.weight, no.weight);
+
+  return {
+    result: {
+      yes: yes.unitCount,
+      no: no.unitCount,
+      abstain: abstain.unitCount,
+      passed: hadQuorum && hasMajority,
+    },
+    resultDetails: {
+      hadQuorum,
+      yesPercent: calculatePercent(yes.weight, yes.weight + no.weight),
+      shares: rules.isWeighted
+        ? {
+            yes: formatShare(yes.weight),
+            no: formatShare(no.weight),
+            abstain: formatShare(abstain.weight),
+          }
+        : null,
+      paperBallotUnitLabels: units
+        .filter(unit => votesByUnitId.get(unit.unitId)?.isPaperBallot)
+        .map(unit => unit.label),
+    },
+  };
+}
