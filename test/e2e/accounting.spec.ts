@@ -13,6 +13,12 @@ import {
 
 const openCard = (page, name) => page.getByRole('button', { name }).first().click();
 
+async function submitReason(page, actionLabel, reason) {
+  await pressButton(page, actionLabel);
+  await fillFields(page, { Reason: reason });
+  await pressButton(page, actionLabel);
+}
+
 test('acceptance check 11: a 100.00 charge and a 40.00 payment show a balance of −60.00', async ({
   server,
   openApp,
@@ -126,9 +132,7 @@ test('the accountant previews and posts a split, reminds the units and reverses 
   await pressButton(page, 'Send reminders');
   await openCard(page, /A-1.*Reminded on/);
   await openCard(page, 'Roof repair');
-  await pressButton(page, 'Reverse entry');
-  await fillFields(page, { Reason: 'Exempt' });
-  await pressButton(page, 'Reverse entry');
+  await submitReason(page, 'Reverse entry', 'Exempt');
   await expect(findText(page, 'A reversal cancels this entry.')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(findText(page, 'Up to date')).toBeVisible();
@@ -170,4 +174,26 @@ test('a buyer switches between their units and sees earlier entries as one openi
   await expect(findText(page, 'You owe 100.00')).toBeVisible();
   await expect(findText(page, 'Opening balance')).toBeVisible();
   await expect(page.getByText('Noise fine')).toHaveCount(0);
+});
+
+test('the accountant rejects a reported payment and reverses a whole batch', async ({
+  server,
+  openApp,
+}) => {
+  const { accountant, owner, unitId, getLedger } = await createLedgerFixture(server);
+  const values = { amount: '100.00', date: '2026-03-01' };
+  await accountant.call('createChargeBatch', {
+    body: { ...values, method: 'fixed', description: 'Roof repair' },
+  });
+  const { id } = await owner.call('createPaymentReport', { body: { ...values, unitId } });
+
+  const page = await openApp(accountant, { path: `/accounts/reports/${id}` });
+  await submitReason(page, 'Reject payment', 'Not on the statement');
+  await expect(findText(page, /^Rejected$/)).toBeVisible();
+
+  await page.goto('/accounts/charges');
+  await openCard(page, 'Roof repair');
+  await submitReason(page, 'Reverse all charges', 'Wrong amount');
+  await expect(findText(page, /^Reversed$/)).toBeVisible();
+  expect((await getLedger()).balance).toBe('0.00');
 });

@@ -114,26 +114,25 @@ export async function sumEntriesBefore(
   return cents === null ? null : BigInt(cents);
 }
 
-/** The charges that are neither reversed nor reversals. */
-function selectEffectiveCharges(scope: OrganizationScope) {
+function selectUnreversedCharges(scope: OrganizationScope) {
   return selectEntriesWithReversals(scope)
     .select(['entries.id', 'entries.unitId', 'entries.date', 'entries.amount'])
     .where('entries.kind', '=', 'charge')
-    .where('entries.reversalOfId', 'is', null)
     .where('reversals.id', 'is', null);
 }
 
 export type EffectiveCharge = Pick<EntryRow, 'id' | 'unitId' | 'date' | 'amount'>;
 
-/** Within each unit, the latest date comes first. */
+/** The charges that are neither reversed nor reversals. Within a unit, the latest date comes first. */
 export async function listUnitCharges(
   scope: OrganizationScope,
   unitIds: readonly string[],
   earliestDate: string | undefined,
 ): Promise<EffectiveCharge[]> {
   if (unitIds.length === 0) return [];
-  const query = selectEffectiveCharges(scope)
+  const query = selectUnreversedCharges(scope)
     .where('entries.unitId', 'in', unitIds)
+    .where('entries.reversalOfId', 'is', null)
     .orderBy('entries.unitId', 'desc')
     .orderBy('entries.date', 'desc');
   return (earliestDate ? query.where('entries.date', '>=', earliestDate) : query).execute();
@@ -143,7 +142,9 @@ export function listBatchCharges(
   scope: OrganizationScope,
   chargeBatchId: string,
 ): Promise<EffectiveCharge[]> {
-  return selectEffectiveCharges(scope).where('entries.chargeBatchId', '=', chargeBatchId).execute();
+  return selectUnreversedCharges(scope)
+    .where('entries.chargeBatchId', '=', chargeBatchId)
+    .execute();
 }
 
 export function listExportedEntries(

@@ -1,7 +1,7 @@
 import { formatAmount, type ChargeAllocation } from '@gatefold/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { AppText, ListCard } from '@components/common';
-import { PagedList } from '@components/layouts/PagedList';
+import { PagedList } from '@components/layouts';
 import { BottomSheet } from '@components/modals';
 import { useLocalization } from '@hooks/useLocalization';
 import { useChargePreview } from '@services/accounting.service';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@components/buttons';
 import { OptionRow, PickerField, SearchField } from '@components/inputs';
-import { PagedList } from '@components/layouts/PagedList';
+import { PagedList } from '@components/layouts';
 import { BottomSheet } from '@components/modals';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
