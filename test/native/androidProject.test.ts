@@ -104,7 +104,10 @@ test('resolves every path in the Gradle files', () => {
   expect(
     listMissingPaths(
       'android',
-      extractMatches(readAppFile('android/settings.gradle'), relativePathPattern),
+      extractMatches(
+        readAppFile('android/settings.gradle') + readAppFile('android/build.gradle'),
+        relativePathPattern,
+      ),
     ),
   ).toEqual([]);
   expect(listMissingPaths('android/app', extractMatches(buildScript, relativePathPattern))).toEqual(

@@ -76,6 +76,12 @@ test('defines every Info.plist key that native code reads', () => {
   );
 });
 
+test('defines the scene delegate that Info.plist names', () => {
+  expect(extractMatches(nativeSource, /^class (\w+): .*UIWindowSceneDelegate/gm)).toEqual(
+    extractMatches(infoPlist, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g),
+  );
+});
+
 test('describes every permission and declares background location', () => {
   const expectedKeys = [
     'NSCameraUsageDescription',

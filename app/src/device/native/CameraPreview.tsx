@@ -52,6 +52,8 @@ export function CameraPreview({ output, onUnavailable }: CameraPreviewProps): Re
   return (
     <Camera
       style={styles.preview}
+      // The default SurfaceView does not support the layering and clipping of a sheet.
+      implementationMode="compatible"
       device={device}
       isActive={isActive}
       outputs={[output]}

@@ -1,10 +1,15 @@
 import { useImperativeHandle, type ReactElement } from 'react';
-import { usePhotoOutput } from 'react-native-vision-camera';
+import { CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../viewTypes';
 import { CameraPreview } from './CameraPreview';
+import { JPEG_QUALITY } from './photoLibrary';
 
 export function PhotoCamera({ ref, onUnavailable }: CameraViewProps): ReactElement {
-  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const photoOutput = usePhotoOutput({
+    containerFormat: 'jpeg',
+    targetResolution: CommonResolutions.FHD_4_3,
+    quality: JPEG_QUALITY,
+  });
 
   useImperativeHandle(
     ref,

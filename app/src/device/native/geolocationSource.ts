@@ -19,7 +19,12 @@ function convertResponse({
 }
 
 export function createGeolocationSource(): PositionSource {
-  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'android' });
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    locationProvider: 'android',
+    // On iOS, only an SOS uses background location, through NativeBackgroundLocation.
+    enableBackgroundLocationUpdates: false,
+  });
 
   return {
     hasNetworkProvider: Platform.OS === 'android',
@@ -38,10 +43,10 @@ export function createGeolocationSource(): PositionSource {
         );
       }),
 
-    startWatcher(isHighAccuracy, listener) {
+    startWatcher(isHighAccuracy, listener, onUnavailable) {
       const watchId = Geolocation.watchPosition(
         response => listener(convertResponse(response)),
-        () => undefined,
+        error => error.code === error.POSITION_UNAVAILABLE && onUnavailable(),
         { enableHighAccuracy: isHighAccuracy, maximumAge: 0, distanceFilter: 0 },
       );
       const backgroundSubscription = NativeBackgroundLocation?.onPosition(listener);

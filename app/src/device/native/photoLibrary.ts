@@ -1,10 +1,10 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { PHOTO_SIZES_PX } from '@gatefold/contract';
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoLibrary } from '../types';
 import { awaitTransfer } from './transferTimeout';
 
-const JPEG_QUALITY_PERCENT = 82;
+export const JPEG_QUALITY = 0.8;
 
 export const photoLibrary: PhotoLibrary = {
   async pickPhotos(selectionLimit) {
@@ -12,29 +12,22 @@ export const photoLibrary: PhotoLibrary = {
       assets = [],
       errorCode,
       errorMessage,
-    } = await launchImageLibrary({ mediaType: 'photo', selectionLimit });
+    } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit,
+      maxWidth: PHOTO_SIZES_PX.full,
+      maxHeight: PHOTO_SIZES_PX.full,
+      // A quality below 1 also converts HEIC, which the server cannot decode, to JPEG.
+      quality: JPEG_QUALITY,
+    });
     if (errorCode)
       throw new Error(`launchImageLibrary failed with ${errorCode}: ${errorMessage ?? ''}`);
     // The Android document picker, a fallback on older versions, ignores `selectionLimit`.
     return assets.flatMap(({ uri }) => (uri ? [{ uri }] : [])).slice(0, selectionLimit);
   },
 
-  async resizePhoto(photo, maximumSizePx) {
-    const rotationDegrees = 0;
-    const keepsMetadata = false;
-    const { uri } = await ImageResizer.createResizedImage(
-      photo.uri,
-      maximumSizePx,
-      maximumSizePx,
-      'JPEG',
-      JPEG_QUALITY_PERCENT,
-      rotationDegrees,
-      null,
-      keepsMetadata,
-      { mode: 'contain', onlyScaleDown: true },
-    );
-    return { uri };
-  },
+  // The picker and PhotoCamera scale their own output, and the server applies its EXIF orientation.
+  resizePhoto: photo => Promise.resolve(photo),
 
   async uploadPhoto(photo, { url, headers }, onProgress) {
     const body = BlobUtil.wrap(decodeURIComponent(photo.uri.replace(/^file:\/\//, '')));

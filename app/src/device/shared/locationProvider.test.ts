@@ -72,7 +72,21 @@ test('starts the watcher when permission is granted later', async () => {
   expect(startWatcher).not.toHaveBeenCalled();
   permissionStatus = 'limited';
   await vi.advanceTimersByTimeAsync(10_000);
-  expect(startWatcher).toHaveBeenCalledExactlyOnceWith(false, expect.any(Function));
+  expect(startWatcher).toHaveBeenCalledExactlyOnceWith(
+    false,
+    expect.any(Function),
+    expect.any(Function),
+  );
+});
+
+test('restarts a watcher once after it reports that location is unavailable', async () => {
+  createProvider(true).watchPosition(vi.fn());
+  await vi.advanceTimersByTimeAsync(100);
+  const reportUnavailable = startWatcher.mock.lastCall?.[2];
+  reportUnavailable?.();
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(stopWatcher).toHaveBeenCalledOnce();
+  expect(startWatcher).toHaveBeenCalledTimes(2);
 });
 
 test('serves a request from the watcher, skipping stale positions, without a network provider', async () => {

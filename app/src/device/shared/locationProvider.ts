@@ -14,8 +14,12 @@ export type PositionSource = {
   /** True where high accuracy uses GPS alone, and low accuracy uses Wi-Fi and cell towers. */
   hasNetworkProvider: boolean;
   requestPosition(request: PositionRequest & { isHighAccuracy: boolean }): Promise<Position | null>;
-  /** At most one watcher may run at a time. */
-  startWatcher(isHighAccuracy: boolean, listener: PositionListener): Unsubscribe;
+  /** At most one watcher may run at a time. It calls `onUnavailable` when it needs a restart. */
+  startWatcher(
+    isHighAccuracy: boolean,
+    listener: PositionListener,
+    onUnavailable: () => void,
+  ): Unsubscribe;
 };
 
 const WATCHER_CHECK_INTERVAL_MS = 10_000;
@@ -51,6 +55,11 @@ export function createLocationProvider(
       notifyListeners(position);
     };
 
+    // On Android, a watcher that starts while location is turned off never reports a position.
+    const requestRestart = (): void => {
+      watchedStatus = null;
+    };
+
     // The user can grant the permission, or walk indoors, while an alert is active.
     async function checkWatcher(): Promise<void> {
       cancelCheck = scheduler.scheduleCallback(
@@ -60,11 +69,11 @@ export function createLocationProvider(
       const status = await permissionManager.getStatus('location');
       if (isStopped) return;
       if (status !== watchedStatus) {
+        watchedStatus = status;
         stopWatcher?.();
         stopWatcher = isAuthorized(status)
-          ? source.startWatcher(status === 'granted', handlePosition)
+          ? source.startWatcher(status === 'granted', handlePosition, requestRestart)
           : null;
-        watchedStatus = status;
       } else if (
         stopWatcher &&
         source.hasNetworkProvider &&
