@@ -192,3 +192,17 @@ test('reports what members:write could not do row by row', async () => {
     [5, 'name', 'permission_denied'],
   ]);
 });
+
+test('a resident who also owns a unit gets the owner role, if the caller may grant it', async () => {
+  const { admin, roleIds } = organization;
+  const lines = [',Ana,ana@example.com,,resident,', ',Ana,ana@example.com,,owner,'];
+  await admin.call('updateRole', {
+    params: { id: roleIds.owner },
+    body: { permissions: { accounting: 'admin' } },
+  });
+  expect(await listPreviewErrors(lines, await createManager(organization, 'write'))).toEqual([
+    [3, 'role', 'permission_denied'],
+  ]);
+  await sendImport(lines);
+  expect((await readState()).invitations).toMatchObject([{ role: { key: 'owner' } }]);
+});

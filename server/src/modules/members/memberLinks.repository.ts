@@ -3,7 +3,7 @@ import type { OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
 
-export type UnitLink = MemberUnit & { memberId: string };
+type UnitLink = MemberUnit & { memberId: string };
 export type NewUnitLink = Omit<Tables['memberUnits'], 'organizationId'>;
 
 /** Occupied units first. An empty filter gives every link of the organization. */

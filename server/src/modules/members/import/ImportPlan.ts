@@ -33,6 +33,11 @@ export type PlannedRow = {
 const isResidentRole = (role: Role | undefined): boolean =>
   role?.key === 'owner' || role?.key === 'resident';
 
+/** A new person who is a resident in one row and an owner in another gets the owner role. */
+function isPromotionToOwner(person: Person, entry: Entry): boolean {
+  return person.row !== undefined && person.role?.key === 'resident' && entry.role.key === 'owner';
+}
+
 /** Collects what an import creates. It only adds: stored roles, names and links stay as they are. */
 export class ImportPlan {
   readonly rows: PlannedRow[] = [];
@@ -106,14 +111,15 @@ export class ImportPlan {
 
   private findRefusal({ entry, action, unit, person }: PlannedRow): ImportError | undefined {
     const { context } = this;
+    const grantsRole = action === 'invite' || (person && isPromotionToOwner(person, entry));
+    if (grantsRole && !canManageMember(context, 'invited', entry.role))
+      return createCellError(entry, 'role', 'permission_denied');
     if (action === 'none') return undefined;
     if (unit?.archivedAt) return createCellError(entry, 'unit', 'import_unit_archived');
     if (unit?.isNew && FORMATTED_NUMBER_PATTERN.test(unit.label))
       return createCellError(entry, 'unit', 'import_unit_ambiguous');
     if (unit?.isNew && !hasPermission(context.member, 'organization:write'))
       return createCellError(entry, 'unit', 'import_unit_missing');
-    if (action === 'invite' && !canManageMember(context, 'invited', entry.role))
-      return createCellError(entry, 'role', 'permission_denied');
     return person && !canManageMember(context, person.status, person.role)
       ? createCellError(entry, 'name', 'permission_denied')
       : undefined;
@@ -142,7 +148,7 @@ export class ImportPlan {
     if (person.row) {
       person.fullName ??= entry.fullName;
       person.phone ??= entry.phone;
-      if (entry.role.key === 'owner' && isResidentRole(person.role)) person.role = entry.role;
+      if (isPromotionToOwner(person, entry)) person.role = entry.role;
     } else if (action === 'add_email') {
       this.addressedPersons.push(person);
     }
