@@ -109,4 +109,3 @@ export const gateSnapshotSchema = z.object({
   /** Empty in a response to `changedSince`. */
   units: z.array(z.object({ id: idSchema, label: z.string() })),
 });
-export type GateSnapshot = z.input<typeof gateSnapshotSchema>;
