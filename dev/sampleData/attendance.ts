@@ -81,7 +81,7 @@ export async function seedAttendance(context: SampleContext): Promise<void> {
   const workers: Worker[] = [
     {
       caller: members.employee,
-      locationName: 'Tower A',
+      locationName: 'Main gate',
       startTime: '08:00',
       irregularities: { [-8]: 'corrected', [-5]: 'noCheckOut', [-2]: 'outsideRadius' },
     },

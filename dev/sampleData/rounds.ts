@@ -83,17 +83,20 @@ export async function seedRounds(context: SampleContext): Promise<void> {
   const perimeter = await supervisor.call('createRoundRoute', {
     body: { name: 'Perimeter', checkpoints: PERIMETER_CHECKPOINTS },
   });
-  await supervisor.call('createRoundSchedule', {
+  const { id } = await supervisor.call('createRoundSchedule', {
     body: {
       routeId: perimeter.id,
       weekdays: EVERY_DAY,
       startTimes: START_TIMES,
       allowanceMinutes: ALLOWANCE_MINUTES,
+      guardMemberId: guard.memberId,
     },
   });
   await seedHistory(context, perimeter);
 
   rewindClock(3 * VISIT_INTERVAL_MS);
+  // An edit records the missed rounds at once, where the job would on its next run.
+  await supervisor.call('updateRoundSchedule', { params: { id }, body: { guardMemberId: null } });
   const commonAreas = await supervisor.call('createRoundRoute', {
     body: {
       name: 'Common areas',

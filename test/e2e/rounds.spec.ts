@@ -115,3 +115,55 @@ test('a supervisor builds, reorders and schedules a route, and downloads its lab
     guardMemberId: guard.memberId,
   });
 });
+
+test('a guard reports an incident from a checkpoint', async ({ server, openApp }) => {
+  const { guard, supervisor, listRuns } = await createRoundsFixture(server);
+  const page = await openApp(guard, { path: '/rounds', simulator: { position: null } });
+  await startRound(page);
+  await page.getByRole('button', { name: 'Report an incident' }).click();
+  await pressButton(page, 'Other', 'radio');
+  await fillFields(page, { 'What happened?': 'The fence is cut' });
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(findText(page, 'Incident reported')).toBeVisible();
+
+  const [{ id }] = (await supervisor.call('listIncidents')).items;
+  expect(await supervisor.call('getIncident', { params: { id } })).toMatchObject({
+    roundRunId: (await listRuns())[0].id,
+    checkpointIndex: 0,
+    lat: CHECKPOINTS[0].lat,
+  });
+});
+
+/** Replaces the page's camera with a video of `svgText`. */
+function showImageToCamera(page, svgText) {
+  return page.evaluate(async text => {
+    const image = Object.assign(new Image(), {
+      src: `data:image/svg+xml,${encodeURIComponent(text)}`,
+    });
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width: 490, height: 490 });
+    setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0, 490, 490), 100);
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  }, svgText);
+}
+
+test('a guard scans a printed label offline and the round arrives after reconnecting', async ({
+  server,
+  openApp,
+}) => {
+  const { guard, supervisor, route, listRuns } = await createRoundsFixture(server, [
+    { ...CHECKPOINTS[0], usesQrLabel: true },
+  ]);
+  const labelPage = await supervisor.call('downloadCheckpointLabels', { params: { id: route.id } });
+  const page = await openApp(guard, { path: '/rounds' });
+  await showImageToCamera(page, /<svg.*<\/svg>/s.exec(labelPage)[0]);
+  await expect(findText(page, 'Perimeter')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await startRound(page);
+  await page.getByRole('button', { name: 'Scan label' }).click();
+  await expect(findText(page, 'Every checkpoint is done')).toBeVisible();
+  expect(await listRuns()).toEqual([]);
+  await page.context().setOffline(false);
+  await expect.poll(listRuns, { timeout: 15_000 }).toMatchObject([{ status: 'completed' }]);
+});

@@ -59,7 +59,7 @@ export const attendanceContract = defineContract({
       ...readAccess,
       method: 'GET',
       path: '/shifts',
-      summary: 'List the shifts of a period, newest first, with their totals',
+      summary: "List a member's shifts and totals for a period. The default member is the caller",
       query: pageQuerySchema.extend({ ...shiftPeriodSchema.shape, memberId: idSchema.optional() }),
       response: createPageSchema(shiftSummarySchema).extend({ totals: shiftTotalsSchema }),
     },

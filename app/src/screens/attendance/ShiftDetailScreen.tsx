@@ -97,12 +97,7 @@ export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>): ReactE
       {shift => (
         <>
           <ShiftPanel shift={shift} />
-          {shift.needsReview && (
-            <Notice
-              tone="gold"
-              message={t('attendance.flaggedMessage', { reasons: describeFlags(shift.flags, t) })}
-            />
-          )}
+          {shift.needsReview && <Notice tone="gold" message={describeFlags(shift.flags, t)} />}
           <ShiftMap shift={shift} />
           <SectionHeading title={t('attendance.timeline')} />
           <ShiftTimeline shift={shift} />

@@ -35,9 +35,10 @@ export const attendanceHandlers: Handlers<'attendance'> = {
   }),
 
   async listShifts({ query }, context) {
+    const filter = { ...query, memberId: query.memberId ?? context.member.id };
     const [page, totals] = await Promise.all([
-      listShifts(context, query, 'desc'),
-      getShiftTotals(context, query),
+      listShifts(context, filter, 'desc'),
+      getShiftTotals(context, filter),
     ]);
     return { ...page, totals };
   },

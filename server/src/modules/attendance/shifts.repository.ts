@@ -6,7 +6,7 @@ import {
   type ShiftRecord,
   type ShiftSummaryRecord,
 } from '@gatefold/contract';
-import type { InferResult, SelectQueryBuilder } from 'kysely';
+import type { InferResult, NotNull, SelectQueryBuilder } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import type { Database, Tables } from '../../database/tables';
@@ -39,12 +39,14 @@ export function selectPeriodShifts(
   return memberId ? query.where('memberId', '=', memberId) : query;
 }
 
+/** Left joins keep `shifts` first in the join order, ahead of the much smaller `locations`. */
 function selectDetails(query: ShiftQuery) {
   return query
-    .innerJoin('members', 'members.id', 'shifts.memberId')
-    .innerJoin('locations', 'locations.id', 'shifts.locationId')
+    .leftJoin('members', 'members.id', 'shifts.memberId')
+    .leftJoin('locations', 'locations.id', 'shifts.locationId')
     .selectAll('shifts')
-    .select(['fullName as memberName', 'locations.name as locationName', 'lat', 'lng', 'radiusM']);
+    .select(['fullName as memberName', 'locations.name as locationName', 'lat', 'lng', 'radiusM'])
+    .$narrowType<Record<'locationName' | 'lat' | 'lng' | 'radiusM', NotNull>>();
 }
 
 function parseShift({
