@@ -20,8 +20,12 @@ export async function createSosScenario(server, settings = {}) {
     organization,
     resident,
     guard,
-    raiseAlert: (body = {}) =>
-      resident.call('createSosAlert', { body: { trigger: 'button', ...body } }),
+    /** Waits for the jobs, because advancing the clock would expire the lease of a running job. */
+    async raiseAlert(body = {}) {
+      const alert = await resident.call('createSosAlert', { body: { trigger: 'button', ...body } });
+      await server.runDueJobs();
+      return alert;
+    },
     listAlerts: async (query = {}) => (await guard.call('listSosAlerts', { query })).items,
     async listSmsTexts() {
       await server.runDueJobs();

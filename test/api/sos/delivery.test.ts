@@ -44,6 +44,7 @@ test.each([
   const { resident, listAlerts, listSmsTexts, listPushTypes } = await createSosScenario(server);
   const sendTrigger = () => resident.send('createSosAlert', { body: { id, trigger: 'button' } });
   const responses = await runConcurrently(5, sendTrigger);
+  await server.runDueJobs();
   server.clock.advanceTime(MINUTE_MS - 1);
   responses.push(await sendTrigger());
 
