@@ -13,7 +13,7 @@ export const organization: typeof english = {
     facility: 'Espacios, sitios y guardias',
   },
   timeZone: 'Zona horaria',
-  timeZoneHint: 'Los pases, reservaciones y rondines usan esta hora.',
+  timeZoneHint: 'Los pases, reservas y rondines usan esta hora.',
   currency: 'Moneda',
   currencyHint: 'Cambiarla no convierte los importes existentes.',
   editDetails: 'Editar datos',
@@ -174,9 +174,9 @@ export const organization: typeof english = {
       admin: 'exportar el registro',
     },
     reservations: {
-      read: 'el calendario y sus reservaciones',
+      read: 'el calendario y sus reservas',
       write: 'reservar y cancelar las suyas',
-      admin: 'áreas, aprobaciones y todas las reservaciones',
+      admin: 'áreas, aprobaciones y todas las reservas',
     },
     maintenance: {
       read: 'sus reportes y los asignados',
