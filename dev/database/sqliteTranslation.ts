@@ -3,6 +3,10 @@ const SQL_REWRITES: [RegExp, string][] = [
   [/ for update( skip locked)?/g, ''],
   [/ (force|use) index \([^)]*\)/g, ''],
   [/^select straight_join /, 'select '],
+  [
+    /^delete from (`\w+`) (where .* limit \?)$/,
+    'delete from $1 where rowid in (select rowid from $1 $2)',
+  ],
   [/^insert ignore /, 'insert or ignore '],
   [/ on duplicate key update /, ' on conflict do update set '],
   [/\bvalues\((`?\w+`?)\)/g, 'excluded.$1'],

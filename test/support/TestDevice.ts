@@ -82,6 +82,7 @@ export class TestDevice {
         reportError: error => reportedErrors.push(error),
         leaveBreadcrumb: () => undefined,
       },
+      sharing: {},
       photoLibrary: { loadImageSource: async ({ url, headers }) => ({ uri: url, headers }) },
     });
   }

@@ -7,9 +7,10 @@ module.exports = async function startServer() {
     execArgv: ['--import', 'tsx'],
   });
   globalThis.serverProcess = serverProcess;
-  process.env.TEST_SERVER_URL = await new Promise((resolve, reject) => {
+  const environment = await new Promise((resolve, reject) => {
     serverProcess
       .once('message', resolve)
       .once('exit', code => reject(new Error(`Test server exited with code ${code}`)));
   });
+  Object.assign(process.env, environment);
 };

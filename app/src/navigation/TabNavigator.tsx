@@ -15,6 +15,7 @@ export function TabNavigator(): ReactElement | null {
 
   return (
     <Tabs.Navigator
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       tabBar={props => !isWide && <TabBar {...props} />}
     >

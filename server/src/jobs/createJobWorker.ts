@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import { createQueueWorker } from './createQueueWorker';
 import { JOB_QUEUES, type JobQueue } from './defineJob';
+import { listRecurringJobs } from './executeJob';
 import { insertJobs } from './jobs.repository';
 
 const POLL_INTERVAL_MS = 1000;
@@ -37,10 +38,9 @@ export function createJobWorker(context: ServerContext): JobWorker {
 
   return {
     async start() {
-      const recurringJobs = context.modules.flatMap(module => module.recurringJobs ?? []);
       await insertJobs(
         context.database,
-        recurringJobs.map(({ type }) => ({
+        listRecurringJobs(context).map(({ type }) => ({
           type,
           queue: 'default',
           deduplicationKey: type,

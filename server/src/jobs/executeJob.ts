@@ -1,7 +1,8 @@
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@gatefold/contract';
 import type { ServerContext } from '../context';
-import type { JobQueue } from './defineJob';
+import type { JobQueue, RecurringJobDefinition } from './defineJob';
 import { updateJobs, type ClaimedJob } from './jobs.repository';
+import { pruningJobs } from './retention';
 
 /** The delay doubles from one second up to `maximumDelayMs`. Each policy lasts about a day. */
 const RETRY_POLICIES: Record<JobQueue, { maximumDelayMs: number; attemptLimit: number }> = {
@@ -12,6 +13,10 @@ const RETRY_POLICIES: Record<JobQueue, { maximumDelayMs: number; attemptLimit: n
   default: { maximumDelayMs: 5 * MINUTE_MS, attemptLimit: 300 },
 };
 
+export function listRecurringJobs({ modules }: ServerContext): RecurringJobDefinition[] {
+  return [...pruningJobs, ...modules.flatMap(module => module.recurringJobs ?? [])];
+}
+
 /** Runs a claimed job and stores the outcome. */
 export async function executeJob(
   context: ServerContext,
@@ -19,9 +24,7 @@ export async function executeJob(
   job: ClaimedJob,
 ): Promise<void> {
   const { database, clock, modules } = context;
-  const recurringJob = modules
-    .flatMap(module => module.recurringJobs ?? [])
-    .find(({ type }) => type === job.type);
+  const recurringJob = listRecurringJobs(context).find(({ type }) => type === job.type);
 
   try {
     if (recurringJob) {

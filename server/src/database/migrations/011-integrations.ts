@@ -29,6 +29,6 @@ export async function up(database: MigrationDatabase): Promise<void> {
       at: column.instant,
     },
     uniqueIndexes: { idempotency: ['integration_id', 'idempotency_hash'] },
-    indexes: { at: ['organization_id', 'integration_id', 'at'] },
+    indexes: { at: ['organization_id', 'integration_id', 'at'], retention: ['at'] },
   });
 }
