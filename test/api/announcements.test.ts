@@ -58,7 +58,7 @@ test('notifies each member once when the request and the job are repeated', asyn
   const { id } = await publishAnnouncement({ id: randomUUID() });
   expect((await admin.send('createAnnouncement', { body: { ...CONTENT, id } })).status).toBe(200);
   const job = {
-    type: 'announcements.fanOut',
+    type: 'announcements.fan_out',
     queue: 'default',
     runAt: server.clock.now(),
     payload: JSON.stringify({ organizationId: organization.id, announcementId: id }),

@@ -14,9 +14,6 @@ import {
   shiftTotalsSchema,
 } from './attendance.schemas';
 
-const readAccess = { auth: 'member', permissions: ['attendance:read'] } as const;
-const adminAccess = { auth: 'member', permissions: ['attendance:admin'] } as const;
-
 export const attendanceContract = defineContract({
   key: 'attendance',
   errors: {
@@ -42,57 +39,64 @@ export const attendanceContract = defineContract({
       status: 201,
     },
     getAttendanceStatus: {
-      ...readAccess,
       method: 'GET',
       path: '/attendance/status',
       summary: "Get the caller's open shift",
+      auth: 'member',
+      permissions: ['attendance:read'],
       response: z.object({ openShift: shiftSummarySchema.nullable() }),
     },
     listOnDutyMembers: {
       method: 'GET',
       path: '/attendance/on-duty',
       summary: 'List the members who are checked in, all in one page',
-      ...adminAccess,
+      auth: 'member',
+      permissions: ['attendance:admin'],
       response: createPageSchema(onDutyMemberSchema),
     },
     listShifts: {
-      ...readAccess,
       method: 'GET',
       path: '/shifts',
       summary: "List a member's shifts and totals for a period. The default member is the caller",
+      auth: 'member',
+      permissions: ['attendance:read'],
       query: pageQuerySchema.extend({ ...shiftPeriodSchema.shape, memberId: idSchema.optional() }),
       response: createPageSchema(shiftSummarySchema).extend({ totals: shiftTotalsSchema }),
     },
     createShift: {
-      ...adminAccess,
       method: 'POST',
       path: '/shifts',
       summary: 'Add a shift for which nobody checked in',
+      auth: 'member',
+      permissions: ['attendance:admin'],
       body: createShiftSchema,
       response: shiftSchema,
       status: 201,
     },
     getShift: {
-      ...readAccess,
       method: 'GET',
       path: '/shifts/:id',
       summary: 'Get a shift with its records and corrections',
+      auth: 'member',
+      permissions: ['attendance:read'],
       response: shiftSchema,
     },
     correctShift: {
-      ...adminAccess,
       method: 'POST',
       path: '/shifts/:id/corrections',
       summary: 'Correct the times of a shift, or approve them unchanged',
+      auth: 'member',
+      permissions: ['attendance:admin'],
       body: correctShiftSchema,
       response: shiftSchema,
       status: 201,
     },
     listTimesheet: {
-      ...adminAccess,
       method: 'GET',
       path: '/timesheet',
       summary: 'List the totals of a period for each member with shifts, by name',
+      auth: 'member',
+      permissions: ['attendance:admin'],
       query: pageQuerySchema.extend({
         ...shiftPeriodSchema.shape,
         search: searchSchema,
@@ -103,10 +107,11 @@ export const attendanceContract = defineContract({
       ).extend({ totals: shiftTotalsSchema }),
     },
     exportTimesheet: {
-      ...adminAccess,
       method: 'GET',
       path: '/timesheet.csv',
       summary: 'Export the shifts of a period',
+      auth: 'member',
+      permissions: ['attendance:admin'],
       query: shiftPeriodSchema.extend({ memberId: idSchema.optional() }),
       responseMediaType: 'text/csv',
     },

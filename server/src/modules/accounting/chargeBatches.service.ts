@@ -141,11 +141,11 @@ function auditBatch(
 }
 
 export function createBatch(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   body: RequestBody<'createChargeBatch'>,
 ): Promise<ChargeBatchRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const batch = await postBatch(context, id, body);
     await auditBatch(context, 'batch_posted', batch);
     return batch;
@@ -153,11 +153,11 @@ export function createBatch(
 }
 
 export function reverseBatch(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   reason: string,
 ): Promise<ChargeBatchRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     await lockLedger(context);
     const batch = requireFound(await findBatch(context, id), 'charge batch');
     if (!(await setBatchTimestamp(context, id, 'reversedAt')))

@@ -66,12 +66,12 @@ async function publishEntry(
 
 /** `exceptMemberId` gets no notification. Default: the caller. */
 export function createEntry(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   { unitId, amount, ...posting }: RequestBody<'createLedgerEntry'>,
   exceptMemberId?: string,
 ): Promise<LedgerEntryRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     requireFound(await findUnit(context, unitId), `unitId (${unitId})`);
     await postEntries(context, { ...posting, lines: [{ id, unitId, amount }] });
     return publishEntry(context, id, exceptMemberId);
@@ -80,11 +80,11 @@ export function createEntry(
 
 /** The reversal takes the entry's date, so both fall in the same month, export and opening balance. */
 export function reverseEntry(
-  outerContext: MemberContext,
+  context: MemberContext,
   entryId: string,
   { id, reason }: { id: string; reason: string },
 ): Promise<LedgerEntryRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     await lockLedger(context);
     const entry = requireFound(await findEntry(context, entryId), 'ledger entry');
     if (entry.reversedById)

@@ -79,10 +79,10 @@ export async function getHomeSummary(
 
 /** A unit counts as reminded only if one of its members received the notification. */
 export function sendPaymentReminders(
-  outerContext: MemberContext,
+  context: MemberContext,
   filter: RequestBody<'sendPaymentReminders'>,
 ): Promise<{ unitCount: number }> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { unitId } = filter;
     if (unitId) requireFound(await findUnit(context, unitId), `unitId (${unitId})`);
     await lockLedger(context);

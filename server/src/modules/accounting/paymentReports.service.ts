@@ -34,11 +34,11 @@ function buildMessageParams({
 }
 
 export function createReport(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   { photoIds = [], ...body }: RequestBody<'createPaymentReport'>,
 ): Promise<PaymentReportRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { database, organizationId, member, clock } = context;
     const units = await listMemberUnits(context, member.id);
     requireFound(
@@ -87,11 +87,11 @@ async function lockPendingReport(
 }
 
 export function reviewReport(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   review: RequestBody<'reviewPaymentReport'>,
 ): Promise<PaymentReportRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { unitId, amount, date, reference, reporterMemberId } = await lockPendingReport(context, {
       id,
     });
@@ -135,8 +135,8 @@ async function deleteReports(context: OrganizationContext, ids: string[]): Promi
   await deleteReportRows(context, ids);
 }
 
-export function withdrawReport(outerContext: MemberContext, id: string): Promise<void> {
-  return runInTransaction(outerContext, async context => {
+export function withdrawReport(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async context => {
     await lockPendingReport(context, { id, reporterMemberId: context.member.id });
     await deleteReports(context, [id]);
     publishAccountingChange(context, [context.member.id]);

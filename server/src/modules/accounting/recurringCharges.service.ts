@@ -49,11 +49,11 @@ async function recordChange(
 }
 
 export function createRecurringCharge(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   { firstMonth, unitIds, ...charge }: RequestBody<'createRecurringCharge'>,
 ): Promise<RecurringChargeRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { database, organizationId, clock, timeZone } = context;
     const today = getLocalDate(clock.now(), timeZone);
     if (firstMonth && firstMonth < getMonthOfDate(today)) {
@@ -76,11 +76,11 @@ export function createRecurringCharge(
 }
 
 export function updateRecurringCharge(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   body: RequestBody<'updateRecurringCharge'>,
 ): Promise<RecurringChargeRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { unitIds, ...changes } = body;
     const today = getLocalDate(context.clock.now(), context.timeZone);
     const storedCharge = await lockRecurringCharge(context, id);
@@ -99,8 +99,8 @@ export function updateRecurringCharge(
   });
 }
 
-export function deleteRecurringCharge(outerContext: MemberContext, id: string): Promise<void> {
-  return runInTransaction(outerContext, async context => {
+export function deleteRecurringCharge(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async context => {
     await recordChange(context, id, 'deleted');
     await deleteRecurringChargeRow(context, id);
   });

@@ -43,7 +43,7 @@ async function notifyAudience(context: OrganizationContext, id: string): Promise
 
 /** A job, so that the time to publish does not depend on the size of the audience. */
 export const fanOutJob = defineJob({
-  type: 'announcements.fanOut',
+  type: 'announcements.fan_out',
   queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), announcementId: z.string() }),
   run: ({ organizationId, announcementId }, serverContext) =>

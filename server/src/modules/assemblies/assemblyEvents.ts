@@ -63,7 +63,7 @@ export async function notifyRepresentatives(
 }
 
 export const reminderJob = defineJob({
-  type: 'assemblies.reminder',
+  type: 'assemblies.send_reminder',
   queue: 'default',
   payloadSchema: z.object({
     organizationId: z.string(),

@@ -170,20 +170,20 @@ export function recordAttendance(
   body: AttendanceBody,
 ): Promise<{ record: AttendanceRecord; isRepeat: boolean }> {
   const memberId = context.member.id;
-  return runInTransaction(context, async transaction => {
-    await lockMemberShifts(transaction, memberId);
-    const shift = await findCurrentShift(transaction);
+  return runInTransaction(context, async context => {
+    await lockMemberShifts(context, memberId);
+    const shift = await findCurrentShift(context);
     const from = addMilliseconds(context.clock.now(), -REPEAT_INTERVAL_MS);
-    const latestRecord = (await listRecords(transaction, { memberId, from })).at(-1);
+    const latestRecord = (await listRecords(context, { memberId, from })).at(-1);
     const isCheckIn = body.kind === 'in';
     if (latestRecord?.kind === body.kind && isCheckIn === Boolean(shift))
       return { record: latestRecord, isRepeat: true };
 
     const record = isCheckIn
-      ? await startShift(transaction, id, body)
-      : await endShift(transaction, id, body, shift);
-    await insertRecord(transaction, record);
-    publishShiftChange(transaction, memberId);
+      ? await startShift(context, id, body)
+      : await endShift(context, id, body, shift);
+    await insertRecord(context, record);
+    publishShiftChange(context, memberId);
     return { record, isRepeat: false };
   });
 }

@@ -114,26 +114,26 @@ export function addShift(
   id: string,
   { memberId, locationId, startedAt, endedAt, reason }: RequestBody<'createShift'>,
 ): Promise<ShiftRecord> {
-  return runInTransaction(context, async transaction => {
-    if (!(await lockMemberShifts(transaction, memberId)))
+  return runInTransaction(context, async context => {
+    if (!(await lockMemberShifts(context, memberId)))
       throw new ApiError('not_found', `memberId (${memberId}) was not found`);
-    const locations = await listActiveLocations(transaction);
+    const locations = await listActiveLocations(context);
     requireFound(
       locations.find(location => location.id === locationId),
       `locationId (${locationId})`,
     );
 
     const shift = { id, memberId, status: 'closed' as const, startedAt, endedAt };
-    await validateShiftTimes(transaction, shift);
-    await insertShift(transaction, {
+    await validateShiftTimes(context, shift);
+    await insertShift(context, {
       ...shift,
       locationId,
       durationMinutes: calculateDurationMinutes(startedAt, endedAt),
       flags: [],
       needsReview: false,
     });
-    await recordCorrection(transaction, { id: createId(), reason }, shift);
-    return getShiftDetails(transaction, id);
+    await recordCorrection(context, { id: createId(), reason }, shift);
+    return getShiftDetails(context, id);
   });
 }
 
@@ -144,9 +144,9 @@ export async function correctShift(
   body: RequestBody<'correctShift'>,
 ): Promise<ShiftRecord> {
   const { memberId } = requireFound(await findShift(context, id), 'shift');
-  return runInTransaction(context, async transaction => {
-    await lockMemberShifts(transaction, memberId);
-    const previous = requireFound(await findShift(transaction, id), 'shift');
+  return runInTransaction(context, async context => {
+    await lockMemberShifts(context, memberId);
+    const previous = requireFound(await findShift(context, id), 'shift');
     const { startedAt, endedAt = previous.endedAt, reason } = body;
     const changes = {
       startedAt,
@@ -156,9 +156,9 @@ export async function correctShift(
       needsReview: false,
     };
     const shift = { ...previous, ...changes };
-    await validateShiftTimes(transaction, shift);
-    await updateShift(transaction, id, changes);
-    await recordCorrection(transaction, { id: correctionId, reason }, shift, previous);
-    return getShiftDetails(transaction, id);
+    await validateShiftTimes(context, shift);
+    await updateShift(context, id, changes);
+    await recordCorrection(context, { id: correctionId, reason }, shift, previous);
+    return getShiftDetails(context, id);
   });
 }

@@ -7,7 +7,7 @@ import { getOpenShiftCutoff } from './shiftRules';
 import { findOpenShift, listExpiredShifts, lockMemberShifts } from './shifts.repository';
 
 export const shiftExpiryJob: RecurringJobDefinition = {
-  type: 'attendance.shiftExpiry',
+  type: 'attendance.expire_shifts',
   intervalMs: 5 * MINUTE_MS,
   async run(context) {
     const expiredShifts = await listExpiredShifts(
@@ -15,13 +15,13 @@ export const shiftExpiryJob: RecurringJobDefinition = {
       getOpenShiftCutoff(context.clock.now()),
     );
     for (const { id, organizationId, memberId } of expiredShifts) {
-      await runInTransaction({ ...context, organizationId }, async transaction => {
-        await lockMemberShifts(transaction, memberId);
-        const shift = await findOpenShift(transaction, memberId);
+      await runInTransaction({ ...context, organizationId }, async context => {
+        await lockMemberShifts(context, memberId);
+        const shift = await findOpenShift(context, memberId);
         if (shift?.id !== id) return;
-        await markCheckOutMissing(transaction, shift);
+        await markCheckOutMissing(context, shift);
         await notifyMembers(
-          transaction,
+          context,
           { permission: 'attendance:read', memberIds: [memberId] },
           {
             type: 'attendance.check_out_missing',

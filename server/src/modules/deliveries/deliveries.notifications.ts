@@ -43,7 +43,7 @@ export async function notifyOccupants(
 }
 
 export const deliveryReminderJob = defineJob({
-  type: 'deliveries.remind',
+  type: 'deliveries.send_reminder',
   queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), deliveryId: z.string() }),
   run: ({ organizationId, deliveryId }, serverContext) =>

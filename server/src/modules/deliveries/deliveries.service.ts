@@ -30,11 +30,11 @@ export async function getDelivery(context: MemberContext, id: string): Promise<D
 }
 
 export function createDelivery(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   { photoIds, ...body }: RequestBody<'createDelivery'>,
 ): Promise<DeliveryRecord> {
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const { organizationId, member, clock } = context;
     const loggedAt = clock.now();
     await requireActiveUnit(context, body.unitId);
@@ -70,15 +70,15 @@ function requireWaitingStatus(deliveries: readonly DeliveryRow[]): void {
 
 /** Closes all of `ids` or none. A repeat by the same member has no effect. */
 export function closeDeliveries(
-  memberContext: MemberContext,
+  context: MemberContext,
   ids: readonly string[],
   outcome: RequestBody<'updateDelivery'>,
 ): Promise<void> {
   const { status } = outcome;
   const collectedByName = outcome.status === 'collected' ? outcome.collectedByName : null;
-  const closedByMemberId = memberContext.member.id;
+  const closedByMemberId = context.member.id;
 
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const deliveries = await lockDeliveries(context, ids);
     if (deliveries.length < ids.length) throw new ApiError('not_found', 'delivery was not found');
     const isRepeat = deliveries.every(
@@ -104,8 +104,8 @@ export function closeDeliveries(
   });
 }
 
-export function deleteDelivery(memberContext: MemberContext, id: string): Promise<void> {
-  return runInTransaction(memberContext, async context => {
+export function deleteDelivery(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async context => {
     requireWaitingStatus(await lockDeliveries(context, [id]));
     const { unitId, unitLabel, carrier } = await getDelivery(context, id);
     await deleteEntryPhotos(context, [id]);

@@ -68,11 +68,11 @@ async function resolveReadableAlertId(context: MemberContext, sosAlertId: string
 }
 
 export function createIncident(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   { photoIds, ...body }: RequestBody<'createIncident'>,
 ): Promise<IncidentRecord> {
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const now = context.clock.now();
     if (body.roundRunId) await requireReadableRun(context, body.roundRunId);
     if (body.locationId) await requireLocation(context, body.locationId);
@@ -99,12 +99,12 @@ export function createIncident(
 }
 
 export function changeIncidentStatus(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   change: RequestBody<'updateIncident'>,
 ): Promise<IncidentDetail> {
   const { status } = change;
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const incident = requireFound(await lockReadableIncident(context, id), 'incident');
     if (!(await isRepeatedChange(context, getIncidentKey(id), change))) {
       if (incident.status === status)

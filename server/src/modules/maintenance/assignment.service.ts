@@ -102,12 +102,12 @@ async function appendAssignmentComment(
 
 /** Naming the current assignee again keeps the status, and so serves to change the priority. */
 export function assignTicket(
-  ticketContext: TicketContext,
+  context: TicketContext,
   id: string,
   body: RequestBody<'assignMaintenanceTicket'>,
 ): Promise<TicketDetail> {
   const { assigneeMemberId = null, vendorId = null, comment = null, priority } = body;
-  return runInTransaction(ticketContext, async context => {
+  return runInTransaction(context, async context => {
     const ticket = requireFound(await lockReadableTicket(context, id), 'ticket');
     if (!isTicketActive(ticket.status))
       throw new ApiError(

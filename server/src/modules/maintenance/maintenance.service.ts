@@ -75,11 +75,11 @@ async function requireReportableUnit(context: TicketContext, unitId: string): Pr
 }
 
 export function createTicket(
-  ticketContext: TicketContext,
+  context: TicketContext,
   id: string,
   { photoIds, ...body }: RequestBody<'createMaintenanceTicket'>,
 ): Promise<MaintenanceTicketRecord> {
-  return runInTransaction(ticketContext, async context => {
+  return runInTransaction(context, async context => {
     if (body.unitId) await requireReportableUnit(context, body.unitId);
     if (body.locationId) await requireLocation(context, body.locationId);
     await insertTicket(context, {
@@ -117,12 +117,12 @@ function requireAllowedStatus(
 }
 
 export function changeTicketStatus(
-  ticketContext: TicketContext,
+  context: TicketContext,
   id: string,
   change: RequestBody<'updateMaintenanceTicket'>,
 ): Promise<TicketDetail> {
   const { status } = change;
-  return runInTransaction(ticketContext, async context => {
+  return runInTransaction(context, async context => {
     const ticket = requireFound(await lockReadableTicket(context, id), 'ticket');
     if (!(await isRepeatedChange(context, getTicketKey(id), change))) {
       requireAllowedStatus(context, ticket, status);

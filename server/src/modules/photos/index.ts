@@ -9,7 +9,7 @@ export const photosModule: ServerModule<'photos'> = {
   handlers: photosHandlers,
   jobs: [deletePhotoFilesJob],
   recurringJobs: [
-    { type: 'photos.deleteExpiredUploads', intervalMs: HOUR_MS, run: deleteExpiredUploads },
+    { type: 'photos.delete_expired_uploads', intervalMs: HOUR_MS, run: deleteExpiredUploads },
   ],
   erasePersonalData: (context, memberId) => deleteMemberPhotos(context, memberId, null),
 };

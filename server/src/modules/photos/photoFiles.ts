@@ -8,7 +8,7 @@ export function getPhotoFileKey({ organizationId, id }: PhotoKey, size: PhotoSiz
 }
 
 export const deletePhotoFilesJob = defineJob({
-  type: 'photos.deleteFiles',
+  type: 'photos.delete_files',
   queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), id: z.string() }),
   async run(photo, { fileStorage }) {

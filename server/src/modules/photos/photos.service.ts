@@ -141,8 +141,8 @@ export async function deletePhotos(
   photoIds: readonly string[],
 ): Promise<void> {
   if (photoIds.length === 0) return;
-  await runInTransaction(context, async transaction =>
-    deleteLockedPhotos(transaction, await lockPhotos(transaction, photoIds)),
+  await runInTransaction(context, async context =>
+    deleteLockedPhotos(context, await lockPhotos(context, photoIds)),
   );
 }
 
@@ -164,13 +164,9 @@ export async function deleteMemberPhotos(
 
 export async function deleteExpiredUploads(context: ServerContext): Promise<void> {
   const createdBefore = addMilliseconds(context.clock.now(), -UNATTACHED_RETENTION_MS);
-  const deletedCount = await runInTransaction(context, async transaction => {
-    const photos = await lockUnattachedPhotos(
-      transaction.database,
-      createdBefore,
-      CLEANUP_BATCH_SIZE,
-    );
-    await deleteLockedPhotos(transaction, photos);
+  const deletedCount = await runInTransaction(context, async context => {
+    const photos = await lockUnattachedPhotos(context.database, createdBefore, CLEANUP_BATCH_SIZE);
+    await deleteLockedPhotos(context, photos);
     return photos.length;
   });
   if (deletedCount === CLEANUP_BATCH_SIZE) await deleteExpiredUploads(context);

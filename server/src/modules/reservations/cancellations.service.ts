@@ -81,7 +81,7 @@ export async function cancelMemberReservations(
 
 /** Runs at the start of a reservation that needed approval. */
 export const approvalExpiryJob = defineJob({
-  type: 'reservations.expireApproval',
+  type: 'reservations.expire_approval',
   queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), reservationId: z.string() }),
   run: ({ organizationId, reservationId }, serverContext) =>

@@ -99,9 +99,9 @@ export function recordVisit(
   body: VisitBody,
 ): Promise<{ visit: CheckpointVisitRecord; isRepeat: boolean }> {
   const { id = createId(), checkpointIndex, note = null, photoIds = [], isMocked } = body;
-  return runInTransaction(context, async transaction => {
-    const run = await lockOwnRun(transaction, runId);
-    const { checkpoints, visits } = await getRunProgress(transaction, run);
+  return runInTransaction(context, async context => {
+    const run = await lockOwnRun(context, runId);
+    const { checkpoints, visits } = await getRunProgress(context, run);
     const checkpoint = getCheckpoint(checkpoints, checkpointIndex);
     const position = verifyPresence(runId, checkpoint, body);
     const storedVisit = visits.find(other => other.checkpointIndex === checkpointIndex);
@@ -115,13 +115,13 @@ export function recordVisit(
       checkpoint.radiusM,
       visits.map(other => locateVisit(other, checkpoints)),
     );
-    await insertVisit(transaction, runId, { ...visit, flags });
-    await attachPhotos(transaction, photoIds, { module: 'rounds', recordId: runId, entryId: id });
+    await insertVisit(context, runId, { ...visit, flags });
+    await attachPhotos(context, photoIds, { module: 'rounds', recordId: runId, entryId: id });
 
     const visitCount = visits.length + 1;
     const lastVisitAt = new Date(Math.max(at.getTime(), visits.at(-1)?.at.getTime() ?? 0));
     await updateRuns(
-      transaction,
+      context,
       { id: runId },
       {
         visitCount,
@@ -129,7 +129,7 @@ export function recordVisit(
         ...(visitCount === checkpoints.length && { status: 'completed', endedAt: lastVisitAt }),
       },
     );
-    publishVisitChange(transaction);
+    publishVisitChange(context);
     return { visit: { ...visit, flags, photoIds }, isRepeat: false };
   });
 }
@@ -140,24 +140,24 @@ export function updateVisit(
   checkpointIndex: number,
   body: RequestBody<'updateCheckpointVisit'>,
 ): Promise<CheckpointVisitRecord> {
-  return runInTransaction(context, async transaction => {
-    const { visits } = await getRunProgress(transaction, await lockOwnRun(transaction, runId));
+  return runInTransaction(context, async context => {
+    const { visits } = await getRunProgress(context, await lockOwnRun(context, runId));
     const visit = requireFound(
       visits.find(other => other.checkpointIndex === checkpointIndex),
       'visit',
     );
     const { note = visit.note, photoIds = visit.photoIds } = body;
-    await setVisitNote(transaction, visit.id, note);
+    await setVisitNote(context, visit.id, note);
     await deletePhotos(
-      transaction,
+      context,
       visit.photoIds.filter(id => !photoIds.includes(id)),
     );
-    await attachPhotos(transaction, photoIds, {
+    await attachPhotos(context, photoIds, {
       module: 'rounds',
       recordId: runId,
       entryId: visit.id,
     });
-    publishVisitChange(transaction);
+    publishVisitChange(context);
     return { ...visit, note, photoIds };
   });
 }

@@ -83,7 +83,7 @@ export async function recordMissedRounds(
 }
 
 export const roundDeadlinesJob: RecurringJobDefinition = {
-  type: 'rounds.deadlines',
+  type: 'rounds.check_deadlines',
   intervalMs: 30 * SECOND_MS,
   async run(context) {
     const now = context.clock.now();
@@ -91,17 +91,16 @@ export const roundDeadlinesJob: RecurringJobDefinition = {
       context.database,
       now,
     )) {
-      await runInTransaction({ ...context, organizationId }, async transaction => {
-        await lockRoute(transaction, routeId);
-        const schedule = await findSchedule(transaction, id);
-        if (schedule) await recordMissedRounds(transaction, schedule);
+      await runInTransaction({ ...context, organizationId }, async context => {
+        await lockRoute(context, routeId);
+        const schedule = await findSchedule(context, id);
+        if (schedule) await recordMissedRounds(context, schedule);
       });
     }
     for (const { id, organizationId } of await listOverdueRuns(context.database, now)) {
-      await runInTransaction({ ...context, organizationId }, async transaction => {
-        const run = await lockRun(transaction, { id });
-        if (run?.status === 'in_progress')
-          await closeIncompleteRun(transaction, run, run.deadlineAt);
+      await runInTransaction({ ...context, organizationId }, async context => {
+        const run = await lockRun(context, { id });
+        if (run?.status === 'in_progress') await closeIncompleteRun(context, run, run.deadlineAt);
       });
     }
   },

@@ -62,10 +62,10 @@ export function createRoute(
     archivedAt: null,
     checkpoints: buildCheckpoints(body.checkpoints),
   };
-  return runInTransaction(context, async transaction => {
-    await insertRoute(transaction, route);
-    await insertRouteVersion(transaction, route);
-    await recordPlanChange(transaction, 'rounds.route_created', route);
+  return runInTransaction(context, async context => {
+    await insertRoute(context, route);
+    await insertRouteVersion(context, route);
+    await recordPlanChange(context, 'rounds.route_created', route);
     return route;
   });
 }
@@ -75,25 +75,25 @@ export function updateRoute(
   id: string,
   body: RequestBody<'updateRoundRoute'>,
 ): Promise<StoredRoute> {
-  return runInTransaction(context, async transaction => {
-    const route = await lockActiveRoute(transaction, id);
+  return runInTransaction(context, async context => {
+    const route = await lockActiveRoute(context, id);
     route.name = body.name ?? route.name;
     if (body.checkpoints) {
       route.version += 1;
       route.checkpoints = buildCheckpoints(body.checkpoints, route.checkpoints);
-      await insertRouteVersion(transaction, route);
+      await insertRouteVersion(context, route);
     }
-    await updateRouteRow(transaction, id, { name: route.name, version: route.version });
-    await recordPlanChange(transaction, 'rounds.route_updated', route);
+    await updateRouteRow(context, id, { name: route.name, version: route.version });
+    await recordPlanChange(context, 'rounds.route_updated', route);
     return route;
   });
 }
 
 export function archiveRoute(context: MemberContext, id: string): Promise<void> {
-  return runInTransaction(context, async transaction => {
-    const route = await lockActiveRoute(transaction, id);
-    await updateRouteRow(transaction, id, { archivedAt: context.clock.now() });
-    await deleteSchedules(transaction, { routeId: id });
-    await recordPlanChange(transaction, 'rounds.route_archived', route);
+  return runInTransaction(context, async context => {
+    const route = await lockActiveRoute(context, id);
+    await updateRouteRow(context, id, { archivedAt: context.clock.now() });
+    await deleteSchedules(context, { routeId: id });
+    await recordPlanChange(context, 'rounds.route_archived', route);
   });
 }

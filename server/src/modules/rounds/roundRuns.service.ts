@@ -86,16 +86,16 @@ export function startRun(
   id: string,
   body: RequestBody<'createRoundRun'>,
 ): Promise<RoundRunRecord> {
-  return runInTransaction(context, async transaction => {
+  return runInTransaction(context, async context => {
     const startedAt = clampReportedTime(body.startedAt, new Date(0), context.clock.now());
-    await lockRoute(transaction, body.routeId);
-    const route = await findRoute(transaction, body.routeId, body.routeVersion);
+    await lockRoute(context, body.routeId);
+    const route = await findRoute(context, body.routeId, body.routeVersion);
     if (!route || (route.archivedAt && route.archivedAt <= startedAt))
       throw new ApiError('not_found', `routeId (${body.routeId}) was not found`);
 
-    const occurrence = await findOccurrenceToClaim(transaction, route.id, startedAt);
-    if (occurrence?.replacedRunId) await deleteRun(transaction, occurrence.replacedRunId);
-    await insertRun(transaction, route, {
+    const occurrence = await findOccurrenceToClaim(context, route.id, startedAt);
+    if (occurrence?.replacedRunId) await deleteRun(context, occurrence.replacedRunId);
+    await insertRun(context, route, {
       id,
       startedAt,
       guardMemberId: context.member.id,
@@ -103,8 +103,8 @@ export function startRun(
       deadlineAt: addMilliseconds(startedAt, UNSCHEDULED_ROUND_ALLOWANCE_MS),
       ...occurrence,
     });
-    publishRunChange(transaction);
-    return getRunDetails(transaction, id);
+    publishRunChange(context);
+    return getRunDetails(context, id);
   });
 }
 
@@ -137,15 +137,15 @@ export function finishRun(
   id: string,
   body: RequestBody<'finishRoundRun'>,
 ): Promise<RoundRunRecord> {
-  return runInTransaction(context, async transaction => {
-    const run = await lockOwnRun(transaction, id);
-    const lastActivityAt = (await listVisits(transaction, id)).at(-1)?.at ?? run.startedAt;
+  return runInTransaction(context, async context => {
+    const run = await lockOwnRun(context, id);
+    const lastActivityAt = (await listVisits(context, id)).at(-1)?.at ?? run.startedAt;
     const latestEndAt =
       run.endedAt ?? clampReportedTime(context.clock.now(), lastActivityAt, run.deadlineAt);
     const endedAt = clampReportedTime(body.endedAt, lastActivityAt, latestEndAt);
-    await updateRuns(transaction, { id }, { endedAt, note: body.note });
-    if (run.status === 'in_progress') await closeIncompleteRun(transaction, run, endedAt);
-    else publishRunChange(transaction);
-    return getRunDetails(transaction, id);
+    await updateRuns(context, { id }, { endedAt, note: body.note });
+    if (run.status === 'in_progress') await closeIncompleteRun(context, run, endedAt);
+    else publishRunChange(context);
+    return getRunDetails(context, id);
   });
 }

@@ -51,11 +51,11 @@ export function createSchedule(
   id: string,
   { guardMemberId = null, ...body }: RequestBody<'createRoundSchedule'>,
 ): Promise<StoredSchedule> {
-  return runInTransaction(context, async transaction => {
-    const route = await lockActiveRoute(transaction, body.routeId);
-    await validateGuard(transaction, guardMemberId);
+  return runInTransaction(context, async context => {
+    const route = await lockActiveRoute(context, body.routeId);
+    await validateGuard(context, guardMemberId);
     const now = context.clock.now();
-    await insertSchedule(transaction, {
+    await insertSchedule(context, {
       ...body,
       id,
       guardMemberId,
@@ -63,8 +63,8 @@ export function createSchedule(
       pendingFrom: now,
       nextCheckAt: now,
     });
-    await recordPlanChange(transaction, 'rounds.schedule_created', route);
-    return getSchedule(transaction, id);
+    await recordPlanChange(context, 'rounds.schedule_created', route);
+    return getSchedule(context, id);
   });
 }
 
@@ -73,26 +73,26 @@ export function updateSchedule(
   id: string,
   { guardMemberId, ...timing }: RequestBody<'updateRoundSchedule'>,
 ): Promise<StoredSchedule> {
-  return runInTransaction(context, async transaction => {
-    const { route, schedule } = await prepareScheduleChange(transaction, id);
+  return runInTransaction(context, async context => {
+    const { route, schedule } = await prepareScheduleChange(context, id);
     if (guardMemberId !== undefined) {
-      await validateGuard(transaction, guardMemberId);
-      await setScheduleGuard(transaction, { id }, guardMemberId);
+      await validateGuard(context, guardMemberId);
+      await setScheduleGuard(context, { id }, guardMemberId);
     }
     const editedSchedule = { ...schedule, ...timing };
     if (!isDeepStrictEqual(editedSchedule, schedule)) {
       const now = context.clock.now();
-      await saveSchedule(transaction, { ...editedSchedule, pendingFrom: now, nextCheckAt: now });
+      await saveSchedule(context, { ...editedSchedule, pendingFrom: now, nextCheckAt: now });
     }
-    await recordPlanChange(transaction, 'rounds.schedule_updated', route);
-    return getSchedule(transaction, id);
+    await recordPlanChange(context, 'rounds.schedule_updated', route);
+    return getSchedule(context, id);
   });
 }
 
 export function deleteSchedule(context: MemberContext, id: string): Promise<void> {
-  return runInTransaction(context, async transaction => {
-    const { route } = await prepareScheduleChange(transaction, id);
-    await deleteSchedules(transaction, { id });
-    await recordPlanChange(transaction, 'rounds.schedule_deleted', route);
+  return runInTransaction(context, async context => {
+    const { route } = await prepareScheduleChange(context, id);
+    await deleteSchedules(context, { id });
+    await recordPlanChange(context, 'rounds.schedule_deleted', route);
   });
 }

@@ -81,7 +81,7 @@ export async function isRepeatedChange(
 
 /** `prepareReport` runs first in the transaction: it checks access, locks the report and notifies. */
 export function createTimelineComment<Context extends MemberContext>(
-  memberContext: Context,
+  context: Context,
   module: TimelineModule,
   request: {
     params: { id: string };
@@ -92,14 +92,14 @@ export function createTimelineComment<Context extends MemberContext>(
 ): Promise<TimelineEntryRecord> {
   const key = { module, recordId: request.params.id };
   const findComment = async (id: string): Promise<TimelineEntryRecord | undefined> =>
-    (await listTimelineEntries(memberContext, key)).find(
-      entry => entry.id === id && entry.authorMemberId === memberContext.member.id,
+    (await listTimelineEntries(context, key)).find(
+      entry => entry.id === id && entry.authorMemberId === context.member.id,
     );
 
   return createIdempotently(request, {
     findExisting: findComment,
     async create(id) {
-      await runInTransaction(memberContext, async context => {
+      await runInTransaction(context, async context => {
         await prepareReport(context, key.recordId);
         await appendMemberEntry(context, key, { ...request.body, id });
       });

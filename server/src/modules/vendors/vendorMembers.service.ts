@@ -32,12 +32,12 @@ async function requireEligibleMember(context: MemberContext, memberId: string): 
 }
 
 export function linkVendorMember(
-  memberContext: MemberContext,
+  context: MemberContext,
   vendorId: string,
   memberId: string,
 ): Promise<void> {
-  requireMaintenanceAdmin(memberContext);
-  return runWithLockedVendor(memberContext, vendorId, async (context, vendor) => {
+  requireMaintenanceAdmin(context);
+  return runWithLockedVendor(context, vendorId, async (context, vendor) => {
     await requireEligibleMember(context, memberId);
     const linkedVendor = await findMemberVendor(context, memberId);
     if (linkedVendor?.id === vendorId) return;
@@ -54,12 +54,12 @@ export function linkVendorMember(
 }
 
 export function unlinkVendorMember(
-  memberContext: MemberContext,
+  context: MemberContext,
   vendorId: string,
   memberId: string,
 ): Promise<void> {
-  requireMaintenanceAdmin(memberContext);
-  return runWithLockedVendor(memberContext, vendorId, async (context, vendor) => {
+  requireMaintenanceAdmin(context);
+  return runWithLockedVendor(context, vendorId, async (context, vendor) => {
     if ((await findMemberVendor(context, memberId))?.id !== vendorId) return;
     await deleteVendorMember(context, memberId);
     await recordVendorChange(context, 'vendors.member_unlinked', vendor, memberId);

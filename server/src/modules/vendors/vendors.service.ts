@@ -20,11 +20,11 @@ export async function getVendor(context: MemberContext, id: string): Promise<Ven
 }
 
 export function runWithLockedVendor<Result>(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   action: (context: MemberContext, vendor: VendorRow) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(memberContext, async context =>
+  return runInTransaction(context, async context =>
     action(context, requireFound(await lockVendor(context, id), 'vendor')),
   );
 }
@@ -41,11 +41,11 @@ export async function recordVendorChange(
 }
 
 export function createVendor(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   body: RequestBody<'createVendor'>,
 ): Promise<VendorRecord> {
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     await insertVendor(context, { ...body, id });
     await recordVendorChange(context, 'vendors.created', { ...body, id });
     return getVendor(context, id);
@@ -53,11 +53,11 @@ export function createVendor(
 }
 
 export function updateVendor(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   changes: RequestBody<'updateVendor'>,
 ): Promise<VendorRecord> {
-  return runWithLockedVendor(memberContext, id, async (context, vendor) => {
+  return runWithLockedVendor(context, id, async (context, vendor) => {
     const { name = vendor.name } = changes;
     await updateVendorRow(context, id, { ...changes, name });
     await recordVendorChange(context, 'vendors.updated', { id, name });
@@ -66,11 +66,11 @@ export function updateVendor(
 }
 
 export function setVendorArchived(
-  memberContext: MemberContext,
+  context: MemberContext,
   id: string,
   isArchived: boolean,
 ): Promise<VendorRecord> {
-  return runWithLockedVendor(memberContext, id, async context => {
+  return runWithLockedVendor(context, id, async context => {
     const vendor = await getVendor(context, id);
     if (isArchived === (vendor.archivedAt !== null)) return vendor;
     if (isArchived && vendor.activeTicketCount > 0) {
@@ -86,8 +86,8 @@ export function setVendorArchived(
   });
 }
 
-export function deleteVendor(memberContext: MemberContext, id: string): Promise<void> {
-  return runWithLockedVendor(memberContext, id, async (context, vendor) => {
+export function deleteVendor(context: MemberContext, id: string): Promise<void> {
+  return runWithLockedVendor(context, id, async (context, vendor) => {
     if (await hasAssignmentHistory(context, id)) {
       throw new ApiError(
         'vendor_has_history',
