@@ -1,4 +1,5 @@
 import { createTestAssembly } from '../support/assemblies';
+import { confirmAction } from '../support/confirmAction';
 import {
   createTestMember,
   createTestOrganization,
@@ -16,11 +17,6 @@ const getChoice = (page, unitLabel, name) =>
 async function castVote(page, unitLabel, name) {
   await getChoice(page, unitLabel, name).click();
   await expect(getChoice(page, unitLabel, name)).toBeChecked();
-}
-
-async function pressAndConfirm(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance check 10: two owners of one unit store one vote, with the later choice', async ({
@@ -86,8 +82,8 @@ test('a chair runs an assembly with a proxy and a paper ballot, and an owner sha
   await pressButton(proxyPage, 'Confirm attendance');
   await expect(findText(chairPage, '1 of 3 units · 33.33% · 50% needed')).toBeVisible();
 
-  await pressAndConfirm(chairPage, 'Open assembly');
-  await pressAndConfirm(chairPage, 'Open vote');
+  await confirmAction(chairPage, 'Open assembly');
+  await confirmAction(chairPage, 'Open vote');
   await castVote(proxyPage, 'A-1', 'Yes');
   await pressButton(chairPage, 'Paper ballots');
   await pressButton(chairPage, /^A-2/);
@@ -95,9 +91,9 @@ test('a chair runs an assembly with a proxy and a paper ballot, and an owner sha
   await pressButton(chairPage, 'Record ballot');
   await expect(chairPage.getByRole('button', { name: /^A-2.*On paper/ })).toBeVisible();
   await pressButton(chairPage, 'Back');
-  await pressAndConfirm(chairPage, 'Close vote');
+  await confirmAction(chairPage, 'Close vote');
   await expect(findText(proxyPage, /^Passed$/)).toBeVisible();
-  await pressAndConfirm(chairPage, 'Close assembly');
+  await confirmAction(chairPage, 'Close assembly');
 
   await pressButton(ownerPage, 'Share minutes');
   await expect(findText(ownerPage, 'Copied')).toBeVisible();

@@ -1,3 +1,4 @@
+import { confirmAction } from '../support/confirmAction';
 import {
   createTestMember,
   createTestOrganization,
@@ -13,10 +14,6 @@ import { createTestTicket, createTestVendor, listTicketIds } from '../support/ma
 test('a vendor is created, edited, archived and deleted', async ({ server, openApp }) => {
   const { admin } = await createTestOrganization(server);
   const page = await openApp(admin, { path: '/vendors' });
-  async function confirmAction(name) {
-    await pressButton(page, name);
-    await page.getByRole('dialog').getByRole('button', { name }).click();
-  }
 
   await pressButton(page, 'New vendor');
   await fillFields(page, { 'Company name': 'Cumbre', Service: 'Elevators' });
@@ -27,9 +24,9 @@ test('a vendor is created, edited, archived and deleted', async ({ server, openA
   await expect(findText(page, '+12025550172')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
 
-  await confirmAction('Archive');
+  await confirmAction(page, 'Archive');
   await expect(page.getByRole('button', { name: 'Restore' })).toBeVisible();
-  await confirmAction('Delete');
+  await confirmAction(page, 'Delete');
   await expect(findText(page, 'No vendors yet.')).toBeVisible();
   expect((await admin.call('listVendors', { query: { isArchived: true } })).items).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@gatefold/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import { usePhotoSource } from '@services/photos.service';
 
 type PhotoImageProps = {
@@ -33,7 +33,8 @@ export function PhotoImage({
       {source.data && (
         <Image
           aria-hidden
-          source={source.data}
+          // Android sends request headers only for an array source, which a browser cannot take.
+          source={Platform.OS === 'android' ? [source.data] : source.data}
           resizeMode={size === 'full' ? 'contain' : 'cover'}
           onError={() => setHasFailed(true)}
           style={StyleSheet.absoluteFill}

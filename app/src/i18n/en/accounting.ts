@@ -18,8 +18,6 @@ export const accounting = {
     owed: 'To collect',
     credit: 'Paid in advance',
     totals: 'Totals to date',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     ownAccount: 'My account',
   },
   balances: {

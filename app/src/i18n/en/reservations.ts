@@ -99,7 +99,6 @@ export const reservations = {
   capacity: 'Capacity',
   hours: 'Hours',
   openDays: 'Open days',
-  everyDay: 'Every day',
   opens: 'Opens',
   closes: 'Closes',
   hoursHint: 'It can close after midnight. Use the same time for both to open all day.',

@@ -125,7 +125,6 @@ export const rounds = {
     add: 'Add schedule',
     edit: 'Edit schedule',
     days: 'Days',
-    everyDay: 'Every day',
     startTime: 'Start time {{number}}',
     addTime: 'Add a start time',
     allowance: 'Minutes allowed',

@@ -20,8 +20,6 @@ export const accounting: typeof english = {
     owed: 'Por cobrar',
     credit: 'Saldos a favor',
     totals: 'Totales acumulados',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
     ownAccount: 'Mi estado de cuenta',
   },
   balances: {

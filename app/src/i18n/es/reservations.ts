@@ -101,7 +101,6 @@ export const reservations: typeof english = {
   capacity: 'Cupo',
   hours: 'Horario',
   openDays: 'Días que abre',
-  everyDay: 'Todos los días',
   opens: 'Abre',
   closes: 'Cierra',
   hoursHint: 'Puede cerrar después de medianoche. Pon la misma hora para abrir todo el día.',

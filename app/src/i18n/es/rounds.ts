@@ -128,7 +128,6 @@ export const rounds: typeof english = {
     add: 'Agregar horario',
     edit: 'Editar horario',
     days: 'Días',
-    everyDay: 'Todos los días',
     startTime: 'Hora de inicio {{number}}',
     addTime: 'Agregar una hora',
     allowance: 'Minutos permitidos',

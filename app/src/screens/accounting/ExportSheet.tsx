@@ -1,24 +1,16 @@
-import {
-  getDueDate,
-  getMonthOfDate,
-  ledgerExportQuerySchema,
-  shiftMonth,
-} from '@gatefold/contract';
+import { getMonthOfDate, ledgerExportQuerySchema, shiftMonth } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { ChoiceField, DateField, UnitField } from '@components/inputs';
 import { FormSheet } from '@components/modals';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useExportLedger } from '@services/accounting.service';
+import { getMonthRange } from '@utils/getMonthRange';
 
 const PERIODS = ['all', 'currentMonth', 'previousMonth', 'currentYear'] as const;
 type DateRange = { from?: string; to?: string };
 
 function getPeriodRanges(today: string): Record<(typeof PERIODS)[number], DateRange> {
-  const getMonthRange = (month: string): DateRange => ({
-    from: getDueDate(month, 1),
-    to: getDueDate(month, 31),
-  });
   const year = today.slice(0, 4);
   return {
     all: {},

@@ -7,7 +7,10 @@ import { AccountsScreen } from './AccountsScreen';
 import { ChargeBatchesScreen } from './charges/ChargeBatchesScreen';
 import { ChargeBatchFormScreen } from './charges/ChargeBatchFormScreen';
 import { RecurringChargeDetailScreen } from './charges/RecurringChargeDetailScreen';
-import { RecurringChargeFormScreen } from './charges/RecurringChargeFormScreen';
+import {
+  RecurringChargeEditScreen,
+  RecurringChargeFormScreen,
+} from './charges/RecurringChargeFormScreen';
 import { RecurringChargesScreen } from './charges/RecurringChargesScreen';
 import { LedgerEntryDetailScreen } from './ledger/LedgerEntryDetailScreen';
 import { LedgerEntryFormScreen } from './ledger/LedgerEntryFormScreen';
@@ -18,55 +21,76 @@ import { PaymentReportDetailScreen } from './reports/PaymentReportDetailScreen';
 import { PaymentReportFormScreen } from './reports/PaymentReportFormScreen';
 import { PaymentReportsScreen } from './reports/PaymentReportsScreen';
 
-const READERS = ['accounting:read'] as const;
-const WRITERS = ['accounting:write'] as const;
-const ADMINS = ['accounting:admin'] as const;
+const READ_ACCESS = ['accounting:read'] as const;
+const WRITE_ACCESS = ['accounting:write'] as const;
+const ADMIN_ACCESS = ['accounting:admin'] as const;
 
 export const accountingModule: AppModule<AccountingParams> = {
   key: 'accounting',
   mainScreen: 'Accounts',
   screens: {
-    Accounts: { component: AccountsScreen, path: 'accounts', access: READERS },
-    OwnAccount: { component: OwnAccountScreen, path: 'accounts/mine', access: READERS },
-    UnitBalances: { component: UnitBalancesScreen, path: 'accounts/units', access: WRITERS },
-    UnitLedger: { component: UnitLedgerScreen, path: 'accounts/units/:unitId', access: READERS },
+    Accounts: { component: AccountsScreen, path: 'accounts', access: READ_ACCESS },
+    OwnAccount: { component: OwnAccountScreen, path: 'accounts/mine', access: READ_ACCESS },
+    UnitBalances: { component: UnitBalancesScreen, path: 'accounts/units', access: WRITE_ACCESS },
+    UnitLedger: {
+      component: UnitLedgerScreen,
+      path: 'accounts/units/:unitId',
+      access: READ_ACCESS,
+    },
     LedgerEntryForm: {
       component: LedgerEntryFormScreen,
       path: 'accounts/entries/new',
-      access: WRITERS,
+      access: WRITE_ACCESS,
     },
     LedgerEntryDetail: {
       component: LedgerEntryDetailScreen,
       path: 'accounts/entries/:entryId',
-      access: READERS,
+      access: READ_ACCESS,
     },
-    ChargeBatches: { component: ChargeBatchesScreen, path: 'accounts/charges', access: WRITERS },
+    ChargeBatches: {
+      component: ChargeBatchesScreen,
+      path: 'accounts/charges',
+      access: WRITE_ACCESS,
+    },
     ChargeBatchForm: {
       component: ChargeBatchFormScreen,
       path: 'accounts/charges/new',
-      access: WRITERS,
+      access: WRITE_ACCESS,
     },
-    RecurringCharges: { component: RecurringChargesScreen, path: 'accounts/dues', access: ADMINS },
+    RecurringCharges: {
+      component: RecurringChargesScreen,
+      path: 'accounts/dues',
+      access: ADMIN_ACCESS,
+    },
     RecurringChargeForm: {
       component: RecurringChargeFormScreen,
-      path: 'accounts/dues/edit',
-      access: ADMINS,
+      path: 'accounts/dues/new',
+      access: ADMIN_ACCESS,
+    },
+    RecurringChargeEdit: {
+      component: RecurringChargeEditScreen,
+      path: 'accounts/dues/:chargeId/edit',
+      access: ADMIN_ACCESS,
     },
     RecurringChargeDetail: {
       component: RecurringChargeDetailScreen,
       path: 'accounts/dues/:chargeId',
-      access: ADMINS,
+      access: ADMIN_ACCESS,
     },
-    PaymentReports: { component: PaymentReportsScreen, path: 'accounts/reports', access: READERS },
+    PaymentReports: {
+      component: PaymentReportsScreen,
+      path: 'accounts/reports',
+      access: READ_ACCESS,
+    },
     PaymentReportForm: {
       component: PaymentReportFormScreen,
       path: 'accounts/reports/new',
-      access: READERS,
+      access: READ_ACCESS,
     },
     PaymentReportDetail: {
       component: PaymentReportDetailScreen,
       path: 'accounts/reports/:reportId',
-      access: READERS,
+      access: READ_ACCESS,
     },
   },
 

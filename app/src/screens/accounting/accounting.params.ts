@@ -8,7 +8,8 @@ export type AccountingParams = {
   ChargeBatches: undefined;
   ChargeBatchForm: undefined;
   RecurringCharges: undefined;
-  RecurringChargeForm: { chargeId?: string } | undefined;
+  RecurringChargeForm: undefined;
+  RecurringChargeEdit: { chargeId: string };
   RecurringChargeDetail: { chargeId: string };
   PaymentReports: undefined;
   PaymentReportForm: { unitId?: string } | undefined;

@@ -8,7 +8,7 @@ import { useMembership, usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
 import { useAssemblies } from '@services/assemblies.service';
 import { joinDetails } from '@utils/text';
-import { describeAssemblyStatus } from './assemblyDescriptions';
+import { describeAssemblyStatus } from './assemblyAppearance';
 
 const STATUS_ICONS = {
   scheduled: 'calendar-outline',

@@ -9,7 +9,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
 import { useAssembly, useAssemblyUnits, useSetUnitPresence } from '@services/assemblies.service';
-import { describeQuorum, describeRepresentative } from './assemblyDescriptions';
+import { describeQuorum, describeRepresentative } from './assemblyAppearance';
 
 type AttendanceRowProps = { assemblyId: string; unit: AssemblyUnit; canMark: boolean };
 
@@ -67,7 +67,10 @@ export function AssemblyAttendanceScreen({
       }
       empty={{ icon: 'account-group-outline', message: t('assemblies.attendance.empty') }}
       getKey={unit => unit.unitId}
-      renderItem={unit => <AttendanceRow assemblyId={params.id} unit={unit} canMark={canMark} />}
+      // The list recycles rows, and a pending request belongs to one unit.
+      renderItem={unit => (
+        <AttendanceRow key={unit.unitId} assemblyId={params.id} unit={unit} canMark={canMark} />
+      )}
     />
   );
 }

@@ -17,12 +17,8 @@ import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { useAssembly } from '@services/assemblies.service';
 import { joinDetails } from '@utils/text';
+import { describeAssemblyStatus, describeQuorum, describeQuorumStatus } from './assemblyAppearance';
 import { CancelAssemblyButton, ChairButton, ShareMinutesButton } from './AssemblyButtons';
-import {
-  describeAssemblyStatus,
-  describeQuorum,
-  describeQuorumStatus,
-} from './assemblyDescriptions';
 import { MotionCard } from './MotionCard';
 import { MotionSheet } from './MotionSheet';
 import { NotesSection } from './NotesSection';
@@ -150,7 +146,7 @@ export function AssemblyDetailScreen({ route }: ScreenProps<'AssemblyDetail'>): 
         canEdit && {
           icon: 'pencil-outline',
           label: t('assemblies.edit'),
-          onPress: () => navigate('AssemblyForm', route.params),
+          onPress: () => navigate('AssemblyEdit', route.params),
         },
       ]}
       query={query}

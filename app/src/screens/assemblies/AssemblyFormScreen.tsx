@@ -88,11 +88,13 @@ function AssemblyForm({ assembly }: { assembly?: Assembly }): ReactElement {
   );
 }
 
-export function AssemblyFormScreen({ route }: ScreenProps<'AssemblyForm'>): ReactElement {
+export function AssemblyFormScreen(): ReactElement {
+  return <AssemblyForm />;
+}
+
+export function AssemblyEditScreen({ route }: ScreenProps<'AssemblyEdit'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.assemblyId ?? '';
-  const query = useAssembly({ params: { id } }, { enabled: id !== '' });
-  if (!id) return <AssemblyForm />;
+  const query = useAssembly({ params: { id: route.params.assemblyId } });
   return (
     <LoadedScreen title={t('assemblies.edit')} query={query}>
       {assembly => <AssemblyForm assembly={assembly} />}

@@ -12,11 +12,7 @@ import { useAction } from '@hooks/useAction';
 import { useLocalization } from '@hooks/useLocalization';
 import { useCastVote } from '@services/assemblies.service';
 import { joinDetails } from '@utils/text';
-import {
-  describeChoiceTotal,
-  describeMotionStatus,
-  listOutcomeNotes,
-} from './assemblyDescriptions';
+import { describeChoiceTotal, describeMotionStatus, listOutcomeNotes } from './assemblyAppearance';
 import { BallotField } from './BallotField';
 import { DraftControls, VotingControls } from './MotionControls';
 

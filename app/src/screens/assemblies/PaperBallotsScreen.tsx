@@ -9,7 +9,7 @@ import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useSearch } from '@hooks/useSearch';
 import { useAssemblyUnits, useCastVote, useMotion } from '@services/assemblies.service';
 import { showToast } from '@utils/showToast';
-import { describeRepresentative } from './assemblyDescriptions';
+import { describeRepresentative } from './assemblyAppearance';
 import { BallotField } from './BallotField';
 
 const BALLOT_APPEARANCE = {

@@ -3,7 +3,7 @@ import type { AssembliesParams } from './assemblies.params';
 import { AssembliesScreen } from './AssembliesScreen';
 import { AssemblyAttendanceScreen } from './AssemblyAttendanceScreen';
 import { AssemblyDetailScreen } from './AssemblyDetailScreen';
-import { AssemblyFormScreen } from './AssemblyFormScreen';
+import { AssemblyEditScreen, AssemblyFormScreen } from './AssemblyFormScreen';
 import { PaperBallotsScreen } from './PaperBallotsScreen';
 
 export const assembliesModule: AppModule<AssembliesParams> = {
@@ -13,7 +13,12 @@ export const assembliesModule: AppModule<AssembliesParams> = {
     Assemblies: { component: AssembliesScreen, path: 'assemblies', access: ['assemblies:read'] },
     AssemblyForm: {
       component: AssemblyFormScreen,
-      path: 'assemblies/edit',
+      path: 'assemblies/new',
+      access: ['assemblies:write'],
+    },
+    AssemblyEdit: {
+      component: AssemblyEditScreen,
+      path: 'assemblies/:assemblyId/edit',
       access: ['assemblies:write'],
     },
     AssemblyDetail: {

@@ -1,6 +1,7 @@
 export type AssembliesParams = {
   Assemblies: undefined;
-  AssemblyForm: { assemblyId?: string } | undefined;
+  AssemblyForm: undefined;
+  AssemblyEdit: { assemblyId: string };
   AssemblyDetail: { assemblyId: string };
   AssemblyAttendance: { assemblyId: string };
   PaperBallots: { assemblyId: string; motionId: string };

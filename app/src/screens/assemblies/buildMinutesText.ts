@@ -10,7 +10,7 @@ import {
   describeQuorumStatus,
   describeRepresentative,
   listOutcomeNotes,
-} from './assemblyDescriptions';
+} from './assemblyAppearance';
 
 /** Plain text for the share sheet. Dates are absolute, because the text outlives the day. */
 export function buildMinutesText(

@@ -1,7 +1,7 @@
 import type { ShiftTotals } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { IconButton } from '@components/buttons';
-import { AppText, Column, GradientPanel, Row } from '@components/common';
+import { AppText, GradientPanel } from '@components/common';
+import { MonthStepper } from '@components/inputs/MonthStepper';
 import { useLocalization } from '@hooks/useLocalization';
 import { brandColors } from '@theme/colors';
 import { joinDetails } from '@utils/text';
@@ -11,7 +11,7 @@ import type { MonthSelection } from './useMonthSelection';
 type MonthSummaryProps = { selection: MonthSelection; totals: ShiftTotals | undefined };
 
 export function MonthSummary({
-  selection: { period, isCurrentMonth, moveMonth },
+  selection: { month, currentMonth, period, setMonth },
   totals,
 }: MonthSummaryProps): ReactElement {
   const localization = useLocalization();
@@ -25,32 +25,17 @@ export function MonthSummary({
 
   return (
     <GradientPanel>
-      <Row>
-        <IconButton
-          variant="header"
-          icon="chevron-left"
-          label={t('attendance.previousMonth')}
-          onPress={() => moveMonth(-1)}
-        />
-        <Column gap={2} fill aria-live="polite">
-          <AppText variant="sectionLabel" color={brandColors.gold} align="center">
-            {formatMonth(period.from)}
-          </AppText>
-          <AppText variant="title" color={brandColors.white} align="center">
-            {totals ? formatMinutes(totals.durationMinutes, localization) : '–'}
-          </AppText>
-          <AppText color={brandColors.paleNavy} align="center">
-            {counts ?? '–'}
-          </AppText>
-        </Column>
-        <IconButton
-          variant="header"
-          icon="chevron-right"
-          label={t('attendance.nextMonth')}
-          isDisabled={isCurrentMonth}
-          onPress={() => moveMonth(1)}
-        />
-      </Row>
+      <MonthStepper variant="header" month={month} maximumMonth={currentMonth} onChange={setMonth}>
+        <AppText variant="sectionLabel" color={brandColors.gold} align="center">
+          {formatMonth(period.from)}
+        </AppText>
+        <AppText variant="title" color={brandColors.white} align="center">
+          {totals ? formatMinutes(totals.durationMinutes, localization) : '–'}
+        </AppText>
+        <AppText color={brandColors.paleNavy} align="center">
+          {counts ?? '–'}
+        </AppText>
+      </MonthStepper>
     </GradientPanel>
   );
 }

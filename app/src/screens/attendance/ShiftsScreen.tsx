@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { ListLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useExportAction } from '@hooks/useExportAction';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
-import { useShifts } from '@services/attendance.service';
+import { useExportTimesheet, useShifts } from '@services/attendance.service';
 import { MonthSummary } from './MonthSummary';
 import { ShiftCard } from './ShiftCard';
-import { useExportAction } from './useExportAction';
 import { useMonthSelection } from './useMonthSelection';
 
 export function ShiftsScreen({ route }: ScreenProps<'Shifts'>): ReactElement {
@@ -19,7 +19,8 @@ export function ShiftsScreen({ route }: ScreenProps<'Shifts'>): ReactElement {
   const selection = useMonthSelection(month);
   const query = { ...selection.period, memberId };
   const shifts = useShifts({ query });
-  const exportAction = useExportAction(query);
+  const exportTimesheet = useExportTimesheet();
+  const exportAction = useExportAction(() => exportTimesheet({ query }));
 
   return (
     <ListLayout

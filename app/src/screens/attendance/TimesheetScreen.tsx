@@ -3,13 +3,13 @@ import { Avatar, ListCard } from '@components/common';
 import { FilterOptionGroup } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useExportAction } from '@hooks/useExportAction';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSearch } from '@hooks/useSearch';
-import { useTimesheet } from '@services/attendance.service';
+import { useExportTimesheet, useTimesheet } from '@services/attendance.service';
 import { joinDetails } from '@utils/text';
 import { MonthSummary } from './MonthSummary';
 import { formatMinutes } from './shiftAppearance';
-import { useExportAction } from './useExportAction';
 import { useMonthSelection } from './useMonthSelection';
 
 export function TimesheetScreen(): ReactElement {
@@ -22,7 +22,8 @@ export function TimesheetScreen(): ReactElement {
   const timesheet = useTimesheet({
     query: { ...selection.period, search: search.term, needsReview },
   });
-  const exportAction = useExportAction(selection.period);
+  const exportTimesheet = useExportTimesheet();
+  const exportAction = useExportAction(() => exportTimesheet({ query: selection.period }));
   const filterOptions = [
     { value: false, label: t('common.all') },
     { value: true, label: t('attendance.toReview') },

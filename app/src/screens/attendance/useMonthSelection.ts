@@ -1,27 +1,21 @@
-import { dateSchema, type ShiftPeriod } from '@gatefold/contract';
+import { dateSchema, getMonthOfDate, type ShiftPeriod } from '@gatefold/contract';
 import { useState } from 'react';
 import { useLocalization } from '@hooks/useLocalization';
-import { shiftDate } from '@utils/dates';
+import { getMonthRange } from '@utils/getMonthRange';
 
 export type MonthSelection = {
   /** `YYYY-MM` */
   month: string;
   period: ShiftPeriod;
-  isCurrentMonth: boolean;
-  moveMonth(offset: number): void;
+  currentMonth: string;
+  setMonth(month: string): void;
 };
 
 /** Starts at the current month when `initialMonth`, which can come from a link, is not valid. */
 export function useMonthSelection(initialMonth = ''): MonthSelection {
-  const currentMonth = useLocalization().getLocalDate().slice(0, 7);
+  const currentMonth = getMonthOfDate(useLocalization().getLocalDate());
   const [month, setMonth] = useState(() =>
     dateSchema.safeParse(`${initialMonth}-01`).success ? initialMonth : currentMonth,
   );
-  const from = `${month}-01`;
-  return {
-    month,
-    period: { from, to: shiftDate(shiftDate(from, 1, 'month'), -1) },
-    isCurrentMonth: month >= currentMonth,
-    moveMonth: offset => setMonth(shiftDate(from, offset, 'month').slice(0, 7)),
-  };
+  return { month, currentMonth, setMonth, period: getMonthRange(month) };
 }

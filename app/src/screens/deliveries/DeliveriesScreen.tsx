@@ -4,9 +4,9 @@ import { Button } from '@components/buttons';
 import { EqualColumns, ListCard } from '@components/common';
 import { FilterOptionGroup, OptionRow } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
-import { useAction } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useDisclosure } from '@hooks/useDisclosure';
+import { useExportAction } from '@hooks/useExportAction';
 import { useLocalization } from '@hooks/useLocalization';
 import { describeMembership, useMembership, usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
@@ -30,7 +30,8 @@ export function DeliveriesScreen(): ReactElement {
   const query = { status, search: search.term };
   const deliveries = useDeliveries({ query });
   const waitingCount = useHomeSummary().data?.deliveries?.waitingCount ?? 0;
-  const exportAction = useAction(useExportDeliveries());
+  const exportDeliveries = useExportDeliveries();
+  const exportAction = useExportAction(() => exportDeliveries({ query }));
   const statusOptions = [
     ...DELIVERY_STATUSES.map(value => ({
       value,
@@ -68,14 +69,7 @@ export function DeliveriesScreen(): ReactElement {
     <ListLayout
       title={t('home.modules.deliveries')}
       subtitle={describeMembership(useMembership())}
-      headerActions={[
-        canExport && {
-          icon: 'download',
-          label: t('common.exportCsv'),
-          isLoading: exportAction.isPending,
-          onPress: () => exportAction.run({ query }),
-        },
-      ]}
+      headerActions={[canExport && exportAction]}
       query={deliveries}
       search={search}
       header={

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@apptypes/navigation';
 import { FilterOptionGroup } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -19,14 +20,19 @@ const FILTER_QUERIES = {
 } as const;
 type FilterKey = keyof typeof FILTER_QUERIES;
 
-export function TicketsScreen(): ReactElement {
+/** The filters that Home links to. */
+const LINKED_FILTER_KEYS = ['unassigned', 'assignedToMe'] as const;
+
+export function TicketsScreen({ route }: ScreenProps<'Tickets'>): ReactElement {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
   const membership = useMembership();
   const canReport = usePermission('maintenance:write');
   const canAssign = usePermission('maintenance:admin');
   const summary = useHomeSummary().data?.maintenance;
-  const [filterKey, setFilterKey] = useState<FilterKey>('active');
+  const [filterKey, setFilterKey] = useState<FilterKey>(
+    LINKED_FILTER_KEYS.find(key => key === route.params?.filter) ?? 'active',
+  );
   const search = useSearch();
   const tickets = useMaintenanceTickets({
     query: { ...FILTER_QUERIES[filterKey], search: search.term },

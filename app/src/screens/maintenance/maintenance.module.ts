@@ -29,7 +29,7 @@ export const maintenanceModule: AppModule<MaintenanceParams> = {
         title: t('maintenance.assignedCount', {
           count: formatLimitedCount(maintenance.assignedCount),
         }),
-        target: ['Tickets'],
+        target: ['Tickets', { filter: 'assignedToMe' }],
       },
   ],
   listHomeFigures: ({ maintenance }, { t }) => [
@@ -37,7 +37,7 @@ export const maintenanceModule: AppModule<MaintenanceParams> = {
       maintenance.unassignedCount !== null && {
         label: t('maintenance.unassignedFigure'),
         value: formatLimitedCount(maintenance.unassignedCount),
-        target: ['Tickets'],
+        target: ['Tickets', { filter: 'unassigned' }],
       },
   ],
   resolveNotificationTarget: ({ recordId }) =>

@@ -1,5 +1,5 @@
 export type MaintenanceParams = {
-  Tickets: undefined;
+  Tickets: { filter?: string } | undefined;
   TicketForm: undefined;
   TicketDetail: { ticketId: string };
 };

@@ -1,6 +1,6 @@
 import type { Message, MessageThread } from '@gatefold/contract';
 import { useRef, type ReactElement } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@apptypes/navigation';
 import { LoadingIndicator, QueryStateView } from '@components/common';
 import { ScreenHeader } from '@components/headers';
@@ -9,7 +9,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { RequestError } from '@services/api.errors';
 import { useMessages, useMessageThread } from '@services/messages.service';
-import { readableWidth, spacing } from '@theme/layout';
+import { readableWidth, SCROLL_VIEW_TAB_INDEX, spacing } from '@theme/layout';
 import { describeCorrespondent } from './describeCorrespondent';
 import { MessageBubble } from './MessageBubble';
 import { MessageComposer } from './MessageComposer';
@@ -57,7 +57,7 @@ function Conversation({ thread }: { thread: MessageThread }): ReactElement {
           autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
         }}
         keyboardShouldPersistTaps="handled"
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        tabIndex={SCROLL_VIEW_TAB_INDEX}
         contentContainerStyle={styles.content}
       />
     </ScreenFrame>

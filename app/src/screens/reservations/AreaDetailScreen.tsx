@@ -7,16 +7,14 @@ import { DetailLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useArea, useUpdateArea } from '@services/reservations.service';
+import { formatWeekdays } from '@utils/formatWeekdays';
 import { AreaClosures } from './AreaClosures';
 import { summarizeArea } from './reservationAppearance';
 
 function AreaSummary({ area }: { area: Area }): ReactElement {
-  const { t, formatWeekday, formatDuration } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDuration } = localization;
   const { weekdays, slotMinutes, maxSlotsPerReservation, needsApproval } = area;
-  const openDays =
-    weekdays.length === 7
-      ? t('reservations.everyDay')
-      : weekdays.map(weekday => formatWeekday(weekday)).join(', ');
   const longestDuration = maxSlotsPerReservation
     ? formatDuration(maxSlotsPerReservation * slotMinutes * MINUTE_MS)
     : t('reservations.noLimit');
@@ -31,7 +29,7 @@ function AreaSummary({ area }: { area: Area }): ReactElement {
       />
       <FactList
         facts={[
-          { label: t('reservations.openDays'), value: openDays },
+          { label: t('reservations.openDays'), value: formatWeekdays(weekdays, localization) },
           { label: t('reservations.slotLength'), value: formatDuration(slotMinutes * MINUTE_MS) },
           { label: t('reservations.longestReservation'), value: longestDuration },
           { label: t('reservations.quota'), value: String(area.maxActivePerUnit) },

@@ -33,6 +33,8 @@ export function ReservationApprovalsScreen(): ReactElement {
           >
             <AppText>{describeHolderAndGuests(reservation, t)}</AppText>
             <ApprovalButtons
+              // The list recycles rows, and a pending request belongs to one reservation.
+              key={reservation.id}
               isCompact
               reservationId={reservation.id}
               onReject={() => setRefusalTarget(reservation)}

@@ -1,7 +1,8 @@
 import { createReservationSchema, type Area } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { ListCard, Notice } from '@components/common';
-import { ChoiceField, MemberField, NumberField } from '@components/inputs';
+import { MemberField, NumberField } from '@components/inputs';
+import { OwnUnitField } from '@components/inputs/OwnUnitField';
 import { FormSheet } from '@components/modals';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
@@ -69,13 +70,7 @@ export function ReservationSheet({
           {...form.bindField('memberId')}
         />
       )}
-      {units.length > 1 && !form.values.memberId && (
-        <ChoiceField
-          label={t('common.unit')}
-          options={units.map(({ unitId, label }) => ({ value: unitId, label }))}
-          {...form.bindField('unitId')}
-        />
-      )}
+      {!form.values.memberId && <OwnUnitField {...form.bindField('unitId')} />}
       {area.description ? <Notice message={area.description} /> : null}
       {area.needsApproval && (
         <Notice tone="gold" icon="timer-sand" message={t('reservations.approvalNotice')} />

@@ -1,10 +1,10 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '@components/buttons';
 import { AppText, Column, Icon, Row } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCurrentRoute } from '@hooks/useCurrentRoute';
 import { useLocalization } from '@hooks/useLocalization';
 import { selectActiveRun, selectTrackedRunId } from '@services/rounds/localRun';
 import { useAppSelector } from '@store/useAppSelector';
@@ -13,23 +13,6 @@ import { readableWidth, spacing } from '@theme/layout';
 import { joinDetails } from '@utils/text';
 import { describeRunProgress } from './runAppearance';
 
-function useCurrentScreenName(): string | undefined {
-  const container = useContext(NavigationContainerRefContext);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const subscriptions = [
-        container?.addListener('ready', listener),
-        container?.addListener('state', listener),
-      ];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe?.());
-    },
-    [container],
-  );
-  return useSyncExternalStore(subscribe, () =>
-    container?.isReady() ? container.getCurrentRoute()?.name : undefined,
-  );
-}
-
 /** Sits under every other screen during a round, and so covers none of their controls. */
 export function ActiveRunBar(): ReactElement | null {
   const { t } = useLocalization();
@@ -37,7 +20,7 @@ export function ActiveRunBar(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const run = useAppSelector(selectActiveRun);
   const isReadingLocation = Boolean(useAppSelector(selectTrackedRunId));
-  const screenName = useCurrentScreenName();
+  const screenName = useCurrentRoute()?.name;
   if (!run || screenName === 'RoundWalk') return null;
 
   return (

@@ -11,6 +11,7 @@ import {
   useDownloadCheckpointLabels,
   useRoundRoute,
 } from '@services/rounds.service';
+import { formatWeekdays } from '@utils/formatWeekdays';
 import { joinDetails } from '@utils/text';
 import { CheckpointList } from './CheckpointRow';
 import { describeRoute } from './RouteCard';
@@ -19,7 +20,8 @@ import { describeGuard } from './runAppearance';
 import { StartRunButton } from './StartRunButton';
 
 function ScheduleCard({ schedule }: { schedule: RoundSchedule }): ReactElement {
-  const { t, formatWeekday, formatDuration } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDuration } = localization;
   const { navigate } = useAppNavigation();
   const { id, routeId, weekdays, startTimes, allowanceMinutes } = schedule;
   return (
@@ -28,9 +30,7 @@ function ScheduleCard({ schedule }: { schedule: RoundSchedule }): ReactElement {
       tone="gold"
       title={startTimes.join(', ')}
       subtitle={joinDetails(
-        weekdays.length === 7
-          ? t('rounds.schedule.everyDay')
-          : weekdays.map(weekday => formatWeekday(weekday)).join(', '),
+        formatWeekdays(weekdays, localization),
         formatDuration(allowanceMinutes * MINUTE_MS),
         describeGuard(schedule, t),
       )}
@@ -60,7 +60,7 @@ export function RoundRouteDetailScreen({
         {
           icon: 'pencil-outline',
           label: t('rounds.editor.editRoute'),
-          onPress: () => navigate('RoundRouteForm', { routeId }),
+          onPress: () => navigate('RoundRouteEdit', { routeId }),
         },
       ]}
       query={query}

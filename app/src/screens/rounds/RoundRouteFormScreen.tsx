@@ -10,7 +10,7 @@ import { useCreateRoundRoute, useRoundRoute, useUpdateRoundRoute } from '@servic
 import { showToast } from '@utils/showToast';
 import { CheckpointsField } from './CheckpointsField';
 
-function RouteForm({ title, route }: { title: string; route?: RoundRoute }): ReactElement {
+function RouteForm({ route }: { route?: RoundRoute }): ReactElement {
   const { t } = useLocalization();
   const { replace, goBack } = useAppNavigation();
   const createRoute = useCreateRoundRoute();
@@ -31,7 +31,7 @@ function RouteForm({ title, route }: { title: string; route?: RoundRoute }): Rea
   });
 
   return (
-    <FormLayout title={title} form={form}>
+    <FormLayout title={t(route ? 'rounds.editor.editRoute' : 'rounds.editor.newRoute')} form={form}>
       <TextField
         label={t('rounds.editor.routeName')}
         icon="map-marker-path"
@@ -43,18 +43,16 @@ function RouteForm({ title, route }: { title: string; route?: RoundRoute }): Rea
   );
 }
 
-export function RoundRouteFormScreen({
-  route: { params },
-}: ScreenProps<'RoundRouteForm'>): ReactElement {
-  const { t } = useLocalization();
-  const id = params?.routeId ?? '';
-  const query = useRoundRoute({ params: { id } }, { enabled: Boolean(id) });
-  const title = t(id ? 'rounds.editor.editRoute' : 'rounds.editor.newRoute');
-  if (!id) return <RouteForm title={title} />;
+export function RoundRouteFormScreen(): ReactElement {
+  return <RouteForm />;
+}
 
+export function RoundRouteEditScreen({ route }: ScreenProps<'RoundRouteEdit'>): ReactElement {
+  const { t } = useLocalization();
+  const query = useRoundRoute({ params: { id: route.params.routeId } });
   return (
-    <LoadedScreen title={title} query={query}>
-      {route => <RouteForm title={title} route={route} />}
+    <LoadedScreen title={t('rounds.editor.editRoute')} query={query}>
+      {roundRoute => <RouteForm route={roundRoute} />}
     </LoadedScreen>
   );
 }

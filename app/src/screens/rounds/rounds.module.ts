@@ -1,7 +1,7 @@
 import type { AppModule } from '@apptypes/appModule';
 import { ActiveRunBar } from './ActiveRunBar';
 import { RoundRouteDetailScreen } from './RoundRouteDetailScreen';
-import { RoundRouteFormScreen } from './RoundRouteFormScreen';
+import { RoundRouteEditScreen, RoundRouteFormScreen } from './RoundRouteFormScreen';
 import { RoundRoutesScreen } from './RoundRoutesScreen';
 import { RoundRunDetailScreen } from './RoundRunDetailScreen';
 import { RoundRunsScreen } from './RoundRunsScreen';
@@ -25,7 +25,12 @@ export const roundsModule: AppModule<RoundsParams> = {
     RoundRoutes: { component: RoundRoutesScreen, path: 'rounds/routes', access: ['rounds:admin'] },
     RoundRouteForm: {
       component: RoundRouteFormScreen,
-      path: 'rounds/routes/edit',
+      path: 'rounds/routes/new',
+      access: ['rounds:admin'],
+    },
+    RoundRouteEdit: {
+      component: RoundRouteEditScreen,
+      path: 'rounds/routes/:routeId/edit',
       access: ['rounds:admin'],
     },
     RoundRouteDetail: {

@@ -6,7 +6,8 @@ export type RoundsParams = {
   RoundRuns: { status?: RoundOutcome } | undefined;
   RoundRunDetail: { runId: string };
   RoundRoutes: undefined;
-  RoundRouteForm: { routeId?: string } | undefined;
+  RoundRouteForm: undefined;
+  RoundRouteEdit: { routeId: string };
   RoundRouteDetail: { routeId: string };
   RoundScheduleForm: { routeId: string; scheduleId?: string };
 };

@@ -29,7 +29,7 @@ export function VendorDetailScreen({ route }: ScreenProps<'VendorDetail'>): Reac
         canEdit && {
           icon: 'pencil-outline',
           label: t('common.edit'),
-          onPress: () => navigate('VendorForm', { vendorId }),
+          onPress: () => navigate('VendorEdit', { vendorId }),
         },
       ]}
       query={query}

@@ -76,11 +76,13 @@ function VendorForm({ vendor }: { vendor?: VendorDetail }): ReactElement {
   );
 }
 
-export function VendorFormScreen({ route }: ScreenProps<'VendorForm'>): ReactElement {
+export function VendorFormScreen(): ReactElement {
+  return <VendorForm />;
+}
+
+export function VendorEditScreen({ route }: ScreenProps<'VendorEdit'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.vendorId ?? '';
-  const query = useVendor({ params: { id } }, { enabled: id !== '' });
-  if (!id) return <VendorForm />;
+  const query = useVendor({ params: { id: route.params.vendorId } });
   return (
     <LoadedScreen title={t('vendors.editVendor')} query={query}>
       {vendor => <VendorForm vendor={vendor} />}

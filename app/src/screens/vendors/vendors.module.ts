@@ -1,6 +1,6 @@
 import type { AppModule } from '@apptypes/appModule';
 import { VendorDetailScreen } from './VendorDetailScreen';
-import { VendorFormScreen } from './VendorFormScreen';
+import { VendorEditScreen, VendorFormScreen } from './VendorFormScreen';
 import type { VendorsParams } from './vendors.params';
 import { VendorsScreen } from './VendorsScreen';
 
@@ -9,7 +9,12 @@ export const vendorsModule: AppModule<VendorsParams> = {
   mainScreen: 'Vendors',
   screens: {
     Vendors: { component: VendorsScreen, path: 'vendors', access: ['vendors:read'] },
-    VendorForm: { component: VendorFormScreen, path: 'vendors/form', access: ['vendors:write'] },
+    VendorForm: { component: VendorFormScreen, path: 'vendors/new', access: ['vendors:write'] },
+    VendorEdit: {
+      component: VendorEditScreen,
+      path: 'vendors/:vendorId/edit',
+      access: ['vendors:write'],
+    },
     VendorDetail: {
       component: VendorDetailScreen,
       path: 'vendors/:vendorId',

@@ -1,5 +1,6 @@
 export type VendorsParams = {
   Vendors: undefined;
-  VendorForm: { vendorId?: string } | undefined;
+  VendorForm: undefined;
+  VendorEdit: { vendorId: string };
   VendorDetail: { vendorId: string };
 };

@@ -49,7 +49,7 @@ export function createRunRecorder({ device, store, outbox }: RuntimeCore): RunRe
   }
 
   return {
-    saveRun,
+    saveRun: run => runInOrder(() => saveRun(run)),
     restoreRun: async () => void store.dispatch(setLocalRun((await storedRun.load()) ?? null)),
     changeRun,
     changeActiveRun: change => changeRun(run => (run.endedAt ? run : change(run))),

@@ -36,7 +36,7 @@ export function RecurringChargeDetailScreen({
         <Button
           icon="pencil-outline"
           label={t('common.edit')}
-          onPress={() => navigate('RecurringChargeForm', route.params)}
+          onPress={() => navigate('RecurringChargeEdit', route.params)}
         />
       )}
     >

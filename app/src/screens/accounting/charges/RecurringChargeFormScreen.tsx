@@ -87,13 +87,15 @@ function RecurringChargeForm({ storedCharge }: { storedCharge?: RecurringCharge 
   );
 }
 
-export function RecurringChargeFormScreen({
+export function RecurringChargeFormScreen(): ReactElement {
+  return <RecurringChargeForm />;
+}
+
+export function RecurringChargeEditScreen({
   route,
-}: ScreenProps<'RecurringChargeForm'>): ReactElement {
+}: ScreenProps<'RecurringChargeEdit'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.chargeId ?? '';
-  const query = useRecurringCharge({ params: { id } }, { enabled: id !== '' });
-  if (!id) return <RecurringChargeForm />;
+  const query = useRecurringCharge({ params: { id: route.params.chargeId } });
   return (
     <LoadedScreen title={t('accounting.dues.edit')} query={query}>
       {charge => <RecurringChargeForm storedCharge={charge} />}

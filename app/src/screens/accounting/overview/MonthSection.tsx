@@ -1,7 +1,7 @@
-import { formatAmount, shiftMonth, type LedgerSummary } from '@gatefold/contract';
+import { formatAmount, type LedgerSummary } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { IconButton } from '@components/buttons';
-import { BarChart, Column, FigureCard, Row, SectionHeading } from '@components/common';
+import { AppText, BarChart, FigureCard } from '@components/common';
+import { MonthStepper } from '@components/inputs/MonthStepper';
 import { useLocalization } from '@hooks/useLocalization';
 
 type MonthSectionProps = {
@@ -22,21 +22,11 @@ export function MonthSection({
 
   return (
     <>
-      <Row gap={0}>
-        <Column fill>
-          <SectionHeading title={formatMonth(`${lastTotals.month}-01`)} />
-        </Column>
-        <IconButton
-          icon="chevron-left"
-          label={t('accounting.overview.previousMonth')}
-          onPress={() => onChangeLastMonth(shiftMonth(lastTotals.month, -1))}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('accounting.overview.nextMonth')}
-          onPress={() => onChangeLastMonth(shiftMonth(lastTotals.month, 1))}
-        />
-      </Row>
+      <MonthStepper month={lastTotals.month} onChange={onChangeLastMonth}>
+        <AppText role="heading" variant="sectionLabel" tone="red" align="center">
+          {formatMonth(`${lastTotals.month}-01`)}
+        </AppText>
+      </MonthStepper>
       <FigureCard
         figures={[
           { label: chargedLabel, value: formatAmount(lastTotals.charged) },

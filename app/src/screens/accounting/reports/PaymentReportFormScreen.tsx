@@ -1,7 +1,8 @@
 import { createPaymentReportSchema, typedAmountSchema } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
-import { ChoiceField, DateField, TextField } from '@components/inputs';
+import { DateField, TextField } from '@components/inputs';
+import { OwnUnitField } from '@components/inputs/OwnUnitField';
 import { FormLayout } from '@components/layouts';
 import { PhotoField } from '@components/photos';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -42,13 +43,7 @@ export function PaymentReportFormScreen({ route }: ScreenProps<'PaymentReportFor
       submitLabel={t('accounting.reports.send')}
       submitIcon="send-outline"
     >
-      {units.length > 1 && (
-        <ChoiceField
-          label={t('common.unit')}
-          options={units.map(({ unitId, label }) => ({ value: unitId, label }))}
-          {...form.bindField('unitId')}
-        />
-      )}
+      <OwnUnitField {...form.bindField('unitId')} />
       <AmountField payingUnitId={form.values.unitId} {...form.bindField('amount')} />
       <DateField label={t('accounting.reports.date')} {...form.bindField('date')} />
       <PhotoField
