@@ -1,19 +1,8 @@
 import type { Browser, Page } from '@playwright/test';
+import { buildStoredSession } from '../../dev/storedSession';
 
 /** Chromium logs every refused or failed request, which the app handles. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
-
-/** What the app stores for a signed-in user, by storage key. */
-export async function buildStoredSession(caller) {
-  const value = {
-    profile: await caller.call('getProfile'),
-    selectedOrganizationId: caller.organizationId ?? null,
-  };
-  return {
-    'gatefold.token': caller.token,
-    'gatefold.session': JSON.stringify({ version: 1, value }),
-  };
-}
 
 /**
  * Opens the app on a new device, signed in as `caller`, or signed out for null. `simulator` is the

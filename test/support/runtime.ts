@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { onTestFinished } from 'vitest';
 import { createAppRuntime } from '@services/createAppRuntime';
-import { buildStoredSession } from './appPage';
+import { buildStoredSession } from '../../dev/storedSession';
 import { TestDevice } from './TestDevice';
 
 /** A TCP relay between one phone and the server, which can lose connections or responses. */
