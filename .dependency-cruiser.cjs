@@ -3,7 +3,6 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 const TESTS = '(\\.test\\.tsx?$|/__tests__/)';
 
 const NATIVE_ONLY_PACKAGES = [
-  '@bam\\.tech',
   '@bugsnag',
   '@notifee',
   '@react-native-async-storage',

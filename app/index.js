@@ -5,7 +5,6 @@ import { install as installCrypto } from 'react-native-quick-crypto';
 import { createNativeDeviceServices } from '@device/native/createNativeDeviceServices';
 import { PUSH_CONNECTION_TASK_NAME, SOS_TASK_NAME } from '@device/native/taskNames';
 import { createAppRuntime } from '@services/createAppRuntime';
-import { runPushConnectionTask } from '@services/notifications/runPushConnectionTask';
 import { runSosTask } from '@services/sos/runSosTask';
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -15,7 +14,4 @@ const runtime = createAppRuntime(createNativeDeviceServices());
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { runtime }));
 AppRegistry.registerHeadlessTask(SOS_TASK_NAME, () => () => runSosTask(runtime));
-AppRegistry.registerHeadlessTask(
-  PUSH_CONNECTION_TASK_NAME,
-  () => () => runPushConnectionTask(runtime),
-);
+AppRegistry.registerHeadlessTask(PUSH_CONNECTION_TASK_NAME, () => () => runtime.ready);

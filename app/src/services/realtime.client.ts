@@ -8,6 +8,8 @@ import type { Controller, RuntimeBase } from './runtime.types';
 
 const POLL_INTERVAL_MS = 15_000;
 const CONNECT_TIMEOUT_MS = 15_000;
+/** The server pings every 25 s. A longer silence means that the connection died without closing. */
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const RECONNECT_BASE_DELAY_MS = 500;
 const RECONNECT_MAXIMUM_DELAY_MS = 10_000;
 
@@ -63,9 +65,13 @@ export function createRealtimeClient({
     pollServer();
   }
 
+  function restartHeartbeatTimeout(): void {
+    reconnectTimer.start(HEARTBEAT_TIMEOUT_MS);
+  }
+
   function handleConnect(): void {
     failureCount = 0;
-    reconnectTimer.cancel();
+    restartHeartbeatTimeout();
     pollTimer.cancel();
     store.dispatch(updateConnection({ socketStatus: 'connected' }));
     emitEvent('resync');
@@ -87,6 +93,7 @@ export function createRealtimeClient({
       .on('connect_error', handleFailure)
       .on('disconnect', handleFailure)
       .onAny(emitEvent);
+    socket.io.on('ping', restartHeartbeatTimeout);
   }
 
   function restartConnection(): void {

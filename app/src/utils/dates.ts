@@ -33,7 +33,8 @@ export function convertToLocalDateTime(instant: string | number, timeZone: strin
     hourCycle: 'h23',
   }).format(new Date(instant));
   const [day, month, year, hour, minute] = parts.match(/\d+/g) ?? [];
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android can format the first hour as 24 despite `h23`.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 /** A repeated local time gives its first occurrence, and a skipped one moves forward. */

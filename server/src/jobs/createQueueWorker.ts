@@ -36,13 +36,15 @@ export function createQueueWorker(
     context.logger.error({ err: error, queue }, 'Job table is unavailable');
 
   async function startJobs(limit: number): Promise<void> {
+    // A job whose lease expired is claimed again, and can finish before the claim does.
+    const runningIds = new Set(runningJobs.keys());
     const jobs = await claimJobs(context.database, {
       queue,
       limit,
       now: context.clock.now(),
       leaseEnd: getLeaseEnd(),
     });
-    for (const job of jobs.filter(({ id }) => !runningJobs.has(id))) {
+    for (const job of jobs.filter(({ id }) => !runningIds.has(id))) {
       const execution = executeJob(context, queue, job)
         .catch(logFailure)
         .finally(() => {
