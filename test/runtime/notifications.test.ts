@@ -79,7 +79,7 @@ test('shows an old SOS notification without the alarm sound', async () => {
     .toMatchObject([{ channel: { id: 'general' } }]);
 });
 
-test('keeps the background connection and its task until sign-out', async () => {
+test('keeps the background connection until sign-out', async () => {
   const { phone, app } = await startConnectedApp((await createTestOrganization(server)).admin);
   await app.session.refreshProfile();
   expect(phone.services.backgroundConnection.isEnabled).toBe(true);

@@ -2,6 +2,7 @@ import Geolocation, { type GeolocationResponse } from '@react-native-community/g
 import { Platform } from 'react-native';
 import type { PositionSource } from '../shared/locationProvider';
 import type { Position } from '../types';
+import { requestBackgroundLocation } from './backgroundLocation';
 import { NativeBackgroundLocation } from './specs/NativeBackgroundLocation';
 
 function convertResponse({
@@ -50,7 +51,9 @@ export function createGeolocationSource(): PositionSource {
         { enableHighAccuracy: isHighAccuracy, maximumAge: 0, distanceFilter: 0 },
       );
       const backgroundSubscription = NativeBackgroundLocation?.onPosition(listener);
+      requestBackgroundLocation('watcher', true);
       return () => {
+        requestBackgroundLocation('watcher', false);
         Geolocation.clearWatch(watchId);
         backgroundSubscription?.remove();
       };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { SosTrigger } from '../types';
-import { NativeBackgroundLocation } from './specs/NativeBackgroundLocation';
+import { requestBackgroundLocation } from './backgroundLocation';
 import { NativeSos } from './specs/NativeSos';
 
 const APP_INTENTS_MINIMUM_IOS_VERSION = 16;
@@ -25,7 +25,7 @@ export const sosTrigger: SosTrigger = {
     return () => subscription.remove();
   },
   setAlertState(state) {
-    NativeBackgroundLocation?.setEnabled(state !== 'inactive');
+    requestBackgroundLocation('sos', state !== 'inactive');
     return NativeSos.setAlertState(state);
   },
 };
