@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { renderApp } from './support/renderApp';
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+import { pressButton, renderApp } from './support/renderApp';
 
 test('a resident signs in and issues a pass in three taps from Home', async () => {
   const runtime = await renderApp();

@@ -40,3 +40,10 @@ body,
   flex: 1;
   min-width: 0;
 }
+
+/* This blue has a contrast of 3:1 on white and on navy. An input's border shows its own focus. */
+button:focus-visible,
+[role]:focus-visible {
+  outline: 3px solid #3b82f6;
+  outline-offset: -2px;
+}

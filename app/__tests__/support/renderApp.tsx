@@ -1,4 +1,4 @@
-import { configure, render } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { SchematicMap } from '@device/shared/SchematicMap';
 import { createAppRuntime } from '@services/createAppRuntime';
@@ -32,4 +32,8 @@ export async function renderApp(prepareRuntime = async _runtime => undefined) {
   await prepareRuntime(runtime);
   render(<App runtime={runtime} initialMetrics={initialMetrics} />);
   return runtime;
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

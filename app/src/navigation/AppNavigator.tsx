@@ -3,6 +3,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppModulesContext, type NavigationEntry } from '@hooks/useAppModules';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { AccountContext, getMemberAccess } from '@hooks/useMembership';
@@ -91,17 +92,21 @@ export function AppNavigator({
           <View style={styles.window}>
             {isWide && rootName === 'Tabs' && <SideBar />}
             <View role="main" style={styles.content}>
-              <Stack.Navigator screenOptions={stackScreenOptions}>
-                {/* A new key closes every screen, so none outlives its organization. */}
-                <Stack.Group navigationKey={`${rootName}:${activeMembership?.organizationId}`}>
-                  {rootScreens[rootName]}
-                  {stackScreens.map(({ name, component }) => (
-                    <Stack.Screen key={name} name={name} component={component} />
-                  ))}
-                </Stack.Group>
-              </Stack.Navigator>
+              {/* Measures the insets of the stack, which a bar under it can keep off the window's edge. */}
+              <SafeAreaProvider>
+                <Stack.Navigator screenOptions={stackScreenOptions}>
+                  {/* A new key closes every screen, so none outlives its organization. */}
+                  <Stack.Group navigationKey={`${rootName}:${activeMembership?.organizationId}`}>
+                    {rootScreens[rootName]}
+                    {stackScreens.map(({ name, component }) => (
+                      <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+                  </Stack.Group>
+                </Stack.Navigator>
+              </SafeAreaProvider>
               {!isSessionExpired &&
                 appModules.map(({ key, Overlay }) => Overlay && <Overlay key={key} />)}
+              {appModules.map(({ key, Alarm }) => Alarm && <Alarm key={key} />)}
             </View>
           </View>
         </NavigationRoot>

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '@device/types';
 import { connectionSlice } from './connection.slice';
 import { gateSlice } from './gate.slice';
+import { modalsSlice } from './modals.slice';
 import { notificationsSlice } from './notifications.slice';
 import { outboxSlice } from './outbox.slice';
 import { preferencesSlice } from './preferences.slice';
@@ -12,6 +13,7 @@ import { sosSlice } from './sos.slice';
 const reducer = combineSlices(
   connectionSlice,
   gateSlice,
+  modalsSlice,
   notificationsSlice,
   outboxSlice,
   preferencesSlice,

@@ -66,6 +66,8 @@ export type AppModule<Params = Record<never, never>> = {
   HomeBottomSection?: ComponentType<HomeSlotProps>;
   /** Mounted above every screen of a signed-in user. It positions itself. */
   Overlay?: ComponentType;
+  /** An overlay that each modal mounts too. It renders only where `useIsTopLayer` is true. */
+  Alarm?: ComponentType;
   /** The screen that a notification of this module opens. */
   resolveNotificationTarget?(notification: Pick<Notification, 'type' | 'recordId'>): ScreenTarget;
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,12 +13,31 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
 };
 
+type BrowserKeyEvent = { key: string; repeat: boolean; preventDefault(): void };
+
+/** react-native-web presses every role with Enter, but only a button with Space. */
+const bindSpaceKey = (onPress: () => unknown) => ({
+  onKeyDown(event: BrowserKeyEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  },
+});
+
 /** The base of every control: a button role and pressed and disabled feedback. */
-export function Touchable({ onPress, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && !props.disabled;
+
   return (
     <Pressable
-      role="button"
       {...props}
+      role={role}
+      {...(needsSpaceHandler && bindSpaceKey(onPress))}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { AppText } from './AppText';
@@ -7,6 +8,8 @@ import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Column, Row } from './Stack';
 import { StatusPill, type Status } from './StatusPill';
+
+const LARGE_FONT_SCALE = 1.2;
 
 export type ListRowProps = {
   title: string;
@@ -28,20 +31,26 @@ export function ListRow({
   status,
   trailing,
 }: ListRowProps): ReactElement {
+  // Beside large text, a pill would leave room for less than a word.
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const lineLimit = hasLargeText ? 6 : 3;
+  const pill = status && <StatusPill {...status} />;
+
   return (
     <Row>
       {leading ?? (icon ? <IconBadge icon={icon} tone={tone} /> : null)}
       <Column gap={1} fill>
-        <AppText variant="rowTitle" numberOfLines={3}>
+        <AppText variant="rowTitle" numberOfLines={lineLimit}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={3}>
+          <AppText variant="caption" tone="secondary" numberOfLines={lineLimit}>
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && pill && <Row style={styles.pillRow}>{pill}</Row>}
       </Column>
-      {status && <StatusPill {...status} />}
+      {!hasLargeText && pill}
       {trailing}
     </Row>
   );
@@ -58,3 +67,5 @@ export function ListCard({ onPress, edgeTone, children, ...row }: ListCardProps)
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ pillRow: { marginTop: 4 } });

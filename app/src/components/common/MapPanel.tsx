@@ -6,15 +6,23 @@ import { gradients, type Tone } from '@theme/colors';
 import { radii } from '@theme/layout';
 import { fontFamilies } from '@theme/typography';
 import { useTheme } from '@theme/useTheme';
+import { Notice } from './Notice';
 
 export type MapPin = Omit<MapMarker, 'color'> & { tone: Tone };
 
 type MapPanelProps = Omit<MapViewProps, 'appearance' | 'markers'> & {
   pins: readonly MapPin[];
   height?: number;
+  /** Shown over the map while it has no pin. */
+  emptyMessage?: string;
 };
 
-export function MapPanel({ pins, height = 180, ...props }: MapPanelProps): ReactElement {
+export function MapPanel({
+  pins,
+  height = 180,
+  emptyMessage,
+  ...props
+}: MapPanelProps): ReactElement {
   const { MapView } = useRuntime().device;
   const { isDark, colors, tones } = useTheme();
   // A pin's badge is white, which needs the darker gold.
@@ -35,10 +43,22 @@ export function MapPanel({ pins, height = 180, ...props }: MapPanelProps): React
           fontFamily: fontFamilies.bold,
         }}
       />
+      {pins.length === 0 && emptyMessage ? (
+        <View style={styles.emptyMessage}>
+          <Notice icon="map-marker-plus-outline" message={emptyMessage} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { borderWidth: 1, borderRadius: radii.button, overflow: 'hidden' },
+  emptyMessage: {
+    position: 'absolute',
+    inset: 0,
+    padding: 24,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useIsTopLayer } from '@hooks/useIsTopLayer';
 import { useTheme } from '@theme/useTheme';
+import { presentLatestToast } from '@utils/showToast';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -33,8 +35,15 @@ const toastConfig: ToastConfig = {
 };
 
 /** A toast never takes a press away from the control under it. */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const isTopLayer = useIsTopLayer();
+
+  useEffect(() => {
+    if (isTopLayer) presentLatestToast();
+  }, [isTopLayer]);
+
+  if (!isTopLayer) return null;
   return (
     <View style={styles.host}>
       <Toast config={toastConfig} topOffset={insets.top + HEADER_HEIGHT} swipeable={false} />

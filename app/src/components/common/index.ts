@@ -2,6 +2,7 @@ export * from './AppText';
 export * from './Avatar';
 export * from './BarChart';
 export * from './Card';
+export * from './CodeText';
 export * from './CountBadge';
 export * from './EmptyState';
 export * from './ErrorBoundary';

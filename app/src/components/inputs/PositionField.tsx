@@ -85,14 +85,13 @@ export function PositionField({
         onChange={handleText}
         error={error && t('organization.position.invalid')}
       />
-      {pins.length > 0 && (
-        <MapPanel
-          pins={pins}
-          height={200}
-          accessibilityLabel={t('organization.position.map')}
-          onPressCoordinates={changePosition}
-        />
-      )}
+      <MapPanel
+        pins={pins}
+        height={200}
+        accessibilityLabel={t('organization.position.map')}
+        onPressCoordinates={changePosition}
+        emptyMessage={t('organization.position.noPin')}
+      />
       {failure ? <Notice tone="gold" message={t(`organization.position.${failure}`)} /> : null}
       <ActionButton
         variant="outline"

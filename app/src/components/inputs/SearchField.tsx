@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLocalization } from '@hooks/useLocalization';
 import type { SearchState } from '@hooks/useSearch';
 import { TextBox } from './TextField';
@@ -8,6 +8,14 @@ type SearchFieldProps = { search: SearchState; placeholder?: string; autoFocus?:
 export function SearchField({ search, placeholder, autoFocus }: SearchFieldProps): ReactElement {
   const { t } = useLocalization();
   const label = t('common.search');
+  // In a nested modal `search.value` arrives one commit late, which would move the caret.
+  const [text, setText] = useState(search.value);
+
+  function handleText(newText: string): void {
+    setText(newText);
+    search.onChange(newText);
+  }
+
   return (
     <TextBox
       kind="search"
@@ -16,8 +24,8 @@ export function SearchField({ search, placeholder, autoFocus }: SearchFieldProps
       placeholder={placeholder ?? label}
       maxLength={120}
       autoFocus={autoFocus}
-      value={search.value}
-      onChange={search.onChange}
+      value={text}
+      onChange={handleText}
     />
   );
 }

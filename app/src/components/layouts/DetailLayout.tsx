@@ -30,7 +30,7 @@ export function DetailLayout<Data>({
 
 type LoadedScreenProps<Data> = Pick<DetailLayoutProps<Data>, 'title' | 'query' | 'children'>;
 
-/** Shows the loading or failed state until `children`, a whole screen such as an edit form, has its data. */
+/** Shows the loading or failed state until `children`, a whole screen, has its data. */
 export function LoadedScreen<Data>({ title, query, children }: LoadedScreenProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return (

@@ -17,6 +17,8 @@ type ListLayoutProps<Item> = ScreenHeaderProps &
   Pick<PagedListProps<Item>, 'query' | 'renderItem' | 'getKey' | 'empty' | 'header'> & {
     /** From `useSearch`. It adds the search button to the header. */
     search?: SearchState;
+    /** Whether a filter narrows the list, so that an empty result does not mean that it has no records. */
+    isFiltered?: boolean;
     /** The floating button and the action of the empty state. Leave it out if the role cannot create. */
     createAction?: { label: string; onPress: () => void } | false;
     footer?: ReactNode;
@@ -27,6 +29,7 @@ export function ListLayout<Item>({
   subtitle,
   headerActions = [],
   search,
+  isFiltered = false,
   createAction,
   footer,
   empty,
@@ -35,8 +38,9 @@ export function ListLayout<Item>({
   const { t } = useLocalization();
   const searchBar = useDisclosure();
   const refreshControl = useRefresh(list.query.refetch);
+  const isNarrowed = isFiltered || Boolean(search?.term);
   // The empty state shows the create action itself.
-  const hasFloatingButton = list.query.data?.length !== 0 || Boolean(search?.term);
+  const hasFloatingButton = list.query.data?.length !== 0 || isNarrowed;
 
   function closeSearch(): void {
     search?.onChange('');
@@ -66,8 +70,11 @@ export function ListLayout<Item>({
       <PagedList
         {...list}
         empty={
-          search?.term
-            ? { icon: 'magnify', message: t('common.noMatches') }
+          isNarrowed
+            ? {
+                icon: 'magnify',
+                message: t(search?.term ? 'common.noMatches' : 'common.noFilterMatches'),
+              }
             : { action: createAction || undefined, ...empty }
         }
         refreshControl={refreshControl}

@@ -3,6 +3,7 @@ export * from './FormLayout';
 export * from './FormSubmit';
 export * from './ListLayout';
 export * from './PagedList';
+export * from './RecordFormLoader';
 export * from './ScreenFrame';
 export * from './ScreenLayout';
 export * from './ScrollContent';

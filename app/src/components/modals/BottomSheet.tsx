@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
@@ -10,6 +10,7 @@ import { useTheme } from '@theme/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
+import { AppModal } from './AppModal';
 
 const ENTRY_OFFSET = 48;
 const ENTRY_DURATION_MS = 160;
@@ -43,13 +44,7 @@ export function BottomSheet({
   useEffect(() => offset.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -92,7 +87,7 @@ export function BottomSheet({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

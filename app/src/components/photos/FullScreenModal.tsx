@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/buttons';
@@ -8,6 +8,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { darkTheme } from '@theme/colors';
 import { spacing } from '@theme/layout';
 import { ThemeContext } from '@theme/useTheme';
+import { AppModal } from '../modals/AppModal';
 
 type FullScreenModalProps = {
   title: string;
@@ -26,13 +27,7 @@ export function FullScreenModal({
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal title={title} onClose={onClose}>
       <ThemeContext value={darkTheme}>
         <GestureHandlerRootView
           style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -49,7 +44,7 @@ export function FullScreenModal({
           </Row>
         </GestureHandlerRootView>
       </ThemeContext>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -3,5 +3,5 @@ export const audit = {
   anyone: 'Anyone',
   automatic: 'Automatic',
   unknownAction: 'Made a change',
-  empty: 'No changes match these filters.',
+  empty: 'Changes made by the administration appear here.',
 };

@@ -44,6 +44,7 @@ export const common = {
   location: '{{term.Location}}',
   formerMember: 'Former member',
   noMatches: 'Nothing matches your search.',
+  noFilterMatches: 'Nothing matches this filter.',
   noOptions: 'There is nothing to choose from yet.',
   offline: 'You are offline',
   timeoutMessage: 'The server took too long to answer. Try again.',

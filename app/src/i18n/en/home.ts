@@ -49,5 +49,4 @@ export const home = {
     active: 'Active',
     suspended: 'Suspended',
   },
-  current: 'Current',
 };

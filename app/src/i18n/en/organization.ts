@@ -239,6 +239,7 @@ export const organization = {
     hint: 'Use your position, or paste coordinates from a map app.',
     mapHint: 'Tap the map, use your position or paste coordinates.',
     map: 'Map of the position',
+    noPin: 'The pin appears here once you set a position.',
     useMine: 'Use my position',
     invalid: 'Set a position, such as 19.4326, -99.1332.',
     denied:

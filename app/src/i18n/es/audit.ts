@@ -5,5 +5,5 @@ export const audit: typeof english = {
   anyone: 'Cualquier persona',
   automatic: 'Automático',
   unknownAction: 'Hizo un cambio',
-  empty: 'Ningún cambio coincide con estos filtros.',
+  empty: 'Aquí aparecen los cambios que hace la administración.',
 };

@@ -45,6 +45,7 @@ export const common: typeof english = {
   location: '{{term.Location}}',
   formerMember: 'Exmiembro',
   noMatches: 'Nada coincide con tu búsqueda.',
+  noFilterMatches: 'No hay nada con este filtro.',
   noOptions: 'Todavía no hay opciones para elegir.',
   offline: 'Estás sin conexión',
   timeoutMessage: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',

@@ -53,5 +53,4 @@ export const home: typeof english = {
     active: 'Activo',
     suspended: 'Suspendido',
   },
-  current: 'Actual',
 };

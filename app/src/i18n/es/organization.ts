@@ -239,6 +239,7 @@ export const organization: typeof english = {
     hint: 'Usa tu posición o pega las coordenadas de una aplicación de mapas.',
     mapHint: 'Toca el mapa, usa tu posición o pega las coordenadas.',
     map: 'Mapa de la posición',
+    noPin: 'El marcador aparece aquí cuando indicas una posición.',
     useMine: 'Usar mi posición',
     invalid: 'Indica una posición, como 19.4326, -99.1332.',
     denied: 'Gatefold no puede usar tu ubicación. Permítelo en los ajustes o pega las coordenadas.',

@@ -49,6 +49,7 @@ function AccessPointSheet({
         label={t('access.name')}
         placeholder={t('access.namePlaceholder')}
         autoFocus
+        onSubmitEditing={form.submit}
         {...form.bindField('name')}
       />
       {id ? (
@@ -60,7 +61,7 @@ function AccessPointSheet({
             title: t('access.deleteTitle', { name }),
             message: t('access.deleteMessage'),
           }}
-          onPress={() => deleteAccessPoint({ params: { id } }).finally(onClose)}
+          onPress={() => deleteAccessPoint({ params: { id } }).then(onClose)}
         />
       ) : null}
     </FormSheet>

@@ -5,7 +5,7 @@ import type { ScreenProps } from '@apptypes/navigation';
 import { Card } from '@components/common';
 import { DateTimeField, MultipleChoiceField, TextField } from '@components/inputs';
 import { AccessScheduleField } from '@components/inputs/AccessScheduleField';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -97,12 +97,13 @@ function CredentialForm({ credential }: { credential?: Credential }): ReactEleme
 
 export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.credentialId;
-  const query = useCredential({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
-  if (!id) return <CredentialForm />;
   return (
-    <LoadedScreen title={t('access.editCredential')} query={query}>
+    <RecordFormLoader
+      title={t('access.editCredential')}
+      id={route.params?.credentialId}
+      useRecord={useCredential}
+    >
       {credential => <CredentialForm credential={credential} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

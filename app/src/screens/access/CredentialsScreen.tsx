@@ -29,6 +29,7 @@ export function CredentialsScreen(): ReactElement {
       title={t('home.modules.access')}
       subtitle={t(isAdmin ? 'access.allCredentials' : 'access.ownCredentials')}
       query={credentials}
+      isFiltered={status !== undefined}
       search={isAdmin ? search : undefined}
       header={
         isAdmin && (

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@apptypes/navigation';
 import { Card, Notice } from '@components/common';
 import { ChoiceField, SwitchField, TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -81,11 +81,14 @@ export function AnnouncementFormScreen(): ReactElement {
 
 export function AnnouncementEditScreen({ route }: ScreenProps<'AnnouncementEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useAnnouncement({ params: { id: route.params.announcementId } });
   return (
-    <LoadedScreen title={t('announcements.editAnnouncement')} query={query}>
+    <RecordFormLoader
+      title={t('announcements.editAnnouncement')}
+      id={route.params.announcementId}
+      useRecord={useAnnouncement}
+    >
       {announcement => <AnnouncementForm announcement={announcement} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { Card, SectionHeading } from '@components/common';
 import { DateTimeField, NumberField, SwitchField, TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -94,10 +94,13 @@ export function AssemblyFormScreen(): ReactElement {
 
 export function AssemblyEditScreen({ route }: ScreenProps<'AssemblyEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useAssembly({ params: { id: route.params.assemblyId } });
   return (
-    <LoadedScreen title={t('assemblies.edit')} query={query}>
+    <RecordFormLoader
+      title={t('assemblies.edit')}
+      id={route.params.assemblyId}
+      useRecord={useAssembly}
+    >
       {assembly => <AssemblyForm assembly={assembly} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

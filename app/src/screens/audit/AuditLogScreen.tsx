@@ -5,18 +5,15 @@ import {
   type PermissionKey,
 } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@components/buttons';
 import { Column, ListCard, SectionHeading } from '@components/common';
 import { DateField, FilterOptionGroup, MemberField } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
-import { BottomSheet } from '@components/modals';
-import { useDisclosure } from '@hooks/useDisclosure';
+import { FilterSheet } from '@components/modals';
+import { useFilterSheet } from '@hooks/useFilterSheet';
 import { useLocalization } from '@hooks/useLocalization';
 import { useAuditEvents } from '@services/audit.service';
 import { moduleIcons } from '@theme/icons';
 import { joinDetails } from '@utils/text';
-
-type AuditFilter = { actorMemberId?: string; fromDate?: string; toDate?: string };
 
 const findModuleKey = (action: string): PermissionKey | undefined =>
   PERMISSION_KEYS.find(key => key === action.split('.')[0]);
@@ -48,18 +45,12 @@ function AuditEventCard({ event }: { event: AuditEvent }): ReactElement {
 export function AuditLogScreen(): ReactElement {
   const { t, formatDay, getLocalDate } = useLocalization();
   const [module, setModule] = useState<PermissionKey>();
-  const [filter, setFilter] = useState<AuditFilter>({});
-  const filterSheet = useDisclosure();
-  const events = useAuditEvents({ query: { ...filter, module } });
+  const filters = useFilterSheet<'actorMemberId' | 'fromDate' | 'toDate'>();
+  const events = useAuditEvents({ query: { ...filters.values, module } });
   const moduleOptions = [
     { value: undefined, label: t('common.all') },
     ...AUDITED_KEYS.map(value => ({ value, label: t(`home.modules.${value}`) })),
   ];
-  const bindFilter = (name: keyof AuditFilter) => ({
-    value: filter[name],
-    onChange: (value: string) => setFilter({ ...filter, [name]: value }),
-    onClear: () => setFilter({ ...filter, [name]: undefined }),
-  });
 
   function renderEvent(event: AuditEvent, index: number): ReactElement {
     const date = getLocalDate(event.createdAt);
@@ -78,33 +69,23 @@ export function AuditLogScreen(): ReactElement {
       <ListLayout
         title={t('organization.auditLog.title')}
         subtitle={t('organization.auditLog.hint')}
-        headerActions={[
-          {
-            icon: 'filter-variant',
-            label: t('common.filters'),
-            badgeCount: Object.values(filter).filter(Boolean).length,
-            onPress: filterSheet.open,
-          },
-        ]}
+        headerActions={[filters.headerAction]}
         query={events}
+        isFiltered={module !== undefined || filters.isActive}
         header={<FilterOptionGroup options={moduleOptions} value={module} onChange={setModule} />}
         empty={{ icon: 'history', message: t('audit.empty') }}
         renderItem={renderEvent}
       />
-      {filterSheet.isOpen && (
-        <BottomSheet
-          title={t('common.filters')}
-          onClose={filterSheet.close}
-          footer={<Button label={t('common.done')} onPress={filterSheet.close} />}
-        >
+      {filters.isOpen && (
+        <FilterSheet onClose={filters.close}>
           <MemberField
             label={t('audit.actor')}
             placeholder={t('audit.anyone')}
-            {...bindFilter('actorMemberId')}
+            {...filters.bindField('actorMemberId')}
           />
-          <DateField label={t('common.from')} {...bindFilter('fromDate')} />
-          <DateField label={t('common.until')} {...bindFilter('toDate')} />
-        </BottomSheet>
+          <DateField label={t('common.from')} {...filters.bindField('fromDate')} />
+          <DateField label={t('common.until')} {...filters.bindField('toDate')} />
+        </FilterSheet>
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import { ACCESS_LOG_SEARCH_DAYS, type AccessEventFilter } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
-import { ActionButton, Button } from '@components/buttons';
+import { ActionButton } from '@components/buttons';
 import { Notice } from '@components/common';
 import { DateField, FilterOptionGroup, UnitField } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
-import { BottomSheet } from '@components/modals';
-import { useDisclosure } from '@hooks/useDisclosure';
+import { FilterSheet } from '@components/modals';
+import { useFilterSheet } from '@hooks/useFilterSheet';
 import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
@@ -22,33 +22,6 @@ const QUICK_FILTERS = {
 } satisfies Record<string, AccessEventFilter>;
 type QuickFilterKey = keyof typeof QUICK_FILTERS;
 
-type SheetFilter = Pick<AccessEventFilter, 'from' | 'to' | 'unitId'>;
-type FilterSheetProps = {
-  filter: SheetFilter;
-  onChange(filter: SheetFilter): void;
-  onClose(): void;
-};
-
-function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): ReactElement {
-  const { t } = useLocalization();
-  const bindFilter = (name: keyof SheetFilter) => ({
-    value: filter[name],
-    onChange: (value: string) => onChange({ ...filter, [name]: value }),
-    onClear: () => onChange({ ...filter, [name]: undefined }),
-  });
-  return (
-    <BottomSheet
-      title={t('common.filters')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      <DateField label={t('common.from')} {...bindFilter('from')} />
-      <DateField label={t('common.until')} {...bindFilter('to')} />
-      <UnitField label={t('common.unit')} placeholder={t('common.all')} {...bindFilter('unitId')} />
-    </BottomSheet>
-  );
-}
-
 export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactElement {
   const { t } = useLocalization();
   const canExport = usePermission('gate:admin');
@@ -56,10 +29,9 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
   const [quickFilterKey, setQuickFilterKey] = useState<QuickFilterKey>(
     route.params?.filter === 'flagged' ? 'flagged' : 'all',
   );
-  const [sheetFilter, setSheetFilter] = useState<SheetFilter>({});
-  const filterSheet = useDisclosure();
+  const filters = useFilterSheet<'from' | 'to' | 'unitId'>();
   const search = useSearch();
-  const query = { ...QUICK_FILTERS[quickFilterKey], ...sheetFilter, search: search.term };
+  const query = { ...QUICK_FILTERS[quickFilterKey], ...filters.values, search: search.term };
   const events = useAccessEvents({ query });
   const filterKeys = Object.keys(QUICK_FILTERS) as QuickFilterKey[];
 
@@ -67,15 +39,9 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
     <>
       <ListLayout
         title={t('gate.accessLog')}
-        headerActions={[
-          {
-            icon: 'filter-variant',
-            label: t('common.filters'),
-            badgeCount: Object.values(sheetFilter).filter(Boolean).length,
-            onPress: filterSheet.open,
-          },
-        ]}
+        headerActions={[filters.headerAction]}
         query={events}
+        isFiltered={quickFilterKey !== 'all' || filters.isActive}
         search={search}
         header={
           <>
@@ -84,7 +50,7 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
               value={quickFilterKey}
               onChange={setQuickFilterKey}
             />
-            {search.term !== '' && !sheetFilter.from && (
+            {search.term !== '' && !filters.values.from && (
               <Notice message={t('gate.searchPeriod', { count: ACCESS_LOG_SEARCH_DAYS })} />
             )}
           </>
@@ -103,8 +69,16 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
           )
         }
       />
-      {filterSheet.isOpen && (
-        <FilterSheet filter={sheetFilter} onChange={setSheetFilter} onClose={filterSheet.close} />
+      {filters.isOpen && (
+        <FilterSheet onClose={filters.close}>
+          <DateField label={t('common.from')} {...filters.bindField('from')} />
+          <DateField label={t('common.until')} {...filters.bindField('to')} />
+          <UnitField
+            label={t('common.unit')}
+            placeholder={t('common.all')}
+            {...filters.bindField('unitId')}
+          />
+        </FilterSheet>
       )}
     </>
   );

@@ -20,7 +20,8 @@ export function AccountHeader({
 }): ReactElement {
   const { t } = useLocalization();
   const { user } = useAccount();
-  const membershipText = describeMembership(useMembership());
+  const membership = useMembership();
+  const unitLabel = membership.units[0]?.label;
   const insets = useSafeAreaInsets();
   const sheet = useDisclosure();
 
@@ -29,7 +30,7 @@ export function AccountHeader({
       <Row style={styles.content}>
         <Avatar name={user.fullName} size={52} hasRing />
         <Touchable
-          aria-label={`${caption} ${user.fullName} ${membershipText}. ${t('home.switchOrganization')}`}
+          aria-label={`${caption} ${user.fullName} ${describeMembership(membership)}. ${t('home.switchOrganization')}`}
           onPress={sheet.open}
           style={styles.switcher}
         >
@@ -39,10 +40,18 @@ export function AccountHeader({
           <AppText variant="heading" color={brandColors.white} numberOfLines={1}>
             {user.fullName}
           </AppText>
-          <Row gap={2}>
+          <Row gap={0}>
             <AppText variant="strongCaption" color={brandColors.paleGold} numberOfLines={1}>
-              {membershipText}
+              {membership.organization.name}
             </AppText>
+            {unitLabel ? (
+              <AppText
+                variant="strongCaption"
+                color={brandColors.paleGold}
+                numberOfLines={1}
+                style={styles.unit}
+              >{`\u00a0· ${unitLabel}`}</AppText>
+            ) : null}
             <Icon name="chevron-down" size={16} color={brandColors.paleGold} />
           </Row>
         </Touchable>
@@ -57,4 +66,6 @@ const styles = StyleSheet.create({
   header: { padding: 0, gap: 0, borderRadius: 0 },
   content: { ...readableWidth, padding: spacing.screen },
   switcher: { flex: 1 },
+  // A long organization name is truncated before the unit is.
+  unit: { flexShrink: 0, maxWidth: '45%' },
 });

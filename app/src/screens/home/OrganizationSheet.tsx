@@ -8,6 +8,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useAccount } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
 import { switchOrganization } from '@store/session.slice';
+import { joinDetails } from '@utils/text';
 import { InactiveMembershipRow } from './InactiveMembershipRow';
 
 export function OrganizationSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -29,7 +30,7 @@ export function OrganizationSheet({ onClose }: { onClose(): void }): ReactElemen
             key={membership.id}
             icon="domain"
             title={membership.organization.name}
-            subtitle={formatRoleName(membership.role)}
+            subtitle={joinDetails(formatRoleName(membership.role), membership.units[0]?.label)}
             isSelected={membership.id === activeMembership?.id}
             onPress={() =>
               closeAndRun(() => store.dispatch(switchOrganization(membership.organizationId)))

@@ -2,7 +2,7 @@ import { createIntegrationSchema, generateApiKey, type Integration } from '@gate
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { ChoiceField, SelectField, TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
@@ -89,12 +89,13 @@ function IntegrationForm({ integration }: { integration?: Integration }): ReactE
 
 export function IntegrationFormScreen({ route }: ScreenProps<'IntegrationForm'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.integrationId;
-  const query = useIntegration({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
-  if (!id) return <IntegrationForm />;
   return (
-    <LoadedScreen title={t('integrations.editIntegration')} query={query}>
+    <RecordFormLoader
+      title={t('integrations.editIntegration')}
+      id={route.params?.integrationId}
+      useRecord={useIntegration}
+    >
       {integration => <IntegrationForm integration={integration} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

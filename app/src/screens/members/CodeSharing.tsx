@@ -1,11 +1,10 @@
 import { formatCode } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@components/buttons';
-import { AppText, EqualColumns, QrCode } from '@components/common';
+import { CodeText, EqualColumns, QrCode } from '@components/common';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
-import { brandColors } from '@theme/colors';
 import { showToast } from '@utils/showToast';
 
 type SharedCode = { code: string; url: string };
@@ -16,9 +15,7 @@ export function CodeDisplay({ code, url }: SharedCode): ReactElement {
   return (
     <>
       <QrCode value={url} size={140} accessibilityLabel={t('members.codes.qrCode')} />
-      <AppText variant="display" color={brandColors.white} align="center" selectable>
-        {formatCode(code)}
-      </AppText>
+      <CodeText code={code} />
     </>
   );
 }

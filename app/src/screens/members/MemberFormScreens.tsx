@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { Notice } from '@components/common';
 import { SelectField, TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm, type SchemaForm } from '@hooks/useSchemaForm';
@@ -173,10 +173,13 @@ function EditMemberForm({ member }: { member: Member }): ReactElement {
 
 export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactElement {
   const { t } = useLocalization();
-  const query = useMember({ params: { id: route.params.memberId } });
   return (
-    <LoadedScreen title={t('members.editTitle')} query={query}>
-      {member => <EditMemberForm member={member} />}
-    </LoadedScreen>
+    <RecordFormLoader
+      title={t('members.editTitle')}
+      id={route.params.memberId}
+      useRecord={useMember}
+    >
+      {member => member && <EditMemberForm member={member} />}
+    </RecordFormLoader>
   );
 }

@@ -73,6 +73,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
         title={t('home.modules.members')}
         subtitle={organization.name}
         query={members}
+        isFiltered={Boolean(status ?? roleId)}
         search={search}
         headerActions={[
           canInvite && {

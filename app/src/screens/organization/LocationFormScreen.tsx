@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { NumberField, TextField } from '@components/inputs';
 import { PositionField } from '@components/inputs/PositionField';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -78,13 +78,13 @@ function LocationForm({ location }: { location?: LocationRecord }): ReactElement
 
 export function LocationFormScreen({ route }: ScreenProps<'LocationForm'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.locationId ?? '';
-  const query = useLocation({ params: { id } }, { enabled: id !== '' });
-  if (!id) return <LocationForm />;
-  // The key resets the form when a refetch replaces cached values.
   return (
-    <LoadedScreen title={t('organization.locations.edit')} query={query}>
-      {location => <LocationForm key={JSON.stringify(location)} location={location} />}
-    </LoadedScreen>
+    <RecordFormLoader
+      title={t('organization.locations.edit')}
+      id={route.params?.locationId}
+      useRecord={useLocation}
+    >
+      {location => <LocationForm location={location} />}
+    </RecordFormLoader>
   );
 }

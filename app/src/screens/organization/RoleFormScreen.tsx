@@ -1,8 +1,7 @@
 import {
   createRoleSchema,
-  isPermissionGranted,
+  holdsPermissions,
   isResponderRole,
-  listGrantedPermissions,
   type Role,
   type RolePermissions,
 } from '@gatefold/contract';
@@ -10,7 +9,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { Notice, SectionHeading } from '@components/common';
 import { ChoiceField, TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen, ScreenLayout } from '@components/layouts';
+import { FormLayout, RecordFormLoader, ScreenLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { getMemberAccess, useMembership } from '@hooks/useMembership';
@@ -34,10 +33,7 @@ const ROLE_TEMPLATES = [
 /** Returns a function that tells whether the member holds every level of `permissions`. */
 function useGrantCheck(): (permissions: RolePermissions) => boolean {
   const access = getMemberAccess(useMembership());
-  return permissions =>
-    listGrantedPermissions(permissions).every(permission =>
-      isPermissionGranted(access.permissions, permission),
-    );
+  return permissions => holdsPermissions(access.permissions, permissions);
 }
 
 function RoleForm({ role }: { role?: Role }): ReactElement {
@@ -110,14 +106,11 @@ function RoleForm({ role }: { role?: Role }): ReactElement {
 export function RoleFormScreen({ route }: ScreenProps<'RoleForm'>): ReactElement {
   const { t, formatRoleName } = useLocalization();
   const canGrant = useGrantCheck();
-  const id = route.params?.roleId ?? '';
-  const query = useRole({ params: { id } }, { enabled: id !== '' });
 
-  function renderRole(role: Role): ReactElement {
+  function renderRole(role: Role | undefined): ReactElement {
+    if (!role) return <RoleForm />;
     const isAdministrator = role.key === 'administrator';
-    // The key resets the form when a refetch replaces cached values.
-    if (!isAdministrator && canGrant(role.permissions))
-      return <RoleForm key={JSON.stringify(role)} role={role} />;
+    if (!isAdministrator && canGrant(role.permissions)) return <RoleForm role={role} />;
     return (
       <ScreenLayout title={formatRoleName(role)}>
         <Notice
@@ -131,10 +124,13 @@ export function RoleFormScreen({ route }: ScreenProps<'RoleForm'>): ReactElement
     );
   }
 
-  if (!id) return <RoleForm />;
   return (
-    <LoadedScreen title={t('organization.roles.title')} query={query}>
+    <RecordFormLoader
+      title={t('organization.roles.title')}
+      id={route.params?.roleId}
+      useRecord={useRole}
+    >
       {renderRole}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

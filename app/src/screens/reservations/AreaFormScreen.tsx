@@ -17,7 +17,7 @@ import {
   TimeField,
   WeekdaysField,
 } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -148,10 +148,13 @@ export function AreaFormScreen(): ReactElement {
 
 export function AreaEditScreen({ route }: ScreenProps<'AreaEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useArea({ params: { id: route.params.areaId } });
   return (
-    <LoadedScreen title={t('reservations.editArea')} query={query}>
+    <RecordFormLoader
+      title={t('reservations.editArea')}
+      id={route.params.areaId}
+      useRecord={useArea}
+    >
       {area => <AreaForm area={area} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

@@ -2,7 +2,7 @@ import { createRoundRouteSchema, type RoundRoute } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -49,10 +49,13 @@ export function RoundRouteFormScreen(): ReactElement {
 
 export function RoundRouteEditScreen({ route }: ScreenProps<'RoundRouteEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useRoundRoute({ params: { id: route.params.routeId } });
   return (
-    <LoadedScreen title={t('rounds.editor.editRoute')} query={query}>
+    <RecordFormLoader
+      title={t('rounds.editor.editRoute')}
+      id={route.params.routeId}
+      useRecord={useRoundRoute}
+    >
       {roundRoute => <RouteForm route={roundRoute} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

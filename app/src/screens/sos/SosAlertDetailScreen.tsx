@@ -10,6 +10,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
 import { useSosAlert } from '@services/sos.service';
+import { formatCoordinateText } from '@utils/coordinateText';
 import { FalseAlarmButton } from './FalseAlarmButton';
 import { ReassignSheet } from './ReassignSheet';
 import { SosAlertActions } from './SosAlertActions';
@@ -28,7 +29,7 @@ function SosAlertFacts({ alert }: { alert: SosAlert }): ReactElement {
         { label: t('sos.detail.phone'), value: alert.memberPhone },
         {
           label: t('sos.detail.coordinates'),
-          value: lat !== null && lng !== null && `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+          value: lat !== null && lng !== null && formatCoordinateText({ lat, lng }),
         },
         { label: t('sos.detail.responder'), value: alert.responderName },
         {

@@ -25,6 +25,7 @@ export function SosHistoryScreen(): ReactElement {
       title={t('sos.history.title')}
       subtitle={organization.name}
       query={alerts}
+      isFiltered={status !== undefined}
       header={
         <>
           <SectionHeading title={t('sos.console.recent')} />

@@ -1,10 +1,11 @@
 import type { AppModule } from '@apptypes/appModule';
 import type { SosParams } from './sos.params';
+import { SosActiveLauncher } from './SosActiveLauncher';
 import { SosActiveScreen } from './SosActiveScreen';
+import { SosAlarm } from './SosAlarm';
 import { SosAlertDetailScreen } from './SosAlertDetailScreen';
 import { SosHistoryScreen } from './SosHistoryScreen';
 import { SosHomeCard } from './SosHomeCard';
-import { SosOverlay } from './SosOverlay';
 import { SosScreen } from './SosScreen';
 import { SosSettingsScreen } from './SosSettingsScreen';
 
@@ -32,7 +33,8 @@ export const sosModule: AppModule<SosParams> = {
     },
   ],
   HomeHero: SosHomeCard,
-  Overlay: SosOverlay,
+  Overlay: SosActiveLauncher,
+  Alarm: SosAlarm,
   listHomeFigures: ({ sos }, { t }) => [
     sos && {
       label: t('sos.console.figure'),

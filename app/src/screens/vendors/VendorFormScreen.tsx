@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { SectionHeading } from '@components/common';
 import { TextField } from '@components/inputs';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -82,10 +82,13 @@ export function VendorFormScreen(): ReactElement {
 
 export function VendorEditScreen({ route }: ScreenProps<'VendorEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useVendor({ params: { id: route.params.vendorId } });
   return (
-    <LoadedScreen title={t('vendors.editVendor')} query={query}>
+    <RecordFormLoader
+      title={t('vendors.editVendor')}
+      id={route.params.vendorId}
+      useRecord={useVendor}
+    >
       {vendor => <VendorForm vendor={vendor} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

@@ -1,8 +1,7 @@
-import { formatCode, type Pass } from '@gatefold/contract';
+import { type Pass } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@apptypes/navigation';
-import { AppText, Column, FactList, QrCode, SummaryPanel } from '@components/common';
+import { AppText, CodeText, Column, FactList, QrCode, SummaryPanel } from '@components/common';
 import { DetailLayout } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
 import { usePass } from '@services/visitors.service';
@@ -25,15 +24,7 @@ function PassSummary({ pass }: { pass: Pass }): ReactElement {
           <QrCode value={pass.code} accessibilityLabel={t('visitors.qrCode')} />
         )}
         <Column gap={0}>
-          <AppText
-            variant="display"
-            color={brandColors.white}
-            align="center"
-            selectable
-            style={styles.code}
-          >
-            {formatCode(pass.code)}
-          </AppText>
+          <CodeText code={pass.code} />
           <AppText variant="caption" color={brandColors.paleNavy} align="center">
             {t(`visitors.codeHints.${pass.status}`)}
           </AppText>
@@ -87,5 +78,3 @@ export function PassDetailScreen({ route }: ScreenProps<'PassDetail'>): ReactEle
     </DetailLayout>
   );
 }
-
-const styles = StyleSheet.create({ code: { letterSpacing: 5 } });

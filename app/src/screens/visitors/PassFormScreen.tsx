@@ -11,7 +11,7 @@ import type { ScreenProps } from '@apptypes/navigation';
 import { Card } from '@components/common';
 import { ChoiceField, DateTimeField, SwitchField, TextField } from '@components/inputs';
 import { AccessScheduleField } from '@components/inputs/AccessScheduleField';
-import { FormLayout, LoadedScreen } from '@components/layouts';
+import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership } from '@hooks/useMembership';
@@ -121,12 +121,13 @@ function PassForm({ source }: { source?: Pass }): ReactElement {
 /** With `sourcePassId`, the form invites the visitor of that pass again. */
 export function PassFormScreen({ route }: ScreenProps<'PassForm'>): ReactElement {
   const { t } = useLocalization();
-  const id = route.params?.sourcePassId;
-  const query = usePass({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
-  if (!id) return <PassForm />;
   return (
-    <LoadedScreen title={t('visitors.newPass')} query={query}>
+    <RecordFormLoader
+      title={t('visitors.newPass')}
+      id={route.params?.sourcePassId}
+      useRecord={usePass}
+    >
       {source => <PassForm source={source} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }

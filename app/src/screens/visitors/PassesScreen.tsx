@@ -68,6 +68,7 @@ export function PassesScreen(): ReactElement {
         },
       ]}
       query={passes}
+      isFiltered={status !== undefined && status !== 'active'}
       search={search}
       header={
         <>

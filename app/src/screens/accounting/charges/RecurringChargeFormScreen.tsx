@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { Notice } from '@components/common';
 import { ChoiceField, NumberField } from '@components/inputs';
-import { LoadedScreen } from '@components/layouts';
+import { RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -95,10 +95,13 @@ export function RecurringChargeEditScreen({
   route,
 }: ScreenProps<'RecurringChargeEdit'>): ReactElement {
   const { t } = useLocalization();
-  const query = useRecurringCharge({ params: { id: route.params.chargeId } });
   return (
-    <LoadedScreen title={t('accounting.dues.edit')} query={query}>
+    <RecordFormLoader
+      title={t('accounting.dues.edit')}
+      id={route.params.chargeId}
+      useRecord={useRecurringCharge}
+    >
       {charge => <RecurringChargeForm storedCharge={charge} />}
-    </LoadedScreen>
+    </RecordFormLoader>
   );
 }
