@@ -50,6 +50,27 @@ const ANNOUNCEMENTS: SampleAnnouncement[] = [
   },
 ];
 
+const BUSINESS_ANNOUNCEMENTS: SampleAnnouncement[] = [
+  {
+    ageHours: 700,
+    title: 'Expecting a client?',
+    isPinned: true,
+    body: 'Send them a pass from Visitors, and reception will tell you when they arrive.',
+  },
+  {
+    ageHours: 98,
+    title: 'Team lunch on the terrace',
+    category: 'event',
+    body: 'The last Friday of each month at 14:00. Tell reception about any allergies.',
+  },
+  {
+    ageHours: 4,
+    title: 'Fire drill next week',
+    category: 'security',
+    body: 'When the alarm sounds, take the stairs and meet in the parking lot.',
+  },
+];
+
 export async function seedAnnouncements(context: SampleContext): Promise<void> {
   const { community, business, members, neighbors, server, rewindClock } = context;
   for (const { ageHours, roleKeys, ...content } of ANNOUNCEMENTS) {
@@ -69,11 +90,8 @@ export async function seedAnnouncements(context: SampleContext): Promise<void> {
     );
   }
 
-  await business.admin.call('createAnnouncement', {
-    body: {
-      title: 'Fire drill next week',
-      category: 'security',
-      body: 'When the alarm sounds, take the stairs and meet in the parking lot.',
-    },
-  });
+  for (const { ageHours, ...body } of BUSINESS_ANNOUNCEMENTS) {
+    rewindClock(ageHours * HOUR_MS);
+    await business.admin.call('createAnnouncement', { body });
+  }
 }

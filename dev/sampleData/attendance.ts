@@ -12,6 +12,8 @@ type Worker = {
   startTime: string;
   /** The age of the open shift. Default: off duty. */
   onDutyMs?: number;
+  /** Keeps only the latest of `WORKED_DAY_OFFSETS`. */
+  dayCount?: number;
   /** By day offset. */
   irregularities?: Record<number, Irregularity>;
 };
@@ -41,13 +43,13 @@ async function seedWorker(
   const [location] = (await caller.call('listLocationOptions', { query: { search: locationName } }))
     .items;
   if (!location) throw new Error(`The sample location ${locationName} is missing`);
-  if (caller !== manager)
-    await manager.call('updateMember', {
-      params: { id: caller.memberId },
-      body: { locationIds: [location.id] },
-    });
+  await manager.call('updateMember', {
+    params: { id: caller.memberId },
+    body: { locationIds: [location.id] },
+  });
 
-  for (const [index, dayOffset] of WORKED_DAY_OFFSETS.entries()) {
+  const dayOffsets = WORKED_DAY_OFFSETS.slice(-(worker.dayCount ?? Infinity));
+  for (const [index, dayOffset] of dayOffsets.entries()) {
     const startMs = Date.parse(getInstant(dayOffset, startTime)) - ((index * 7) % 11) * MINUTE_MS;
     if (startMs + SHIFT_MS + HOUR_MS > Date.now() - onDutyMs) continue;
     const irregularity = irregularities[dayOffset];
@@ -77,7 +79,7 @@ async function seedWorker(
 }
 
 export async function seedAttendance(context: SampleContext): Promise<void> {
-  const { members, business } = context;
+  const { members, business, businessStaff, facility, facilityStaff } = context;
   const workers: Worker[] = [
     {
       caller: members.employee,
@@ -99,9 +101,18 @@ export async function seedAttendance(context: SampleContext): Promise<void> {
     },
   ];
   for (const worker of workers) await seedWorker(context, members.admin, worker);
-  await seedWorker(context, business.admin, {
-    caller: business.admin,
-    locationName: 'Head office',
-    startTime: '09:00',
-  });
+
+  for (const [{ admin }, staff, locationName, startTime] of [
+    [business, businessStaff, 'Head office', '09:00'],
+    [facility, facilityStaff, 'North yard', '07:00'],
+  ] as const) {
+    for (const [index, caller] of Object.values(staff).entries())
+      await seedWorker(context, admin, {
+        caller,
+        locationName,
+        startTime,
+        dayCount: 4,
+        onDutyMs: Math.max(0, 2.6 - 1.5 * index) * HOUR_MS,
+      });
+  }
 }

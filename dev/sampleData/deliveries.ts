@@ -57,6 +57,7 @@ export async function seedDeliveries({
   members: { guard },
   unitIds,
   business,
+  businessStaff: { designer, salesperson, analyst },
   rewindClock,
 }: SampleContext): Promise<void> {
   for (const {
@@ -81,10 +82,24 @@ export async function seedDeliveries({
     });
   }
 
-  const departments = await business.admin.call('listUnitOptions', { query: { limit: 2 } });
-  for (const { id } of departments.items) {
-    await business.admin.call('createDelivery', {
-      body: { unitId: id, carrier: 'FedEx', storageLocation: 'Reception' },
+  for (const [recipient, carrier, ageHours] of [
+    [analyst, 'Estafeta', 52.5],
+    [salesperson, 'DHL', 3.1],
+    [designer, 'FedEx', 1.2],
+  ] as const) {
+    const {
+      unitId,
+      user: { fullName },
+    } = recipient;
+    rewindClock(ageHours * HOUR_MS);
+    const { id } = await business.admin.call('createDelivery', {
+      body: { unitId, carrier, recipientName: fullName, storageLocation: 'Reception' },
+    });
+    if (ageHours < COLLECTION_DELAY_HOURS) continue;
+    rewindClock((ageHours - COLLECTION_DELAY_HOURS) * HOUR_MS);
+    await business.admin.call('updateDelivery', {
+      params: { id },
+      body: { status: 'collected', collectedByName: fullName },
     });
   }
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, type RouteInput } from '@gatefold/contract';
+import type { MemberCaller } from '../factories';
 import type { SampleContext } from './sampleContext';
 import { createSamplePass } from './visitors';
 
@@ -13,7 +14,7 @@ const PAST_VISITORS = [
   'Samuel Adler',
 ];
 
-export async function seedGate(context: SampleContext): Promise<void> {
+async function seedCommunityGate(context: SampleContext): Promise<void> {
   const {
     members: { guard, supervisor, owner, resident },
     neighbors,
@@ -29,7 +30,7 @@ export async function seedGate(context: SampleContext): Promise<void> {
     body: { kind: 'name', value: 'Ramón Aguirre', note: 'Former contractor. Call the supervisor.' },
   });
   await supervisor.call('createDenylistEntry', {
-    body: { kind: 'plate', value: 'XYZ 987', note: 'Damaged the barrier in November.' },
+    body: { kind: 'plate', value: 'XYZ 987', note: 'Damaged the barrier last month.' },
   });
 
   for (const [index, visitorName] of PAST_VISITORS.entries()) {
@@ -69,4 +70,38 @@ export async function seedGate(context: SampleContext): Promise<void> {
   await guard.call('createAccessRequest', {
     body: { visitorName: 'Luis Ortega', unitId: unitIds['A-3'] },
   });
+}
+
+/** One visit a day, up to today. The last visitor is still on site. */
+async function seedWorkplaceGate(
+  context: SampleContext,
+  guard: MemberCaller,
+  host: MemberCaller,
+  visitorNames: readonly string[],
+): Promise<void> {
+  for (const [index, visitorName] of visitorNames.entries()) {
+    const ageDays = visitorNames.length - 1 - index;
+    context.rewindClock((ageDays * 23.4 + 0.6) * HOUR_MS);
+    const { code } = await createSamplePass(context, host, 4, { visitorName });
+    await guard.call('createAccessEvent', { body: { code, direction: 'in', decision: 'allow' } });
+    if (ageDays === 0) continue;
+    context.server.clock.advanceTime(70 * MINUTE_MS);
+    await guard.call('createAccessEvent', { body: { code, direction: 'out', decision: 'allow' } });
+  }
+}
+
+export async function seedGate(context: SampleContext): Promise<void> {
+  const { business, businessStaff, facilityStaff } = context;
+  await seedCommunityGate(context);
+  await seedWorkplaceGate(context, business.admin, businessStaff.salesperson, [
+    'Elena Prado',
+    'Kenji Sato',
+    'Mateo Funes',
+  ]);
+  await seedWorkplaceGate(context, facilityStaff.guard, facilityStaff.operator, [
+    'Fletes Bajío',
+    'Lácteos La Sierra',
+    'Carga Express',
+    'Frutas del Valle',
+  ]);
 }

@@ -15,7 +15,7 @@ const RESPONSE_DELAY_HOURS = 0.6;
 
 export async function seedIncidents({
   members,
-  facility,
+  facilityStaff,
   rewindClock,
 }: SampleContext): Promise<void> {
   const { owner, resident, guard, supervisor } = members;
@@ -66,10 +66,17 @@ export async function seedIncidents({
     },
     {
       ageHours: 6.1,
-      reporter: facility.admin,
+      reporter: facilityStaff.guard,
       category: 'theft',
       severity: 'high',
       description: 'A trailer arrived at dock 1 with a broken seal. Two boxes are missing.',
+    },
+    {
+      ageHours: 31.7,
+      reporter: facilityStaff.operator,
+      category: 'accident',
+      description:
+        'A forklift clipped the rack in aisle 4. Nobody was hurt, and the aisle is taped off.',
     },
   ];
 

@@ -22,10 +22,15 @@ async function listSampleTickets({
   members,
   unitIds,
   business,
+  businessStaff,
   facility,
+  facilityStaff,
 }: SampleContext): Promise<SampleTicket[]> {
   const { admin, owner, resident, guard, employee, vendor } = members;
-  const { items: vendors } = await admin.call('listVendors');
+  const vendorPages = await Promise.all(
+    [admin, facility.admin].map(caller => caller.call('listVendors')),
+  );
+  const vendors = vendorPages.flatMap(page => page.items);
   const { items: locations } = await admin.call('listLocationOptions');
   const findVendorId = (service: string): string | undefined =>
     vendors.find(({ serviceType }) => serviceType === service)?.id;
@@ -118,13 +123,41 @@ async function listSampleTickets({
     },
     {
       ageHours: 7.2,
-      author: business.admin,
+      author: businessStaff.salesperson,
       category: 'climate',
       description: 'The air conditioning drips in the large meeting room.',
     },
     {
+      ageHours: 121.5,
+      author: businessStaff.designer,
+      category: 'electrical',
+      description: 'The sockets next to the plotter have no power.',
+      updates: [
+        {
+          ageHours: 118,
+          author: business.admin,
+          status: 'done',
+          comment: 'A breaker had tripped.',
+        },
+      ],
+    },
+    {
+      ageHours: 29.4,
+      author: facilityStaff.guard,
+      category: 'climate',
+      priority: 'urgent',
+      description: 'The cold store reads 9 °C, and the second compressor is silent.',
+      updates: [
+        {
+          ageHours: 29,
+          author: facility.admin,
+          assignment: { vendorId: findVendorId('Cold rooms') },
+        },
+      ],
+    },
+    {
       ageHours: 3.8,
-      author: facility.admin,
+      author: facilityStaff.operator,
       category: 'doors',
       priority: 'high',
       description: 'The roller door of dock 2 stops halfway.',

@@ -14,7 +14,7 @@ async function createArea(
 }
 
 export async function seedReservations(context: SampleContext): Promise<void> {
-  const { members, neighbors, business, getDate, getInstant, rewindClock } = context;
+  const { members, neighbors, business, businessStaff, getDate, getInstant, rewindClock } = context;
   const { admin, owner, resident } = members;
 
   async function bookArea(
@@ -84,6 +84,7 @@ export async function seedReservations(context: SampleContext): Promise<void> {
   for (const [index, member] of [resident, ...neighbors.slice(3, 4)].entries())
     await bookArea(member, hallId, [5 + 7 * index, '18:00', '22:00'], 25 + 20 * index);
 
+  rewindClock(4 * DAY_MS);
   const roomId = await createArea(business.admin, {
     name: 'Boardroom',
     kind: 'room',
@@ -93,4 +94,14 @@ export async function seedReservations(context: SampleContext): Promise<void> {
     maxActivePerUnit: 10,
   });
   await bookArea(business.admin, roomId, [1, '10:00', '11:30'], 7);
+  await bookArea(businessStaff.analyst, roomId, [-2, '09:00', '10:00'], 4);
+  await bookArea(businessStaff.salesperson, roomId, [1, '15:00', '16:00'], 5);
+  const studioId = await createArea(business.admin, {
+    name: 'Photo studio',
+    kind: 'other',
+    capacity: 6,
+    closeTime: '19:00',
+    needsApproval: true,
+  });
+  await bookArea(businessStaff.designer, studioId, [3, '10:00', '14:00'], 3);
 }

@@ -75,8 +75,8 @@ async function seedHistory(context: SampleContext, route: RoundRoute): Promise<v
   }
 }
 
-export async function seedRounds(context: SampleContext): Promise<void> {
-  const { server, members, facility, getInstant, rewindClock } = context;
+async function seedCommunityRounds(context: SampleContext): Promise<void> {
+  const { server, members, getInstant, rewindClock } = context;
   const { supervisor, guard } = members;
 
   server.clock.setTime(getInstant(-HISTORY_DAY_COUNT, '00:00'));
@@ -129,8 +129,11 @@ export async function seedRounds(context: SampleContext): Promise<void> {
       guardMemberId: guard.memberId,
     },
   });
+}
 
-  rewindClock(DAY_MS);
+async function seedFacilityRounds(context: SampleContext): Promise<void> {
+  const { server, facility, facilityStaff, getInstant, rewindClock } = context;
+  rewindClock(HISTORY_DAY_COUNT * DAY_MS);
   const fence = await facility.admin.call('createRoundRoute', {
     body: {
       name: 'Yard fence',
@@ -141,5 +144,22 @@ export async function seedRounds(context: SampleContext): Promise<void> {
       ],
     },
   });
-  await walkRoute(context, facility.admin, fence, [{}, {}, {}]);
+  for (const dayOffset of [-4, -3, -2, -1]) {
+    server.clock.setTime(getInstant(dayOffset, '12:00'));
+    await walkRoute(context, facilityStaff.guard, fence, [{}, {}, {}]);
+  }
+  rewindClock(0);
+  await facility.admin.call('createRoundSchedule', {
+    body: {
+      routeId: fence.id,
+      weekdays: EVERY_DAY,
+      startTimes: ['12:00'],
+      allowanceMinutes: ALLOWANCE_MINUTES,
+    },
+  });
+}
+
+export async function seedRounds(context: SampleContext): Promise<void> {
+  await seedCommunityRounds(context);
+  await seedFacilityRounds(context);
 }

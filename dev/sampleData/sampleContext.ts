@@ -18,8 +18,9 @@ export type SampleContext = SampleOrganizations & {
 
 export async function createSampleContext(server: LocalServer): Promise<SampleContext> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const getDate = (dayOffset: number): string =>
-    addDays(getLocalDate(new Date(), timeZone), dayOffset);
+  // Read once, so that the dates stay consistent when seeding runs across midnight.
+  const today = getLocalDate(new Date(), timeZone);
+  const getDate = (dayOffset: number): string => addDays(today, dayOffset);
   const getInstant = (dayOffset: number, timeOfDay: string): string =>
     getZonedInstant(getDate(dayOffset), timeOfDay, timeZone).toISOString();
 

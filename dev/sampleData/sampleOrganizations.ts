@@ -24,14 +24,18 @@ const NEIGHBORS: [fullName: string, unitLabel: UnitLabel][] = [
   ['Raúl Muñoz', 'B-12'],
 ];
 
+type UnitMember = MemberCaller & { unitId: string };
+
 export type SampleOrganizations = {
   community: TestOrganization;
   business: TestOrganization;
   facility: TestOrganization;
   /** The members and units of `community`. */
   members: Record<TestLoginKey, MemberCaller>;
-  neighbors: (MemberCaller & { unitId: string })[];
+  neighbors: UnitMember[];
   unitIds: Record<UnitLabel, string>;
+  businessStaff: Record<'designer' | 'salesperson' | 'analyst', UnitMember>;
+  facilityStaff: { guard: MemberCaller; operator: UnitMember };
 };
 
 export async function createSampleOrganizations(
@@ -70,8 +74,7 @@ export async function createSampleOrganizations(
 
   const unitIds = {} as Record<UnitLabel, string>;
   for (const label of UNIT_LABELS) unitIds[label] = await createTestUnit(community, label);
-  for (const label of ['Finance', 'Sales', 'Studio']) await createTestUnit(business, label);
-  for (const label of ['Dock 1', 'Dock 2', 'Cold store']) await createTestUnit(facility, label);
+  for (const label of ['Dock 2', 'Cold store']) await createTestUnit(facility, label);
 
   let phoneIndex = 10;
   const createPhone = (): string => `+120255501${phoneIndex++}`;
@@ -109,15 +112,51 @@ export async function createSampleOrganizations(
     }),
   };
 
-  const neighbors = [];
-  for (const [fullName, label] of NEIGHBORS) {
-    const unitId = unitIds[label];
-    neighbors.push(
-      Object.assign(
-        await createTestMember(community, 'owner', { fullName, unitId, phone: createPhone() }),
-        { unitId },
-      ),
+  const addUnitMember = async (
+    organization: TestOrganization,
+    role: MemberArguments[1],
+    fullName: string,
+    unitId: string,
+  ): Promise<UnitMember> =>
+    Object.assign(
+      await createTestMember(organization, role, { fullName, unitId, phone: createPhone() }),
+      { unitId },
     );
-  }
-  return { community, business, facility, members, neighbors, unitIds };
+  const neighbors = [];
+  for (const [fullName, label] of NEIGHBORS)
+    neighbors.push(await addUnitMember(community, 'owner', fullName, unitIds[label]));
+
+  const addEmployee = async (
+    organization: TestOrganization,
+    fullName: string,
+    unitLabel: string,
+  ): Promise<UnitMember> =>
+    addUnitMember(
+      organization,
+      'employee',
+      fullName,
+      await createTestUnit(organization, unitLabel),
+    );
+  const businessStaff = {
+    designer: await addEmployee(business, 'Mariana Solís', 'Studio'),
+    salesperson: await addEmployee(business, 'Felipe Arce', 'Sales'),
+    analyst: await addEmployee(business, 'Noemí Cordero', 'Finance'),
+  };
+  const facilityStaff = {
+    guard: await createTestMember(facility, 'security', {
+      fullName: 'Rubén Tapia',
+      phone: createPhone(),
+    }),
+    operator: await addEmployee(facility, 'Leticia Bravo', 'Dock 1'),
+  };
+  return {
+    community,
+    business,
+    facility,
+    members,
+    neighbors,
+    unitIds,
+    businessStaff,
+    facilityStaff,
+  };
 }

@@ -25,6 +25,12 @@ const OTHER_VENDORS = [
   { name: 'Azul Pool Care', serviceType: 'Pool cleaning', contactPhone: '+12025550174' },
 ];
 
+const FACILITY_VENDORS = [
+  { name: 'Polar Refrigeration', serviceType: 'Cold rooms', contactPhone: '+12025550175' },
+  { name: 'Acero Doors', serviceType: 'Dock doors', contactPhone: '+12025550176' },
+  { name: 'Escudo Fire Safety', serviceType: 'Extinguishers', contactPhone: '+12025550177' },
+];
+
 export async function seedVendors({ members, facility }: SampleContext): Promise<void> {
   const { admin, vendor } = members;
   const plumber = await admin.call('createVendor', { body: PLUMBER });
@@ -36,7 +42,5 @@ export async function seedVendors({ members, facility }: SampleContext): Promise
   });
   await admin.call('setVendorArchived', { params: { id: painter.id }, body: { isArchived: true } });
 
-  await facility.admin.call('createVendor', {
-    body: { name: 'Polar Refrigeration', serviceType: 'Cold rooms', contactPhone: '+12025550175' },
-  });
+  for (const body of FACILITY_VENDORS) await facility.admin.call('createVendor', { body });
 }

@@ -52,18 +52,21 @@ test('a guard walks a route with simulated GPS and the supervisor sees it comple
   await expect(findText(supervisorPage, 'The lamp is out')).toBeVisible();
 });
 
-test('a guard grants the location permission and finishes early with a reason', async ({
+test('a guard grants both location permissions and finishes early with a reason', async ({
   server,
   openApp,
 }) => {
   const { guard } = await createRoundsFixture(server);
   const page = await openApp(guard, {
     path: '/rounds',
-    simulator: { permissions: { location: 'blocked' } },
+    simulator: { permissions: { location: 'blocked', backgroundLocation: 'denied' } },
   });
   await startRound(page);
   await page.getByRole('button', { name: 'Allow' }).click();
   await expect(findText(page, '1 of 3 checkpoints')).toBeVisible();
+  await expect(findText(page, 'allow location all the time')).toBeVisible();
+  await pressButton(page, 'Allow');
+  await expect(findText(page, 'You can lock the phone')).toBeVisible();
   await pressButton(page, 'Finish round');
   await fillFields(page, { 'What happened': 'Called to the gate' });
   await pressButton(page, 'Finish round');

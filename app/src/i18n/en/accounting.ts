@@ -22,7 +22,7 @@ export const accounting = {
   },
   balances: {
     title: 'Balances by {{term.unit}}',
-    empty: 'There are no {{term.units}} yet. An administrator adds them in Settings.',
+    empty: 'There are no {{term.units}} yet. An administrator adds them in {{term.Units}}.',
     own: {
       debt: 'You owe {{amount}}',
       settled: 'You are up to date',
@@ -188,7 +188,7 @@ export const accounting = {
     ambiguous_amount:
       'Do you mean {{integerReading}} or {{decimalReading}}? Type it with two decimals.',
     split_share_missing:
-      'These {{term.units}} have no ownership share: {{units}}. An administrator can add it in Settings.',
+      'These {{term.units}} have no ownership share: {{units}}. An administrator can add it in {{term.Units}}.',
     no_units_to_charge: 'There are no {{term.units}} to charge.',
     first_month_in_past: 'Choose this month or a later one.',
     payment_date_in_future: 'The payment date cannot be in the future.',

@@ -40,7 +40,7 @@ export const rounds = {
     empty: 'There are no routes yet. Your supervisor sets them up.',
     start: 'Start round',
     startHint:
-      'Your location is read until the round ends. Keep Gatefold open and the phone unlocked.',
+      'Your location is read until the round ends. Each checkpoint is checked off as you reach it.',
   },
   walk: {
     inProgress: 'Round in progress',
@@ -54,6 +54,9 @@ export const rounds = {
     checkedOff: '{{name}} is checked off',
     readingLocation: 'Reading your location',
     readingHint: 'Reading your location. Check-off pauses while the phone is locked.',
+    backgroundHint: 'Reading your location. You can lock the phone and keep walking.',
+    backgroundPermissionHint:
+      'Keep Gatefold open, or allow location all the time to walk with the phone locked.',
     permissionHint: 'Checkpoints cannot be checked off without your precise location.',
     allow: 'Allow',
     you: 'You',

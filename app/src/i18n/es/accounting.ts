@@ -24,7 +24,7 @@ export const accounting: typeof english = {
   },
   balances: {
     title: 'Saldos por {{term.unit}}',
-    empty: 'Aún no hay {{term.units}}. La administración los agrega en Ajustes.',
+    empty: 'Aún no hay {{term.units}}. La administración los agrega en {{term.Units}}.',
     own: {
       debt: 'Debes {{amount}}',
       settled: 'Estás al corriente',
@@ -190,7 +190,7 @@ export const accounting: typeof english = {
     ambiguous_amount:
       '¿Quieres decir {{integerReading}} o {{decimalReading}}? Escríbelo con dos decimales.',
     split_share_missing:
-      'Estos {{term.units}} no tienen indiviso: {{units}}. La administración puede agregarlo en Configuración.',
+      'Estos {{term.units}} no tienen indiviso: {{units}}. La administración puede agregarlo en {{term.Units}}.',
     no_units_to_charge: 'No hay {{term.units}} a los que hacer el cargo.',
     first_month_in_past: 'Elige este mes o uno posterior.',
     payment_date_in_future: 'La fecha de pago no puede ser futura.',

@@ -42,7 +42,7 @@ export const rounds: typeof english = {
     empty: 'Aún no hay rutas. Tu supervisor las configura.',
     start: 'Iniciar ronda',
     startHint:
-      'Tu ubicación se lee hasta que termine la ronda. Mantén Gatefold abierto y el teléfono desbloqueado.',
+      'Tu ubicación se lee hasta que termine la ronda. Cada punto se registra cuando llegas a él.',
   },
   walk: {
     inProgress: 'Ronda en curso',
@@ -56,6 +56,9 @@ export const rounds: typeof english = {
     checkedOff: 'Punto registrado: {{name}}',
     readingLocation: 'Leyendo tu ubicación',
     readingHint: 'Leyendo tu ubicación. El registro se pausa mientras el teléfono está bloqueado.',
+    backgroundHint: 'Leyendo tu ubicación. Puedes bloquear el teléfono y seguir caminando.',
+    backgroundPermissionHint:
+      'Mantén Gatefold abierto o permite la ubicación todo el tiempo para bloquear el teléfono.',
     permissionHint: 'Sin tu ubicación precisa no se pueden registrar los puntos.',
     allow: 'Permitir',
     you: 'Tú',

@@ -1,33 +1,19 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '@components/buttons';
-import { EmptyState, Notice, SectionHeading } from '@components/common';
+import { EmptyState, SectionHeading } from '@components/common';
 import { OutboxStatus } from '@components/common/OutboxStatus';
 import { ScreenLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useDevicePermission } from '@hooks/useDevicePermission';
 import { useLocalization } from '@hooks/useLocalization';
 import { findVisit, listUnvisitedCheckpoints, selectLocalRun } from '@services/rounds/localRun';
 import type { LocalRun } from '@store/rounds.slice';
 import { useAppSelector } from '@store/useAppSelector';
 import type { Tone } from '@theme/colors';
+import { LocationNotice } from './LocationNotice';
 import { RouteMap } from './RouteMap';
 import { WalkCheckpointCard } from './WalkCheckpointCard';
 import { WalkFooter } from './WalkFooter';
 import { WalkPanel } from './WalkPanel';
-
-function LocationNotice(): ReactElement {
-  const { t } = useLocalization();
-  const { status, isDenied, fixPermission } = useDevicePermission('location');
-  if (!isDenied && status !== 'limited')
-    return <Notice icon="crosshairs-gps" message={t('rounds.walk.readingHint')} />;
-  return (
-    <Notice
-      tone="red"
-      message={t('rounds.walk.permissionHint')}
-      action={{ label: t('rounds.walk.allow'), onPress: fixPermission }}
-    />
-  );
-}
 
 /** A component of its own, so that a new position does not render the checkpoint cards again. */
 function WalkMap(props: ComponentProps<typeof RouteMap>): ReactElement {
