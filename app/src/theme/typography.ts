@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** One file for each weight, because Android does not select a custom font by `fontWeight`. */
 export const fontFamilies = {
@@ -11,7 +11,7 @@ export const fontFamilies = {
 
 const { regular, medium, semiBold, bold, extraBold } = fontFamilies;
 
-export const textVariants = {
+export const textVariants = StyleSheet.create({
   display: { fontFamily: extraBold, fontSize: 26, lineHeight: 34 },
   title: { fontFamily: extraBold, fontSize: 22, lineHeight: 29 },
   heading: { fontFamily: extraBold, fontSize: 18, lineHeight: 24 },
@@ -39,6 +39,6 @@ export const textVariants = {
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textVariants;

@@ -65,7 +65,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     borderRadius: radii.button,
   },
-  compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 12 },
+  compact: { minHeight: TOUCH_TARGET_SIZE },
   gold: { boxShadow: shadows.gold },
 });

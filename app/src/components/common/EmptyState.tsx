@@ -21,11 +21,16 @@ export function EmptyState({ icon, message, tone, action }: EmptyStateProps): Re
       <AppText tone="secondary" align="center">
         {message}
       </AppText>
-      {action && <Button variant="navy" {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button variant="navy" {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: 24, paddingVertical: 40 },
+  action: { minWidth: 220 },
 });

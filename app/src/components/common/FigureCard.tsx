@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import type { Tone } from '@theme/colors';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from './AppText';
@@ -7,8 +8,9 @@ import { Card } from './Card';
 
 export type Figure = { label: string; value: string | number; tone?: Tone; onPress?: () => void };
 
-/** Headline numbers, three to a line. */
+/** Headline numbers, three to a line, or two in large text. */
 export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.card}>
       {figures.map(({ label, value, tone, onPress }) => {
@@ -26,7 +28,7 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactEl
             </AppText>
           </>
         );
-        const style = [styles.figure, figures.length === 4 && styles.halfWidth];
+        const style = [styles.figure, (figures.length === 4 || hasLargeText) && styles.halfWidth];
         return onPress ? (
           <Touchable key={label} onPress={onPress} style={style}>
             {content}
@@ -42,7 +44,7 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
-  figure: { flexGrow: 1, flexBasis: '30%' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14 },
+  figure: { flexGrow: 1, flexBasis: '28%' },
   halfWidth: { flexBasis: '45%' },
 });

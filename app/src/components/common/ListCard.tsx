@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { AppText } from './AppText';
@@ -9,11 +10,13 @@ import { IconBadge } from './IconBadge';
 import { Column, Row } from './Stack';
 import { StatusPill, type Status } from './StatusPill';
 
-const LARGE_FONT_SCALE = 1.2;
-
 export type ListRowProps = {
   title: string;
+  /** A larger title that is never truncated. */
+  isProminent?: boolean;
   subtitle?: string | null;
+  /** A third line, which a long subtitle does not push out. */
+  footnote?: string;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon, for example with an avatar or a photo. */
@@ -24,7 +27,9 @@ export type ListRowProps = {
 
 export function ListRow({
   title,
+  isProminent,
   subtitle,
+  footnote,
   icon,
   tone,
   leading,
@@ -32,7 +37,7 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactElement {
   // Beside large text, a pill would leave room for less than a word.
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const lineLimit = hasLargeText ? 6 : 3;
   const pill = status && <StatusPill {...status} />;
 
@@ -40,12 +45,20 @@ export function ListRow({
     <Row>
       {leading ?? (icon ? <IconBadge icon={icon} tone={tone} /> : null)}
       <Column gap={1} fill>
-        <AppText variant="rowTitle" numberOfLines={lineLimit}>
+        <AppText
+          variant={isProminent ? 'button' : 'rowTitle'}
+          numberOfLines={isProminent ? undefined : lineLimit}
+        >
           {title}
         </AppText>
         {subtitle ? (
           <AppText variant="caption" tone="secondary" numberOfLines={lineLimit}>
             {subtitle}
+          </AppText>
+        ) : null}
+        {footnote ? (
+          <AppText variant="strongCaption" tone="secondary">
+            {footnote}
           </AppText>
         ) : null}
         {hasLargeText && pill && <Row style={styles.pillRow}>{pill}</Row>}

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { spacing } from '@theme/layout';
 
 /** `fill` takes the remaining space of the parent. */
@@ -21,12 +21,16 @@ export function EqualColumns({
   children: ReactNode;
   minimumWidth?: number;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.columns}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map(child => (
-          <View key={child.key} style={{ flexGrow: 1, flexBasis: minimumWidth }}>
+          <View
+            key={child.key}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: minimumWidth * fontScale }}
+          >
             {child}
           </View>
         ))}

@@ -10,6 +10,9 @@ import { IconButton, type IconButtonProps } from '../buttons/IconButton';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 
+/** The header does not scroll, so it must leave room for the content. */
+const HEADER_FONT_SCALE_LIMIT = 1.4;
+
 export type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
@@ -38,11 +41,22 @@ export function ScreenHeader({
           />
         )}
         <Column gap={0} fill>
-          <AppText role="heading" variant="header" color={brandColors.white} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="header"
+            color={brandColors.white}
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color={brandColors.paleNavy} numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color={brandColors.paleNavy}
+              numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import type { IconName } from '@theme/icons';
-import { textVariants } from '@theme/typography';
+import { fontFamilies, textVariants } from '@theme/typography';
 import { useTheme } from '@theme/useTheme';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../common/Icon';
@@ -73,6 +73,7 @@ export function TextBox({
         style={[
           styles.input,
           kind === 'multiline' && styles.multiline,
+          !value && styles.placeholder,
           { color: colors.text },
           style,
         ]}
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  placeholder: { fontFamily: fontFamilies.regular },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   revealButton: { marginRight: -10 },
 });

@@ -14,7 +14,10 @@ import { ScreenFrame } from './ScreenFrame';
 const FLOATING_BUTTON_CLEARANCE = 92;
 
 type ListLayoutProps<Item> = ScreenHeaderProps &
-  Pick<PagedListProps<Item>, 'query' | 'renderItem' | 'getKey' | 'empty' | 'header'> & {
+  Pick<
+    PagedListProps<Item>,
+    'query' | 'renderItem' | 'getKey' | 'getInstant' | 'empty' | 'header'
+  > & {
     /** From `useSearch`. It adds the search button to the header. */
     search?: SearchState;
     /** Whether a filter narrows the list, so that an empty result does not mean that it has no records. */

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { useLocalization } from '@hooks/useLocalization';
 import { RequestError } from '@services/api.errors';
 import type { ListQuery } from '@services/api.hooks';
 import { readableWidth, SCROLL_VIEW_TAB_INDEX, spacing } from '@theme/layout';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { LoadingIndicator, QueryStateView } from '../common/QueryStateView';
+import { SectionHeading } from '../common/SectionHeading';
 import { Column } from '../common/Stack';
 
 export type PagedListProps<Item> = {
@@ -13,6 +15,8 @@ export type PagedListProps<Item> = {
   renderItem(item: Item, index: number): ReactNode;
   /** Default: the item's `id`. */
   getKey?(item: Item): string;
+  /** For a list in time order: each day gets a heading. */
+  getInstant?(item: Item): string;
   empty: EmptyStateProps;
   /** Filters or a summary, which scroll with the list. */
   header?: ReactNode;
@@ -27,17 +31,33 @@ export function PagedList<Item>({
   query,
   renderItem,
   getKey = getItemId,
+  getInstant,
   empty,
   header,
   refreshControl,
   bottomPadding = spacing.screen,
 }: PagedListProps<Item>): ReactElement {
+  const { formatDay, getLocalDate } = useLocalization();
+
+  function renderDayHeading(item: Item, index: number): ReactNode {
+    if (!getInstant) return null;
+    const date = getLocalDate(getInstant(item));
+    const previousItem = query.data?.[index - 1];
+    const isFirstOfDay = !previousItem || getLocalDate(getInstant(previousItem)) !== date;
+    return isFirstOfDay && <SectionHeading title={formatDay(date)} />;
+  }
+
   return (
     <FlashList
       data={query.error instanceof RequestError ? [] : (query.data ?? [])}
       tabIndex={SCROLL_VIEW_TAB_INDEX}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={styles.item}>
+          {renderDayHeading(item, index)}
+          {renderItem(item, index)}
+        </View>
+      )}
       ListHeaderComponent={
         <Column style={[styles.header, Boolean(header || query.error) && styles.filledHeader]}>
           {header}

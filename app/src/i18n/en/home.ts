@@ -5,6 +5,7 @@ export const home = {
   news: 'News',
   greetings: { morning: 'Good morning,', afternoon: 'Good afternoon,', evening: 'Good evening,' },
   switchOrganization: 'Switch organization',
+  moreHighlights: 'Also for you',
   rightNow: 'Right now',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -7,6 +7,7 @@ export const home: typeof english = {
   news: 'Avisos',
   greetings: { morning: 'Buenos días,', afternoon: 'Buenas tardes,', evening: 'Buenas noches,' },
   switchOrganization: 'Cambiar de organización',
+  moreHighlights: 'También para ti',
   rightNow: 'Ahora mismo',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',

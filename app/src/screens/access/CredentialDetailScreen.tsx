@@ -34,7 +34,7 @@ export function CredentialDetailScreen({ route }: ScreenProps<'CredentialDetail'
         canEdit && {
           icon: 'pencil-outline',
           label: t('common.edit'),
-          onPress: () => navigate('CredentialForm', route.params),
+          onPress: () => navigate('CredentialEdit', route.params),
         },
       ]}
       query={query}

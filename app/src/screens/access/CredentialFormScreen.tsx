@@ -95,12 +95,16 @@ function CredentialForm({ credential }: { credential?: Credential }): ReactEleme
   );
 }
 
-export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): ReactElement {
+export function CredentialFormScreen(): ReactElement {
+  return <CredentialForm />;
+}
+
+export function CredentialEditScreen({ route }: ScreenProps<'CredentialEdit'>): ReactElement {
   const { t } = useLocalization();
   return (
     <RecordFormLoader
       title={t('access.editCredential')}
-      id={route.params?.credentialId}
+      id={route.params.credentialId}
       useRecord={useCredential}
     >
       {credential => <CredentialForm credential={credential} />}

@@ -2,7 +2,7 @@ import type { AppModule } from '@apptypes/appModule';
 import type { AccessParams } from './access.params';
 import { AccessPointsScreen } from './AccessPointsScreen';
 import { CredentialDetailScreen } from './CredentialDetailScreen';
-import { CredentialFormScreen } from './CredentialFormScreen';
+import { CredentialEditScreen, CredentialFormScreen } from './CredentialFormScreen';
 import { CredentialsScreen } from './CredentialsScreen';
 
 export const accessModule: AppModule<AccessParams> = {
@@ -12,7 +12,12 @@ export const accessModule: AppModule<AccessParams> = {
     Credentials: { component: CredentialsScreen, path: 'access', access: ['access:read'] },
     CredentialForm: {
       component: CredentialFormScreen,
-      path: 'access/credential-form',
+      path: 'access/credentials/new',
+      access: ['access:admin'],
+    },
+    CredentialEdit: {
+      component: CredentialEditScreen,
+      path: 'access/credentials/:credentialId/edit',
       access: ['access:admin'],
     },
     CredentialDetail: {

@@ -1,6 +1,7 @@
 export type AccessParams = {
   Credentials: undefined;
-  CredentialForm: { credentialId?: string } | undefined;
+  CredentialForm: undefined;
+  CredentialEdit: { credentialId: string };
   CredentialDetail: { credentialId: string };
   AccessPoints: undefined;
 };

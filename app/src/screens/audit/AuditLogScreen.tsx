@@ -5,7 +5,7 @@ import {
   type PermissionKey,
 } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
-import { Column, ListCard, SectionHeading } from '@components/common';
+import { ListCard } from '@components/common';
 import { DateField, FilterOptionGroup, MemberField } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
 import { FilterSheet } from '@components/modals';
@@ -43,7 +43,7 @@ function AuditEventCard({ event }: { event: AuditEvent }): ReactElement {
 }
 
 export function AuditLogScreen(): ReactElement {
-  const { t, formatDay, getLocalDate } = useLocalization();
+  const { t } = useLocalization();
   const [module, setModule] = useState<PermissionKey>();
   const filters = useFilterSheet<'actorMemberId' | 'fromDate' | 'toDate'>();
   const events = useAuditEvents({ query: { ...filters.values, module } });
@@ -51,18 +51,6 @@ export function AuditLogScreen(): ReactElement {
     { value: undefined, label: t('common.all') },
     ...AUDITED_KEYS.map(value => ({ value, label: t(`home.modules.${value}`) })),
   ];
-
-  function renderEvent(event: AuditEvent, index: number): ReactElement {
-    const date = getLocalDate(event.createdAt);
-    const previousEvent = events.data?.[index - 1];
-    const isFirstOfDay = !previousEvent || getLocalDate(previousEvent.createdAt) !== date;
-    return (
-      <Column>
-        {isFirstOfDay && <SectionHeading title={formatDay(date)} />}
-        <AuditEventCard event={event} />
-      </Column>
-    );
-  }
 
   return (
     <>
@@ -74,7 +62,8 @@ export function AuditLogScreen(): ReactElement {
         isFiltered={module !== undefined || filters.isActive}
         header={<FilterOptionGroup options={moduleOptions} value={module} onChange={setModule} />}
         empty={{ icon: 'history', message: t('audit.empty') }}
-        renderItem={renderEvent}
+        getInstant={event => event.createdAt}
+        renderItem={event => <AuditEventCard event={event} />}
       />
       {filters.isOpen && (
         <FilterSheet onClose={filters.close}>

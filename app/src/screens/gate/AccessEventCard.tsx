@@ -84,14 +84,20 @@ function AccessEventSheet({
   );
 }
 
-export function AccessEventCard({ event }: { event: AccessEvent }): ReactElement {
+export function AccessEventCard({
+  event,
+  hasDayHeading,
+}: {
+  event: AccessEvent;
+  hasDayHeading?: boolean;
+}): ReactElement {
   const localization = useLocalization();
   // The sheet keeps its own event, because a recycled list cell can receive another.
   const [openedEvent, setOpenedEvent] = useState<AccessEvent>();
   return (
     <>
       <ListCard
-        {...describeEvent(event, localization)}
+        {...describeEvent(event, localization, hasDayHeading)}
         {...(event.conflictStatus === 'open' && {
           edgeTone: 'gold',
           status: { label: localization.t('gate.flagged'), tone: 'gold' },

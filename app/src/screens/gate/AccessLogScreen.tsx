@@ -56,7 +56,8 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>): ReactEleme
           </>
         }
         empty={{ icon: 'history', message: t('gate.emptyLog') }}
-        renderItem={event => <AccessEventCard event={event} />}
+        getInstant={event => event.at}
+        renderItem={event => <AccessEventCard event={event} hasDayHeading />}
         footer={
           canExport && (
             <ActionButton

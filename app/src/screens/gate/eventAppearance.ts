@@ -10,6 +10,7 @@ export const DIRECTION_ICONS: Record<AccessDirection, IconName> = { in: 'login',
 export function describeEvent(
   event: AccessEvent | LocalEvent,
   { t, getLocalDate, formatTime, formatDateTime }: Localization,
+  hasDayHeading = false,
 ): ListRowProps {
   const { at, kind, direction, result, reason } = event;
   const holderName =
@@ -23,7 +24,7 @@ export function describeEvent(
       reason ? t(`gate.reasons.${reason}`) : t(`gate.directions.${direction}`),
       kind !== 'pass' && t(`gate.kinds.${kind}`),
       event.unitLabel,
-      getLocalDate(at) === getLocalDate() ? formatTime(at) : formatDateTime(at),
+      hasDayHeading || getLocalDate(at) === getLocalDate() ? formatTime(at) : formatDateTime(at),
     ),
     status: { label: t(`gate.results.${result}`), tone: isDenied ? 'red' : 'green' },
   };

@@ -66,8 +66,9 @@ export function HomeScreen(): ReactElement {
             ({ key, HomeTopSection }) =>
               HomeTopSection && <HomeTopSection key={key} summary={summary} />,
           )}
-        {summary && <HomeHighlights summary={summary} />}
-        <ModuleTiles summary={summary} />
+        <HomeHighlights summary={summary}>
+          <ModuleTiles summary={summary} />
+        </HomeHighlights>
         {summary && <HomeFigures summary={summary} />}
         {summary &&
           modules.map(

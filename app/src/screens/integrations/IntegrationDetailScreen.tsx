@@ -88,7 +88,7 @@ function IntegrationDetail({ integration }: { integration: Integration }): React
           canEdit && {
             icon: 'pencil-outline',
             label: t('common.edit'),
-            onPress: () => navigate('IntegrationForm', { integrationId: id }),
+            onPress: () => navigate('IntegrationEdit', { integrationId: id }),
           },
         ]}
         query={events}

@@ -87,12 +87,16 @@ function IntegrationForm({ integration }: { integration?: Integration }): ReactE
   );
 }
 
-export function IntegrationFormScreen({ route }: ScreenProps<'IntegrationForm'>): ReactElement {
+export function IntegrationFormScreen(): ReactElement {
+  return <IntegrationForm />;
+}
+
+export function IntegrationEditScreen({ route }: ScreenProps<'IntegrationEdit'>): ReactElement {
   const { t } = useLocalization();
   return (
     <RecordFormLoader
       title={t('integrations.editIntegration')}
-      id={route.params?.integrationId}
+      id={route.params.integrationId}
       useRecord={useIntegration}
     >
       {integration => <IntegrationForm integration={integration} />}

@@ -1,6 +1,6 @@
 import type { AppModule } from '@apptypes/appModule';
 import { IntegrationDetailScreen } from './IntegrationDetailScreen';
-import { IntegrationFormScreen } from './IntegrationFormScreen';
+import { IntegrationEditScreen, IntegrationFormScreen } from './IntegrationFormScreen';
 import type { IntegrationsParams } from './integrations.params';
 import { IntegrationsScreen } from './IntegrationsScreen';
 
@@ -15,7 +15,12 @@ export const integrationsModule: AppModule<IntegrationsParams> = {
     },
     IntegrationForm: {
       component: IntegrationFormScreen,
-      path: 'integrations/form',
+      path: 'integrations/new',
+      access: ['integrations:write'],
+    },
+    IntegrationEdit: {
+      component: IntegrationEditScreen,
+      path: 'integrations/:integrationId/edit',
       access: ['integrations:write'],
     },
     IntegrationDetail: {

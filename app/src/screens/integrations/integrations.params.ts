@@ -1,5 +1,6 @@
 export type IntegrationsParams = {
   Integrations: undefined;
-  IntegrationForm: { integrationId?: string } | undefined;
+  IntegrationForm: undefined;
+  IntegrationEdit: { integrationId: string };
   IntegrationDetail: { integrationId: string };
 };

@@ -43,7 +43,7 @@ export function InviteCodesScreen(): ReactElement {
             status={code ? undefined : describeMemberStatus(member, t)}
             trailing={
               code ? (
-                <AppText variant="header" selectable>
+                <AppText variant="header" numberOfLines={1} maxFontSizeMultiplier={1.2} selectable>
                   {formatCode(code)}
                 </AppText>
               ) : null

@@ -65,7 +65,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
   const updateMember = useUpdateMember();
   const { phone, isManageable } = query.data ?? {};
   const dialAction = useAction(() => phone && sharing.dialNumber(phone));
-  const openForm = (): void => navigate('EditMember', route.params);
+  const openForm = (): void => navigate('MemberEdit', route.params);
 
   function renderMainAction(member: Member): ReactNode {
     if (!member.isManageable) return null;

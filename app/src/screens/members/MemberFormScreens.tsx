@@ -120,7 +120,7 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
   );
 }
 
-function EditMemberForm({ member }: { member: Member }): ReactElement {
+function MemberEditForm({ member }: { member: Member }): ReactElement {
   const { t } = useLocalization();
   const { goBack } = useAppNavigation();
   const updateMember = useUpdateMember();
@@ -171,7 +171,7 @@ function EditMemberForm({ member }: { member: Member }): ReactElement {
   );
 }
 
-export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactElement {
+export function MemberEditScreen({ route }: ScreenProps<'MemberEdit'>): ReactElement {
   const { t } = useLocalization();
   return (
     <RecordFormLoader
@@ -179,7 +179,7 @@ export function EditMemberScreen({ route }: ScreenProps<'EditMember'>): ReactEle
       id={route.params.memberId}
       useRecord={useMember}
     >
-      {member => member && <EditMemberForm member={member} />}
+      {member => member && <MemberEditForm member={member} />}
     </RecordFormLoader>
   );
 }

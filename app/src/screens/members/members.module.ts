@@ -7,7 +7,7 @@ import { JoinCodeScreen } from './JoinCodeScreen';
 import { JoinOrganizationScreen } from './JoinOrganizationScreen';
 import { MemberApprovalsScreen } from './MemberApprovalsScreen';
 import { MemberDetailScreen } from './MemberDetailScreen';
-import { EditMemberScreen, InviteMemberScreen } from './MemberFormScreens';
+import { InviteMemberScreen, MemberEditScreen } from './MemberFormScreens';
 import type { MembersParams } from './members.params';
 import { MembersScreen } from './MembersScreen';
 
@@ -43,8 +43,8 @@ export const membersModule: AppModule<MembersParams> = {
       path: 'members/:memberId',
       access: ['members:read'],
     },
-    EditMember: {
-      component: EditMemberScreen,
+    MemberEdit: {
+      component: MemberEditScreen,
       path: 'members/:memberId/edit',
       access: ['members:write'],
     },

@@ -5,7 +5,7 @@ export type MembersParams = {
   MemberDetail: { memberId: string };
   /** `unitId` preselects a unit. */
   InviteMember: { unitId?: string } | undefined;
-  EditMember: { memberId: string };
+  MemberEdit: { memberId: string };
   MemberApprovals: undefined;
   MemberImport: undefined;
   InviteCodes: undefined;

@@ -1,6 +1,6 @@
 import type { Notification } from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
-import { AppText, Column, ListCard, Row, StatusPill } from '@components/common';
+import { ListCard } from '@components/common';
 import { FilterOptionGroup } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
 import { useAction } from '@hooks/useAction';
@@ -14,7 +14,7 @@ import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { useNotificationRow } from './useNotificationRow';
 
 function NotificationCard({ notification }: { notification: Notification }): ReactElement {
-  const { t, formatDateTime } = useLocalization();
+  const { t, formatTime } = useLocalization();
   const { notifications } = useRuntime();
   const { memberships } = useAccount();
   const row = useNotificationRow(notification);
@@ -23,24 +23,19 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
     ({ organizationId }) => organizationId === notification.organizationId,
   );
 
+  const details = joinDetails(
+    formatTime(notification.createdAt),
+    memberships.length > 1 && membership?.organization.name,
+  );
+
   return (
     <ListCard
       {...row}
       edgeTone={isUnread ? row.tone : undefined}
       onPress={() => notifications.openNotification(notification)}
-    >
-      <Row>
-        <Column fill>
-          <AppText variant="strongCaption" tone="secondary">
-            {joinDetails(
-              formatDateTime(notification.createdAt),
-              memberships.length > 1 && membership?.organization.name,
-            )}
-          </AppText>
-        </Column>
-        {isUnread && <StatusPill label={t('notifications.new')} tone="gold" />}
-      </Row>
-    </ListCard>
+      footnote={details}
+      status={isUnread ? { label: t('notifications.new'), tone: 'gold' } : undefined}
+    />
   );
 }
 
@@ -79,6 +74,7 @@ export function NotificationsScreen(): ReactElement {
         </>
       }
       empty={{ icon: 'bell-check-outline', message: t('notifications.empty') }}
+      getInstant={notification => notification.createdAt}
       renderItem={notification => <NotificationCard notification={notification} />}
     />
   );

@@ -76,12 +76,16 @@ function LocationForm({ location }: { location?: LocationRecord }): ReactElement
   );
 }
 
-export function LocationFormScreen({ route }: ScreenProps<'LocationForm'>): ReactElement {
+export function LocationFormScreen(): ReactElement {
+  return <LocationForm />;
+}
+
+export function LocationEditScreen({ route }: ScreenProps<'LocationEdit'>): ReactElement {
   const { t } = useLocalization();
   return (
     <RecordFormLoader
       title={t('organization.locations.edit')}
-      id={route.params?.locationId}
+      id={route.params.locationId}
       useRecord={useLocation}
     >
       {location => <LocationForm location={location} />}

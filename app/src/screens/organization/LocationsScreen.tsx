@@ -51,7 +51,7 @@ export function LocationsScreen(): ReactElement {
           title={location.name}
           subtitle={joinDetails(formatCoordinateText(location), formatDistance(location.radiusM))}
           onPress={
-            canEdit ? () => navigate('LocationForm', { locationId: location.id }) : undefined
+            canEdit ? () => navigate('LocationEdit', { locationId: location.id }) : undefined
           }
         />
       )}

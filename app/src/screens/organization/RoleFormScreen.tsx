@@ -103,7 +103,11 @@ function RoleForm({ role }: { role?: Role }): ReactElement {
   );
 }
 
-export function RoleFormScreen({ route }: ScreenProps<'RoleForm'>): ReactElement {
+export function RoleFormScreen(): ReactElement {
+  return <RoleForm />;
+}
+
+export function RoleEditScreen({ route }: ScreenProps<'RoleEdit'>): ReactElement {
   const { t, formatRoleName } = useLocalization();
   const canGrant = useGrantCheck();
 
@@ -127,7 +131,7 @@ export function RoleFormScreen({ route }: ScreenProps<'RoleForm'>): ReactElement
   return (
     <RecordFormLoader
       title={t('organization.roles.title')}
-      id={route.params?.roleId}
+      id={route.params.roleId}
       useRecord={useRole}
     >
       {renderRole}

@@ -36,7 +36,7 @@ export function RolesScreen(): ReactElement {
             t('organization.memberCount', { count: role.memberCount }),
             t(role.key ? 'organization.roles.builtIn' : 'organization.roles.custom'),
           )}
-          onPress={() => navigate('RoleForm', { roleId: role.id })}
+          onPress={() => navigate('RoleEdit', { roleId: role.id })}
         />
       )}
     />

@@ -1,11 +1,11 @@
 import type { AppModule } from '@apptypes/appModule';
 import { CreateOrganizationScreen } from './CreateOrganizationScreen';
-import { LocationFormScreen } from './LocationFormScreen';
+import { LocationEditScreen, LocationFormScreen } from './LocationFormScreen';
 import { LocationsScreen } from './LocationsScreen';
 import type { OrganizationParams } from './organization.params';
 import { OrganizationFormScreen } from './OrganizationFormScreen';
 import { OrganizationSettingsScreen } from './OrganizationSettingsScreen';
-import { RoleFormScreen } from './RoleFormScreen';
+import { RoleEditScreen, RoleFormScreen } from './RoleFormScreen';
 import { RolesScreen } from './RolesScreen';
 import { SetupChecklist } from './SetupChecklist';
 import { UnitDetailScreen } from './UnitDetailScreen';
@@ -39,13 +39,23 @@ export const organizationModule: AppModule<OrganizationParams> = {
     Locations: { component: LocationsScreen, path: 'locations', access: ['organization:read'] },
     LocationForm: {
       component: LocationFormScreen,
-      path: 'locations/edit/:locationId?',
+      path: 'locations/new',
+      access: ['organization:write'],
+    },
+    LocationEdit: {
+      component: LocationEditScreen,
+      path: 'locations/:locationId/edit',
       access: ['organization:write'],
     },
     Roles: { component: RolesScreen, path: 'roles', access: ['organization:admin'] },
     RoleForm: {
       component: RoleFormScreen,
-      path: 'roles/edit/:roleId?',
+      path: 'roles/new',
+      access: ['organization:admin'],
+    },
+    RoleEdit: {
+      component: RoleEditScreen,
+      path: 'roles/:roleId/edit',
       access: ['organization:admin'],
     },
   },

@@ -5,7 +5,9 @@ export type OrganizationParams = {
   Units: undefined;
   UnitDetail: { unitId: string };
   Locations: undefined;
-  LocationForm: { locationId?: string } | undefined;
+  LocationForm: undefined;
+  LocationEdit: { locationId: string };
   Roles: undefined;
-  RoleForm: { roleId?: string } | undefined;
+  RoleForm: undefined;
+  RoleEdit: { roleId: string };
 };

@@ -22,6 +22,7 @@ export function SosAlertCard({ alert }: { alert: SosAlert }): ReactElement {
       <Touchable onPress={() => navigate('SosAlertDetail', { sosAlertId: alert.id })}>
         <ListRow
           {...appearance}
+          isProminent
           title={describeSender(alert, t)}
           subtitle={joinDetails(
             alert.openedAt === alert.createdAt

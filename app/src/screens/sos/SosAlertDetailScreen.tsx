@@ -79,9 +79,7 @@ export function SosAlertDetailScreen({ route }: ScreenProps<'SosAlertDetail'>): 
             status={describeSosStatus(alert, t)}
           />
           {!isOwnAlert && <SosAlertNotices alert={alert} />}
-          <Card>
-            <SosAlertMap alert={alert} height={200} />
-          </Card>
+          <SosAlertMap alert={alert} height={200} />
           <Card>
             <SosTimeline alert={alert} />
           </Card>

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@apptypes/navigation';
 import { Card } from '@components/common';
 import { ChoiceField, DateTimeField, SwitchField, TextField } from '@components/inputs';
 import { AccessScheduleField } from '@components/inputs/AccessScheduleField';
+import { OwnUnitField } from '@components/inputs/OwnUnitField';
 import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
@@ -84,13 +85,7 @@ function PassForm({ source }: { source?: Pass }): ReactElement {
         }))}
         {...bindField('type')}
       />
-      {units.length > 1 && (
-        <ChoiceField
-          label={t('common.unit')}
-          options={units.map(({ unitId, label }) => ({ value: unitId, label }))}
-          {...bindField('unitId')}
-        />
-      )}
+      <OwnUnitField {...bindField('unitId')} />
       <DateTimeField label={t('visitors.validFrom')} {...bindField('validFrom')} />
       <DurationField
         label={t('visitors.duration')}
