@@ -61,8 +61,8 @@ test('an administrator registers a reader, copies its key, sees its events and r
   expect(await sendWithFirstKey()).toBe(200);
   await expect(findText(page, 'Card · Not found')).toBeVisible();
 
-  await pressButton(page, 'Rotate key');
-  await pressButton(page, 'Rotate key');
+  await pressButton(page, 'Replace key');
+  await pressButton(page, 'Replace key');
   const sendWithSecondKey = await copyKey();
   expect([await sendWithFirstKey(), await sendWithSecondKey()]).toEqual([401, 200]);
 

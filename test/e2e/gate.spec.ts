@@ -154,7 +154,7 @@ test('a denylisted name warns the guard, and the denial is exported from the log
 }) => {
   const { gate, code, page } = await openGate(server, openApp);
   const adminPage = await openApp(gate.admin, { path: '/gate/denylist' });
-  await pressButton(adminPage, 'Add to denylist');
+  await pressButton(adminPage, 'Add to blocked list');
   await fillFields(adminPage, {
     'Full name': 'marta gomez',
     'Note for the guard': 'Call the office',

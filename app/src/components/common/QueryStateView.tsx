@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useLocalization } from '@hooks/useLocalization';
 import { RequestError } from '@services/api.errors';
 import type { QueryState } from '@services/api.hooks';
+import { useAppSelector } from '@store/useAppSelector';
 import { useTheme } from '@theme/useTheme';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -28,6 +29,8 @@ export function QueryStateView<Data>({
 }: QueryStateViewProps<Data>): ReactElement {
   const { t, describeError } = useLocalization();
   const retryAction = { label: t('common.retry'), onPress: () => void refetch() };
+  // Offline, the screen's banner is the warning.
+  const isOnline = useAppSelector(state => state.connection.isOnline);
   const isRefused = error instanceof RequestError;
 
   if (error && (data === undefined || isRefused)) {
@@ -43,7 +46,7 @@ export function QueryStateView<Data>({
   if (data === undefined) return <LoadingIndicator />;
   return (
     <>
-      {error ? (
+      {error && isOnline ? (
         <Notice
           tone="gold"
           message={t('common.staleData', { reason: describeError(error) })}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { RequestError } from '@services/api.errors';
 import type { QueryState } from '@services/api.hooks';
 import { QueryStateView } from '../common/QueryStateView';
 import type { ScreenHeaderProps } from '../headers/ScreenHeader';
@@ -13,15 +14,19 @@ type DetailLayoutProps<Data> = ScreenHeaderProps & {
 /** A screen that shows the result of one query. */
 export function DetailLayout<Data>({
   query,
+  headerActions,
   renderFooter,
   children,
   ...header
 }: DetailLayoutProps<Data>): ReactElement {
+  // After a refusal the query still holds its last result, which must offer no actions.
+  const data = query.error instanceof RequestError ? undefined : query.data;
   return (
     <ScreenLayout
       {...header}
       refetch={query.refetch}
-      footer={query.data !== undefined && renderFooter?.(query.data)}
+      headerActions={data === undefined ? undefined : headerActions}
+      footer={data !== undefined && renderFooter?.(data)}
     >
       <QueryStateView query={query}>{children}</QueryStateView>
     </ScreenLayout>

@@ -67,7 +67,7 @@ export const gate = {
   reasons: {
     not_found: 'Not found',
     revoked: 'Revoked',
-    denylisted: 'On the denylist',
+    denylisted: 'On the blocked list',
     member_inactive: 'Member not active',
     already_used: 'Already used',
     expired: 'Expired',
@@ -79,7 +79,7 @@ export const gate = {
   explanations: {
     not_found: 'No pass has this code. Check it and try again.',
     revoked: 'This pass was cancelled.',
-    denylisted: 'This name or plate is on the denylist.',
+    denylisted: 'This name or plate is on the blocked list.',
     member_inactive: 'The host can no longer invite visitors.',
     already_used: 'Its one entry was already used: {{time}}',
     expired: 'It ended: {{time}}',
@@ -108,15 +108,16 @@ export const gate = {
     flagged: 'Flagged',
   },
   denylist: {
-    title: 'Denylist',
-    empty: 'Nobody is on the denylist. Guards are warned about the names and plates listed here.',
-    add: 'Add to denylist',
+    title: 'Blocked list',
+    empty:
+      'Nobody is on the blocked list. Guards are warned about the names and plates listed here.',
+    add: 'Add to blocked list',
     fullName: 'Full name',
     matchHint: 'Capitals and accents make no difference.',
     note: 'Note for the guard',
-    removeTitle: 'Remove from the denylist?',
+    removeTitle: 'Remove from the blocked list?',
     removeMessage: 'Guards will no longer be warned about {{value}}.',
-    removed: 'Removed from the denylist',
+    removed: 'Removed from the blocked list',
     kinds: { name: 'Person', plate: 'Vehicle' },
   },
   scanner: {
@@ -134,8 +135,8 @@ export const gate = {
     dismissMessage: 'It will be deleted from this device and will not reach the log.',
   },
   errors: {
-    denylist_entry_exists: 'This is already on the denylist.',
-    denylist_note_required: 'This visitor is on the denylist. Give a reason to let them in.',
+    denylist_entry_exists: 'This is already on the blocked list.',
+    denylist_note_required: 'This visitor is on the blocked list. Give a reason to let them in.',
     access_request_pending: 'The host still has time to answer.',
     access_request_declined: 'The host declined this visitor.',
     unit_has_no_host: 'Nobody there can answer in the app.',
@@ -150,8 +151,8 @@ export const gate = {
     },
   },
   audit: {
-    denylist_entry_added: 'Added an entry to the denylist',
-    denylist_entry_removed: 'Removed an entry from the denylist',
+    denylist_entry_added: 'Added an entry to the blocked list',
+    denylist_entry_removed: 'Removed an entry from the blocked list',
     conflict_reviewed: 'Reviewed a flagged gate entry',
   },
 };

@@ -15,7 +15,7 @@ export const integrations = {
   lastSeen: 'Last seen',
   never: 'Never',
   registeredAt: 'Registered',
-  rotate: 'Rotate key',
+  rotate: 'Replace key',
   rotateTitle: 'Replace the key?',
   rotateMessage: '{{name}} stops working until it is given the new key.',
   revoke: 'Revoke key',
@@ -39,7 +39,7 @@ export const integrations = {
   audit: {
     registered: 'Registered the integration {{name}}',
     updated: 'Changed the integration {{name}}',
-    key_rotated: 'Rotated the key of {{name}}',
+    key_rotated: 'Replaced the key of {{name}}',
     revoked: 'Revoked the key of {{name}}',
   },
 };

@@ -56,6 +56,8 @@ export const members = {
     sent: 'Invitation sent',
     create: 'Create invite code',
     created: 'Invite code created',
+    another: 'Invite another person',
+    roleHint: 'An accountant or a vendor contact needs a role of their own.',
     resend: 'Resend invitation',
     validUntil: 'Code valid until',
     expiredAt: 'Code expired',

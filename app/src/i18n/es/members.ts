@@ -58,6 +58,8 @@ export const members: typeof english = {
     sent: 'Invitación enviada',
     create: 'Crear código de invitación',
     created: 'Código de invitación creado',
+    another: 'Invitar a otra persona',
+    roleHint: 'Un contador o un proveedor necesita su propio rol.',
     resend: 'Reenviar invitación',
     validUntil: 'El código vence',
     expiredAt: 'El código venció',

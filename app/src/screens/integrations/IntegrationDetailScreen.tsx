@@ -1,4 +1,9 @@
-import { generateApiKey, type Integration, type IntegrationEvent } from '@gatefold/contract';
+import {
+  generateApiKey,
+  isPermissionGranted,
+  type Integration,
+  type IntegrationEvent,
+} from '@gatefold/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { ActionButton } from '@components/buttons';
@@ -14,7 +19,7 @@ import { ListLayout, LoadedScreen } from '@components/layouts';
 import { BottomSheet } from '@components/modals';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
-import { usePermission } from '@hooks/useMembership';
+import { getMemberAccess, useMembership, usePermission } from '@hooks/useMembership';
 import {
   useIntegration,
   useIntegrationEvents,
@@ -26,9 +31,15 @@ import { ApiKeySheet } from './ApiKeySheet';
 import { describeIntegrationStatus, describeIntegrationType } from './integrationAppearance';
 import { IntegrationEventCard } from './IntegrationEventCard';
 
-function KeyActions({ integration: { id, name } }: { integration: Integration }): ReactElement {
+function KeyActions({
+  integration: { id, name, accessPointId },
+}: {
+  integration: Integration;
+}): ReactElement {
   const { t } = useLocalization();
   const { randomSource } = useRuntime().device;
+  const { permissions } = getMemberAccess(useMembership());
+  const canRotate = !accessPointId || isPermissionGranted(permissions, 'access:admin');
   const rotateKey = useRotateIntegrationKey();
   const updateIntegration = useUpdateIntegration();
   const [newApiKey, setNewApiKey] = useState<string>();
@@ -44,16 +55,18 @@ function KeyActions({ integration: { id, name } }: { integration: Integration })
   return (
     <>
       <EqualColumns>
-        <ActionButton
-          variant="outline"
-          isCompact
-          label={t('integrations.rotate')}
-          confirmation={{
-            title: t('integrations.rotateTitle'),
-            message: t('integrations.rotateMessage', { name }),
-          }}
-          onPress={handleRotation}
-        />
+        {canRotate && (
+          <ActionButton
+            variant="outline"
+            isCompact
+            label={t('integrations.rotate')}
+            confirmation={{
+              title: t('integrations.rotateTitle'),
+              message: t('integrations.rotateMessage', { name }),
+            }}
+            onPress={handleRotation}
+          />
+        )}
         <ActionButton
           variant="redText"
           label={t('integrations.revoke')}

@@ -1,6 +1,6 @@
 import type { Member } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { ActionButton, type ButtonProps } from '@components/buttons';
+import { ActionButton, Button, type ButtonProps } from '@components/buttons';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
@@ -48,7 +48,7 @@ export function InvitationActions({
 
 export function MemberStatusActions({ member }: { member: Member }): ReactElement {
   const { t } = useLocalization();
-  const { goBack } = useAppNavigation();
+  const { goBack, replace } = useAppNavigation();
   // A member leaves through Profile.
   const isSelf = useMembership().id === member.id;
   const canDeactivate = usePermission('members:admin') && !isSelf;
@@ -62,7 +62,15 @@ export function MemberStatusActions({ member }: { member: Member }): ReactElemen
   return (
     <>
       {member.status === 'invited' && !isInvitationExpired(member) && (
-        <RenewInvitationButton member={member} variant="outline" />
+        <>
+          <Button
+            variant="navy"
+            icon="account-plus-outline"
+            label={t('members.invitation.another')}
+            onPress={() => replace('InviteMember')}
+          />
+          <RenewInvitationButton member={member} variant="outline" />
+        </>
       )}
       {canDeactivate && member.status === 'active' && (
         <ActionButton

@@ -11,6 +11,7 @@ import { SelectField, TextField } from '@components/inputs';
 import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
+import { usePermission } from '@hooks/useMembership';
 import { useSchemaForm, type SchemaForm } from '@hooks/useSchemaForm';
 import { useInviteMember, useMember, useUpdateMember } from '@services/members.service';
 import { showToast } from '@utils/showToast';
@@ -52,6 +53,8 @@ function ContactFields({ form }: MemberFieldsProps): ReactElement {
 
 function AccessFields({ form }: MemberFieldsProps): ReactElement {
   const { t } = useLocalization();
+  const { navigate } = useAppNavigation();
+  const canCreateRole = usePermission('organization:admin');
   const roleOptions = useRoleOptions().filter(option => option.isGrantable);
   const getDefaultRelation = (roleId: string): UnitRelation =>
     roleOptions.find(option => option.value === roleId)?.key === 'owner' ? 'owner' : 'tenant';
@@ -77,6 +80,12 @@ function AccessFields({ form }: MemberFieldsProps): ReactElement {
         {...form.bindField('roleId')}
         onChange={selectRole}
       />
+      {canCreateRole && !form.values.roleId && roleOptions.every(option => option.key) && (
+        <Notice
+          message={t('members.invitation.roleHint')}
+          action={{ label: t('organization.roles.new'), onPress: () => navigate('RoleForm') }}
+        />
+      )}
       <UnitAssignmentsField
         defaultRelation={getDefaultRelation(form.values.roleId)}
         {...form.bindField('units')}
