@@ -164,3 +164,21 @@ test('renames an access point, and deletes only an unused one', async () => {
   );
   expect((await admin.call('listAccessPoints')).items).toMatchObject([{ name: 'Lobby door' }]);
 });
+
+test('issues a card to an invited member, and denies it until their approval', async () => {
+  const { id } = await gate.admin.call('inviteMember', {
+    body: { roleId: gate.organization.roleIds.employee },
+  });
+  expect((await sendCredential({ memberId: id, value: '77' })).status).toBe(201);
+  expect(await findCardReason('77')).toBe('member_inactive');
+  await gate.admin.call('removeMember', { params: { id } });
+  expect(await findCardReason('77')).toBe('revoked');
+  expectError(await sendCredential({ memberId: id, value: '78' }), 404, 'not_found');
+});
+
+test('finds a card by the zero-padded number that is printed on it', async () => {
+  const { id } = await createCredential({ value: '1392146' });
+  expect(
+    (await gate.admin.call('listCredentials', { query: { search: '0001392146' } })).items,
+  ).toMatchObject([{ id }]);
+});

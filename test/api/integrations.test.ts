@@ -143,3 +143,27 @@ test('hides an integration and its access point from another organization', asyn
     'not_found',
   );
 });
+
+test('decides again when an Idempotency-Key is reused for another value', async () => {
+  const { code } = await gate.createPass();
+  const requestResult = async value =>
+    (
+      await reader.send('decideAccess', {
+        body: { kind: 'pass', value, direction: 'in' },
+        headers: { 'idempotency-key': '1' },
+      })
+    ).body.result;
+  expect(await requestResult(code)).toBe('allowed');
+  expect(await requestResult('ZZZZZZZZ')).toBe('denied');
+  expect(await requestResult(code)).toBe('allowed');
+});
+
+test('requires access:admin to rotate a key that can read card numbers', async () => {
+  const manager = await createTestMember(gate.organization, {
+    permissions: { integrations: 'admin' },
+  });
+  const sendRotation = ({ id }) =>
+    manager.send('rotateIntegrationKey', { params: { id }, body: {} });
+  expectError(await sendRotation(reader), 403, 'permission_denied');
+  expect((await sendRotation((await sendIntegration({})).body)).status).toBe(200);
+});

@@ -56,3 +56,10 @@ test('filters members by unit or permission and returns no contact details', asy
     },
   ]);
 });
+
+test('lists every unit for a guard, with the names of occupants only', async () => {
+  const listUnits = async search => (await guard.call('listUnits', { query: { search } })).items;
+  expect(await listUnits()).toHaveLength(4);
+  expect(await listUnits('A-3')).toMatchObject([{ firstMemberName: 'Eva Marín', memberCount: 1 }]);
+  expect(await listUnits('Ana Ruiz')).toEqual([]);
+});

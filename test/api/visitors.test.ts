@@ -160,3 +160,12 @@ describe("the visitor's page", () => {
     expect((await fetch(url)).status).toBe(404);
   });
 });
+
+test('finds a pass and a denylist entry by a plate with other separators', async () => {
+  await gate.createPass({ plate: 'ABC 123' });
+  await gate.addDenylistEntry('plate', 'ABC 123');
+  for (const routeName of ['listPasses', 'listDenylistEntries'])
+    expect((await gate.admin.call(routeName, { query: { search: 'abc-123' } })).items).toHaveLength(
+      1,
+    );
+});

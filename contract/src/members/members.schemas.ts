@@ -72,6 +72,8 @@ export const approveMembersSchema = z.object({
 export const unitSaleSchema = z.object({ unitId: idSchema, buyerMemberId: idSchema.nullish() });
 
 export const joinOrganizationSchema = z.object({
+  /** Identifies the request. An invited member keeps the id of the invitation. */
+  ...clientIdShape,
   /** A personal invite code, or the organization's join code. */
   inviteCode: createTextSchema(32).overwrite(normalizeCode),
   note: allowBlank(createTextSchema(200)),

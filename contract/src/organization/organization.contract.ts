@@ -137,7 +137,7 @@ export const organizationContract = defineContract({
       method: 'GET',
       path: '/units',
       summary:
-        "List units in natural order: all with organization:read, otherwise the caller's own",
+        "List units in natural order: all for a role that looks up units, otherwise the caller's own",
       auth: 'member',
       permissions: [],
       query: archivableQuerySchema,

@@ -36,13 +36,22 @@ export const PROPOSED_MODULES: Record<OrganizationType, ModuleKey[]> = {
   facility: ['visitors', 'access', 'maintenance', 'vendors', 'rounds', 'incidents', 'attendance'],
 };
 
-function isTimeZone(timeZone: string): boolean {
+/** Empty for a name that the engine does not know. */
+function resolveTimeZone(timeZone: string): string {
   try {
-    // Engines also accept fixed offsets such as "+01:00", which are not IANA names.
-    return /^[A-Z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return '';
   }
+}
+
+/** Engines also accept fixed offsets such as "+01:00", which are not IANA names. */
+const isTimeZone = (timeZone: string): boolean => /^[A-Z]/.test(resolveTimeZone(timeZone));
+
+/** Keeps an alias, because engines resolve some current names to obsolete ones. */
+function restoreTimeZoneCase(timeZone: string): string {
+  const resolvedName = resolveTimeZone(timeZone);
+  return resolvedName.toLowerCase() === timeZone.toLowerCase() ? resolvedName : timeZone;
 }
 
 export const organizationSettingsSchema = z.object({
@@ -56,6 +65,7 @@ export const organizationSettingsSchema = z.object({
     .string()
     .trim()
     .max(64)
+    .overwrite(restoreTimeZoneCase)
     .refine(isTimeZone, createIssue('invalid_time_zone', 'must be an IANA time zone name')),
   currency: z
     .string()

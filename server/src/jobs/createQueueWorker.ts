@@ -12,6 +12,7 @@ const CONCURRENCY_LIMITS: Record<JobQueue, number> = {
   sms: 8,
   push: 8,
   mail: 4,
+  bulkMail: 2,
   default: 4,
 };
 

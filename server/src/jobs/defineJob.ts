@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import type { ServerContext } from '../context';
 
 /** Queues run side by side, so slow mail or bulk work never delays `urgent` (SOS) or `sms` jobs. */
-export const JOB_QUEUES = ['urgent', 'sms', 'push', 'mail', 'default'] as const;
+export const JOB_QUEUES = ['urgent', 'sms', 'push', 'mail', 'bulkMail', 'default'] as const;
 export type JobQueue = (typeof JOB_QUEUES)[number];
 
 /** A job runs at least once, so `run` must be safe to repeat. It throws to be retried. */

@@ -10,6 +10,7 @@ const RETRY_POLICIES: Record<JobQueue, { maximumDelayMs: number; attemptLimit: n
   sms: { maximumDelayMs: 10 * SECOND_MS, attemptLimit: 8640 },
   push: { maximumDelayMs: MINUTE_MS, attemptLimit: 1440 },
   mail: { maximumDelayMs: 5 * MINUTE_MS, attemptLimit: 300 },
+  bulkMail: { maximumDelayMs: 5 * MINUTE_MS, attemptLimit: 300 },
   default: { maximumDelayMs: 5 * MINUTE_MS, attemptLimit: 300 },
 };
 

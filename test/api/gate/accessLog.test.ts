@@ -98,6 +98,48 @@ test('limits a snapshot to 36 hours, and to later changes with changedSince', as
   expect(await listChanges()).toMatchObject([{ isMemberActive: false }, { isMemberActive: false }]);
 });
 
+test('reports the passes of a reactivated host as changed', async () => {
+  const gate = await createGateFixture(server);
+  await gate.createPass();
+  await gate.updateResident({ status: 'suspended' });
+  server.clock.advanceTime(5 * MINUTE_MS);
+  const query = { changedSince: server.clock.getInstant() };
+  await gate.updateResident({ status: 'active' });
+  expect((await gate.guard.call('getGateSnapshot', { query })).passes).toMatchObject([
+    { isMemberActive: true },
+  ]);
+});
+
+test('flags an offline entry whose pass was revoked before the upload, and shows the visitor on site', async () => {
+  const gate = await createGateFixture(server);
+  const { id, code } = await gate.createPass();
+  const offline = { at: server.clock.getInstant(), guardMemberId: gate.guard.memberId };
+  server.clock.advanceTime(MINUTE_MS);
+  await gate.revokePass({ id });
+
+  expect(await gate.logEvent({ code, offline })).toMatchObject({
+    at: offline.at,
+    result: 'allowed',
+    conflictReason: 'revoked',
+  });
+  expect(await gate.resident.call('getPass', { params: { id } })).toMatchObject({
+    status: 'revoked',
+    isOnSite: true,
+    lastEntryAt: offline.at,
+  });
+  expect(await gate.listPushes(gate.resident, 'visitors.arrived')).toHaveLength(1);
+  expect(await gate.listPushes(gate.admin, 'gate.conflict_detected')).toHaveLength(1);
+});
+
+test('keeps the name that a guard typed for a code that the gate could not verify', async () => {
+  const gate = await createGateFixture(server);
+  const { id, code } = await gate.createPass();
+  const offline = { at: server.clock.getInstant(), guardMemberId: gate.guard.memberId };
+  expect(
+    await gate.logEvent({ code, offline, visitorName: 'Luis Vega', note: 'Showed an ID' }),
+  ).toMatchObject({ passId: id, visitorName: 'Luis Vega' });
+});
+
 test("keeps an erased member's events without their name or plate", async () => {
   const gate = await createGateFixture(server);
   const { memberId } = gate.resident;

@@ -150,3 +150,21 @@ test("the only member can be deleted, which ends the organization's codes and re
   expect((await user.call('getProfile')).memberships).toEqual([]);
   expectError(await sendJoinRequest(server, code), 404, 'invite_code_invalid');
 });
+
+test('it leaves an invitation of an organization that the user never joined usable', async () => {
+  const resident = await createResident();
+  const other = await createTestOrganization(server);
+  const details = { fullName: 'Eva Marín', phone: '5512345678' };
+  const { id, inviteCode } = await inviteResident(other, {
+    ...details,
+    email: resident.user.email,
+  });
+
+  await eraseMember(organization, resident);
+  await expectAccountErased(resident);
+  expect(await other.admin.call('getMember', { params: { id } })).toMatchObject({
+    ...details,
+    inviteCode,
+    email: null,
+  });
+});

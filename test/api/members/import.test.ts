@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   createTestMember,
   createTestUnit,
@@ -205,4 +205,30 @@ test('a resident who also owns a unit gets the owner role, if the caller may gra
   ]);
   await sendImport(lines);
   expect((await readState()).invitations).toMatchObject([{ role: { key: 'owner' } }]);
+});
+
+test('matches a unit whatever separates its letters from its number', async () => {
+  for (const label of ['A-3', '1-11', 'B1', 'B-1']) await createTestUnit(organization, label);
+  const { body } = await sendImport(['a3', 'A 3', 'A - 3', '1 11', '11-1', '111', 'b-1', 'b1'], {
+    dryRun: true,
+  });
+  expect(body.rows.map(row => row.unitLabel).join()).toBe('A-3,A-3,A-3,1-11,11-1,111,B-1,B1');
+});
+
+test('sends a password reset while the mail of an import is blocked', async () => {
+  const { admin } = organization;
+  const sendMail = server.mailer.sendMail.bind(server.mailer);
+  let releaseInvitations;
+  const release = new Promise(resolve => (releaseInvitations = resolve));
+  const spy = vi
+    .spyOn(server.mailer, 'sendMail')
+    .mockImplementation(mail => (mail.to === admin.user.email ? sendMail(mail) : release));
+  onTestFinished(() => {
+    releaseInvitations();
+    spy.mockRestore();
+  });
+
+  await sendImport(Array.from({ length: 20 }, (_, index) => `,,person${index}@example.com`));
+  await admin.call('requestPasswordReset', { body: { email: admin.user.email } });
+  await expect.poll(() => server.mailer.listMails(admin.user.email)).toHaveLength(1);
 });

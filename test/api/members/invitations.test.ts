@@ -285,3 +285,10 @@ describe('approval of many', () => {
     expect((await writer.call('getMemberCounts')).pending).toBe(2);
   });
 });
+
+test('finds a member by a phone number with separators', async () => {
+  const { id } = await inviteResident(organization, { phone: '+52 55 1234 5678' });
+  expect(await listMembers(organization.admin, { search: '(55) 1234-5678' })).toMatchObject([
+    { id },
+  ]);
+});

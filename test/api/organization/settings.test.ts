@@ -109,3 +109,8 @@ test('the set-up checklist can be dismissed', async () => {
   await admin.call('dismissSetupChecklist');
   expect(await listPendingSteps(admin)).toBeUndefined();
 });
+
+test('stores a time zone in its canonical letter case', async () => {
+  const { admin } = await createTestOrganization(server, { timeZone: 'america/tijuana' });
+  expect((await admin.call('getOrganization')).timeZone).toBe('America/Tijuana');
+});

@@ -196,3 +196,30 @@ test.each([
     triggeredAt: server.clock.getInstant(),
   });
 });
+
+test('triggers within a minute leave the alert with the responder who acknowledged it', async () => {
+  const { guard, raiseAlert, listSmsTexts } = await createSosScenario(server);
+  await sendAlertStatus(guard, await raiseAlert(), 'acknowledged');
+  server.clock.advanceTime(30 * SECOND_MS);
+  expect(await raiseAlert()).toMatchObject({ status: 'acknowledged', responderId: guard.memberId });
+  expect(await listSmsTexts()).toHaveLength(1);
+});
+
+test('a new trigger reopens an acknowledged alert that was delivered late, and a queued one does not', async () => {
+  const { guard, raiseAlert, listSmsTexts } = await createSosScenario(server);
+  const raiseAlertAt = offsetMs => raiseAlert({ triggeredAt: server.clock.getInstant(offsetMs) });
+  await sendAlertStatus(guard, await raiseAlertAt(-10 * MINUTE_MS), 'acknowledged');
+  server.clock.advanceTime(30 * SECOND_MS);
+  expect((await raiseAlertAt(-5 * MINUTE_MS)).status).toBe('acknowledged');
+  expect((await raiseAlertAt(0)).status).toBe('open');
+  expect(await listSmsTexts()).toHaveLength(2);
+});
+
+test('a cancelled trigger that arrives late does not cancel a newer alert', async () => {
+  const { resident, raiseAlert, listAlerts } = await createSosScenario(server);
+  const trigger = { id: randomUUID() };
+  await sendAlertStatus(resident, trigger, 'cancelled');
+  const { id } = await raiseAlert();
+  expect(await raiseAlert(trigger)).toMatchObject({ ...trigger, status: 'cancelled' });
+  expect(await listAlerts({ status: 'open' })).toMatchObject([{ id }]);
+});

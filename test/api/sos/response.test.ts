@@ -113,3 +113,18 @@ test('only sos:admin and the sender read an alert that closed more than seven da
   for (const caller of [organization.admin, resident])
     expect((await caller.call('listSosAlerts')).items).toHaveLength(1);
 });
+
+test('reopens the alert when its responder gets a role without sos:write', async () => {
+  const { organization, resident, guard, raiseAlert } = await createSosScenario(server);
+  const { id } = await raiseAlert();
+  await sendAlertStatus(guard, { id }, 'en_route');
+  async function assignRole(roleKey) {
+    await organization.admin.call('updateMember', {
+      params: { id: guard.memberId },
+      body: { roleId: organization.roleIds[roleKey] },
+    });
+    return resident.call('getSosAlert', { params: { id } });
+  }
+  expect((await assignRole('supervisor')).status).toBe('en_route');
+  expect(await assignRole('resident')).toMatchObject({ status: 'open', responderId: null });
+});

@@ -19,6 +19,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
       invite_expires_at: allowNull(column.instant),
       inviter_member_id: allowNull(column.id),
       import_key: allowNull(column.binaryText(64)),
+      join_request_id: allowNull(column.id),
       join_note: allowNull(column.text(200)),
       sort_name: allowNull({
         type: "varchar(254) generated always as (coalesce(full_name, email, '')) stored",

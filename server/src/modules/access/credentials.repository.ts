@@ -1,5 +1,6 @@
 import {
   hasPermission,
+  normalizeCredentialValue,
   type CredentialKind,
   type CredentialRecord,
   type Page,
@@ -68,8 +69,12 @@ export async function listCredentials(
   let query = selectReadableCredentials(context);
   if (status) query = query.where('credentials.status', '=', status);
   if (search)
-    query = query.where(({ or }) =>
-      or([containsText(['fullName', 'label'], search), containsUnitLabel('value', search)]),
+    query = query.where(({ eb, or }) =>
+      or([
+        containsText(['fullName', 'label'], search),
+        containsUnitLabel('value', search),
+        eb('matchKey', '=', normalizeCredentialValue('card', search)),
+      ]),
     );
   const page = await paginate(query, filter, 'desc', {
     'credentials.createdAt': 'instant',
@@ -140,20 +145,6 @@ export async function listAllowedCredentials(
       schedule: parseSchedule(row.schedule),
     })),
   };
-}
-
-/** Serializes the issue of a credential with the removal of its holder. */
-export function lockHolder(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-): Promise<Pick<Tables['members'], 'status'> | undefined> {
-  return database
-    .selectFrom('members')
-    .select('status')
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', memberId)
-    .forUpdate()
-    .executeTakeFirst();
 }
 
 export function insertCredential(

@@ -9,12 +9,12 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
+import { lockMember } from '../members/members.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
 import {
   findCredential,
   insertCredential,
-  lockHolder,
   replaceCredentialAccessPoints,
   updateActiveCredentials,
 } from './credentials.repository';
@@ -52,9 +52,8 @@ export function createCredential(
   const matchKey = normalizeCredentialValue(fields.kind, value);
 
   return runInTransaction(outerContext, async context => {
-    const holder = await lockHolder(context, fields.memberId);
-    if (holder?.status !== 'active' && holder?.status !== 'suspended')
-      throw new ApiError('not_found', `memberId (${fields.memberId}) is not an approved member`);
+    // The lock serializes the insert with the removal of the holder, which revokes their credentials.
+    requireFound(await lockMember(context, fields.memberId), `memberId (${fields.memberId})`);
     try {
       await insertCredential(context, {
         ...fields,

@@ -7,7 +7,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, insertRows } from '../../database/queries';
+import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { RequestQuery } from '../serverModule';
 
 function selectEntries({ database, organizationId }: OrganizationScope) {
@@ -45,7 +45,11 @@ export function listDenylistEntries(
   filter: RequestQuery<'listDenylistEntries'>,
 ): Promise<Page<DenylistEntry>> {
   let query = selectEntries(scope);
-  if (filter.search) query = query.where(containsText(['value', 'note'], filter.search));
+  const { search } = filter;
+  if (search)
+    query = query.where(({ or }) =>
+      or([containsUnitLabel('value', search), containsText(['note'], search)]),
+    );
   return paginate(query, filter, 'asc', { value: 'text', id: 'id' });
 }
 

@@ -17,7 +17,9 @@ import { findPassByCode, type PresentedPass } from './gatePasses.repository';
 
 function attachPass(attempt: AccessAttempt, pass: PresentedPass | undefined): AccessAttempt {
   if (!pass) return attempt;
-  const { id: passId, hostMemberId: memberId, visitorName, plate, unitId } = pass;
+  const { id: passId, hostMemberId: memberId, plate, unitId } = pass;
+  // An offline gate that could not verify the code recorded whom it admitted.
+  const visitorName = (attempt.uploaderMemberId && attempt.visitorName) ?? pass.visitorName;
   return { ...attempt, passId, memberId, visitorName, plate, unitId };
 }
 

@@ -1,4 +1,6 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import {
+  accessOutcomeSchema,
   evaluatePassValidity,
   findDenialReason,
   normalizeCode,
@@ -20,6 +22,7 @@ import { isDenylisted } from '../gate/denylist.repository';
 import { listPassesByPlate } from '../gate/gatePasses.repository';
 import { recordPassAttempt } from '../gate/passAttempts.service';
 import type { RequestBody } from '../serverModule';
+import { recordEquipmentEvent } from './equipmentEvents.service';
 
 /** Returns the integration's access point, if it has one and `module` is enabled. */
 export function requireAccessPointId({ integration }: EquipmentContext, module: ModuleKey): string {
@@ -94,8 +97,7 @@ async function decideCredential(
   return event;
 }
 
-/** Call it in a transaction. */
-export async function decideAccess(
+async function decideAccess(
   context: EquipmentContext,
   { kind, value, direction }: RequestBody<'decideAccess'>,
 ): Promise<AccessOutcome> {
@@ -111,4 +113,18 @@ export async function decideAccess(
   };
   if (kind !== 'pass') return decideCredential(context, attempt, kind, value);
   return (await recordPassAttempt(context, { ...attempt, code: normalizeCode(value) })).event;
+}
+
+export async function recordAccessDecision(
+  context: EquipmentContext,
+  body: RequestBody<'decideAccess'>,
+  headers: IncomingHttpHeaders,
+): Promise<AccessOutcome> {
+  // A controller that restarts its counter must not get the answer that was given for another card.
+  const keyScope = JSON.stringify(body);
+  const { payload } = await recordEquipmentEvent(context, { keyScope, headers }, async context => {
+    const { result, reason } = await decideAccess(context, body);
+    return { type: 'access_decision', kind: body.kind, direction: body.direction, result, reason };
+  });
+  return accessOutcomeSchema.parse(payload);
 }

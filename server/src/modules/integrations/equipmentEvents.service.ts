@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { IntegrationEventRecord, RouteName } from '@gatefold/contract';
+import type { IntegrationEventRecord } from '@gatefold/contract';
 import type { EquipmentContext } from '../../context';
 import { isDuplicateKeyError } from '../../database/errors';
 import { runAfterCommit, runInTransaction } from '../../database/transaction';
@@ -15,16 +15,16 @@ import {
 
 /**
  * Stores the payload that `createPayload` produces, in one transaction with its effects. A repeated
- * `Idempotency-Key` rolls them back and resolves to the stored event.
+ * `Idempotency-Key` within `keyScope` rolls them back and resolves to the stored event.
  */
 export async function recordEquipmentEvent(
   outerContext: EquipmentContext,
-  { routeName, headers }: { routeName: RouteName; headers: IncomingHttpHeaders },
+  { keyScope, headers }: { keyScope: string; headers: IncomingHttpHeaders },
   createPayload: (context: EquipmentContext) => Promise<IntegrationEventRecord['payload']>,
 ): Promise<IntegrationEventRecord & { isRepeat: boolean }> {
   const integrationId = outerContext.integration.id;
   const idempotencyKey = headers['idempotency-key'];
-  const idempotencyHash = idempotencyKey ? hashSecret(`${routeName} ${idempotencyKey}`) : null;
+  const idempotencyHash = idempotencyKey ? hashSecret(`${keyScope} ${idempotencyKey}`) : null;
   const event = { id: createId(), at: outerContext.clock.now() };
 
   try {

@@ -1,8 +1,7 @@
-import { accessOutcomeSchema } from '@gatefold/contract';
 import { createIdempotently } from '../../http/idempotency';
 import { listAllowedCredentials } from '../access/credentials.repository';
 import type { Handlers } from '../serverModule';
-import { decideAccess, requireAccessPointId } from './accessDecisions.service';
+import { recordAccessDecision, requireAccessPointId } from './accessDecisions.service';
 import { recordEquipmentEvent } from './equipmentEvents.service';
 import {
   findIntegration,
@@ -40,30 +39,14 @@ export const integrationsHandlers: Handlers<'integrations'> = {
   async createEquipmentEvent({ body, headers, setStatus }, context) {
     const event = await recordEquipmentEvent(
       context,
-      { routeName: 'createEquipmentEvent', headers },
+      { keyScope: 'event', headers },
       async () => body,
     );
     if (event.isRepeat) setStatus(200);
     return event;
   },
 
-  async decideAccess({ body, headers }, outerContext) {
-    const { payload } = await recordEquipmentEvent(
-      outerContext,
-      { routeName: 'decideAccess', headers },
-      async context => {
-        const { result, reason } = await decideAccess(context, body);
-        return {
-          type: 'access_decision',
-          kind: body.kind,
-          direction: body.direction,
-          result,
-          reason,
-        };
-      },
-    );
-    return accessOutcomeSchema.parse(payload);
-  },
+  decideAccess: ({ body, headers }, context) => recordAccessDecision(context, body, headers),
 
   listEquipmentCredentials: async ({ query }, context) => ({
     ...(await listAllowedCredentials(context, requireAccessPointId(context, 'access'), query)),

@@ -1,5 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { generateApiKey, hasPermission, type IntegrationRecord } from '@gatefold/contract';
+import {
+  generateApiKey,
+  hasPermission,
+  isPermissionGranted,
+  type IntegrationRecord,
+} from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { isDuplicateKeyError } from '../../database/errors';
 import { runInTransaction } from '../../database/transaction';
@@ -100,8 +105,15 @@ export async function rotateIntegrationKey(
   id: string,
   apiKey = generateApiKey(randomBytes),
 ): Promise<ResponseBody<'rotateIntegrationKey'>> {
-  const integration = await applyChange(outerContext, id, 'key_rotated', context =>
-    saveChanges(context, id, { keyHash: hashSecret(apiKey) }),
-  );
+  const integration = await applyChange(outerContext, id, 'key_rotated', async context => {
+    await saveChanges(context, id, { keyHash: hashSecret(apiKey) });
+    // The update holds the row lock, so `accessPointId` cannot change after this check.
+    const { accessPointId } = await getIntegration(context, id);
+    if (accessPointId && !isPermissionGranted(context.member.permissions, 'access:admin'))
+      throw new ApiError(
+        'permission_denied',
+        'Rotating a key with accessPointId requires access:admin',
+      );
+  });
   return { ...integration, apiKey };
 }

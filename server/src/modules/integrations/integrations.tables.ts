@@ -9,7 +9,7 @@ export type IntegrationsTables = {
     id: string;
     organizationId: string;
     integrationId: string;
-    /** The hash of the route and the `Idempotency-Key` header. */
+    /** The hash of the `Idempotency-Key` header and its scope. */
     idempotencyHash: string | null;
     /** A JSON object. */
     payload: string;

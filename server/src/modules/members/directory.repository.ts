@@ -1,4 +1,4 @@
-import type { MemberStatus, Page, PageQuery } from '@gatefold/contract';
+import { phoneSchema, type MemberStatus, type Page, type PageQuery } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import { containsText, containsUnitLabel, countRowsUpToLimit } from '../../database/queries';
@@ -33,7 +33,8 @@ function selectMembers(
     .where(containsUnitLabel('label', search));
   return query.where(expression =>
     expression.or([
-      containsText(['fullName', 'phone'], search),
+      containsText(['fullName'], search),
+      containsText(['phone'], phoneSchema.safeParse(search).data ?? search),
       containsText(['email'], search.toLowerCase()),
       expression('members.id', 'in', unitMemberIds),
     ]),

@@ -2,7 +2,7 @@ import { formatCode, INVITE_LIFETIME_DAYS, LANGUAGES, type Language } from '@gat
 import * as z from 'zod';
 import type { MemberContext } from '../../context';
 import type { Mail } from '../../gateways/types';
-import { defineJob } from '../../jobs/defineJob';
+import { defineJob, type JobQueue } from '../../jobs/defineJob';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 import { findUserByEmail, getUser } from '../identity/users.repository';
 import { getOrganization } from '../organization/organization.repository';
@@ -67,6 +67,7 @@ export const invitationMailJob = defineJob({
 export async function enqueueInvitationMails(
   context: MemberContext,
   members: readonly { id: string; email?: string | null }[],
+  queue?: JobQueue,
 ): Promise<void> {
   const recipients = members.filter(member => member.email);
   if (recipients.length === 0) return;
@@ -76,5 +77,6 @@ export async function enqueueInvitationMails(
     context,
     invitationMailJob,
     recipients.map(({ id }) => ({ organizationId, memberId: id, inviterLanguage: language })),
+    { queue },
   );
 }

@@ -15,7 +15,7 @@ import {
 import { generateInviteCode } from './inviteCodes';
 import { exportInviteCodes } from './inviteCodes.csv';
 import { approveMembers, removeMember, updateMember } from './members.service';
-import { joinOrganization, leaveOrganization } from './memberships.service';
+import { findOwnJoinRequest, joinOrganization, leaveOrganization } from './memberships.service';
 import { recordUnitSale } from './unitSales.service';
 
 export const membersHandlers: Handlers<'members'> = {
@@ -58,9 +58,15 @@ export const membersHandlers: Handlers<'members'> = {
 
   disableJoinCode: (_request, context) => setJoinCode(context, null),
 
-  joinOrganization: ({ body, clientAddress }, context) =>
-    limitFailedAttempts(context.rateLimiters, `invite:${context.userId}:${clientAddress}`, () =>
-      joinOrganization(context, body),
+  joinOrganization: (request, context) =>
+    limitFailedAttempts(
+      context.rateLimiters,
+      `invite:${context.userId}:${request.clientAddress}`,
+      () =>
+        createIdempotently(request, {
+          create: () => joinOrganization(context, request.body),
+          findExisting: id => findOwnJoinRequest(context, id),
+        }),
     ),
 
   leaveOrganization: ({ params }, context) => leaveOrganization(context, params.id),

@@ -10,6 +10,8 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { recordAuditEvent } from '../audit/audit.service';
 import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
+import { reopenOrphanedAlerts } from '../sos/sosDispatch.service';
+import { updateHostPasses } from '../visitors/visitors.service';
 import { getMember } from './directory.service';
 import { updateInvitation } from './invitations.service';
 import { changeMembers, publishMembershipChange } from './memberChanges';
@@ -37,6 +39,7 @@ async function changeRole(
 ): Promise<void> {
   await requireGrantableRole(context, roleId);
   await updateMemberRow(context, member.id, { roleId });
+  await reopenOrphanedAlerts(context);
   if (member.roleId)
     await recordAuditEvent(context, { action: 'members.role_changed', subjectMemberId: member.id });
 }
@@ -64,6 +67,9 @@ async function changeStatus(
   } else if (member.status === 'pending') {
     action = 'members.approved';
     await notifyMembers(context, { permission: null, memberIds: [id] }, { type: action });
+  } else {
+    // Marks the passes as changed, so that gates learn that their host is active again.
+    await updateHostPasses(context, { hostMemberId: id }, {});
   }
   await recordAuditEvent(context, { action, subjectMemberId: id });
 }

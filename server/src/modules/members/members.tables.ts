@@ -22,6 +22,8 @@ export type MembersTables = {
     inviterMemberId: string | null;
     /** Hash of the identity in the imported table. It still matches after joining replaces the copies. */
     importKey: string | null;
+    /** The client-made id of the request to join, which makes that request safe to repeat. */
+    joinRequestId: string | null;
     joinNote: string | null;
     /** `fullName`, else `email`, else empty. */
     sortName: GeneratedAlways<string>;

@@ -67,7 +67,7 @@ async function resolveInviteCode(
 
 export async function joinOrganization(
   userContext: UserContext,
-  { inviteCode, note }: RequestBody<'joinOrganization'>,
+  { id: joinRequestId, inviteCode, note }: RequestBody<'joinOrganization'>,
 ): Promise<CurrentMemberRow> {
   const { organizationId } = await resolveInviteCode(userContext, inviteCode);
   return changeMembers({ ...userContext, organizationId }, async context => {
@@ -93,6 +93,7 @@ export async function joinOrganization(
       email,
       phone: phone ?? invitation?.phone,
       status: 'pending',
+      joinRequestId,
       joinNote: note,
     } as const;
     if (invitation)
@@ -107,6 +108,13 @@ export async function joinOrganization(
     publishMembershipChange(context, request);
     return requireFound(await findMember(context, id), 'member');
   });
+}
+
+export async function findOwnJoinRequest(
+  { database, userId }: UserContext,
+  id: string,
+): Promise<CurrentMemberRow | undefined> {
+  return (await listUserMemberRows(database, userId)).find(member => member.joinRequestId === id);
 }
 
 export async function leaveOrganization(userContext: UserContext, id: string): Promise<void> {

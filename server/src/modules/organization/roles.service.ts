@@ -5,6 +5,7 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange, publishProfileChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
 import type { RequestBody } from '../serverModule';
+import { reopenOrphanedAlerts } from '../sos/sosDispatch.service';
 import { rethrowRoleError } from './constraintErrors';
 import { assertHoldsPermissions } from './grants';
 import { deleteRoleRow, insertRoles, lockRole, updateRoleRow } from './roles.repository';
@@ -63,6 +64,7 @@ export function updateRole(
       );
 
     await updateRoleRow(context, role).catch(rethrowRoleError);
+    await reopenOrphanedAlerts(context);
     await recordRoleChange(context, 'updated', role);
     publishProfileChange(context, { organizationId: context.organizationId });
     return role;

@@ -1,6 +1,8 @@
 import {
   createNaturalSortKey,
+  hasAnyPermission,
   hasPermission,
+  LOOKUP_PERMISSIONS,
   type MemberStatus,
   type Page,
   type PageQuery,
@@ -71,21 +73,29 @@ function selectLinkedMembers(scope: OrganizationScope) {
 
 const outerUnitId = sql.ref<string>('units.id');
 
-/** The units that the caller may read: their own, or all with `organization:read`. */
+/** Active occupants, or every linked member with `organization:read`. */
+function selectReadableLinkedMembers(context: MemberContext) {
+  const query = selectLinkedMembers(context);
+  return hasPermission(context.member, 'organization:read')
+    ? query
+    : query.where('isOccupant', '=', true).where('status', '=', 'active');
+}
+
+/** The units that the caller may read: their own, or all for a role that looks up units. */
 function selectReadableUnits(context: MemberContext) {
   const query = selectUnits(context)
     .selectAll()
     .select([
-      selectUnitLinks(context)
+      selectReadableLinkedMembers(context)
         .select(({ fn }) => fn.countAll<number>().as('memberCount'))
         .where('unitId', '=', outerUnitId)
         .as('memberCount'),
-      selectLinkedMembers(context)
+      selectReadableLinkedMembers(context)
         .select(({ fn }) => fn.min('fullName').as('fullName'))
         .where('unitId', '=', outerUnitId)
         .as('firstMemberName'),
     ]);
-  if (hasPermission(context.member, 'organization:read')) return query;
+  if (hasAnyPermission(context.member, LOOKUP_PERMISSIONS)) return query;
   return query.where(
     'id',
     'in',
@@ -123,7 +133,7 @@ export async function listUnits(
   const { search, isArchived } = filter;
   let query = selectReadableUnits(context).where('archivedAt', isArchived ? 'is not' : 'is', null);
   if (search) {
-    const matchingUnitIds = selectLinkedMembers(context)
+    const matchingUnitIds = selectReadableLinkedMembers(context)
       .select('unitId')
       .where(containsText(['fullName'], search));
     query = query.where(expression =>

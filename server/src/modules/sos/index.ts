@@ -4,7 +4,7 @@ import { sosHandlers } from './sos.handlers';
 import { escalationJob, smsJob, testExpiryJob } from './sos.jobs';
 import { countConsoleAlerts, lockActiveAlerts, updateAlerts } from './sosAlerts.repository';
 import { discardAlert } from './sosChanges';
-import { dispatchAlert } from './sosDispatch.service';
+import { reopenOrphanedAlerts } from './sosDispatch.service';
 
 export const sosModule: ServerModule<'sos'> = {
   key: 'sos',
@@ -16,11 +16,7 @@ export const sosModule: ServerModule<'sos'> = {
       ? { consoleAlertCount: await countConsoleAlerts(context) }
       : undefined,
 
-  // The sender must not keep waiting for a responder who has lost access.
-  async handleMemberDeactivation(context, memberId) {
-    for (const alert of await lockActiveAlerts(context, 'responderId', memberId))
-      await dispatchAlert(context, alert.id);
-  },
+  handleMemberDeactivation: reopenOrphanedAlerts,
 
   async erasePersonalData(context, memberId) {
     await updateAlerts(

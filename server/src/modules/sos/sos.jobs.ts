@@ -86,7 +86,7 @@ export function scheduleEscalation(
 
 /** A test that nobody closes would otherwise share the sender's position indefinitely. */
 export const testExpiryJob = defineJob({
-  type: 'sos.testExpiry',
+  type: 'sos.test_expiry',
   queue: 'default',
   payloadSchema: dispatchSchema,
   run: (dispatch, serverContext) =>

@@ -97,6 +97,16 @@ export function lockActiveAlerts(
     .execute();
 }
 
+/** The members who have taken an alert that is still on the console. */
+export async function listAssignedResponderIds(scope: OrganizationScope): Promise<string[]> {
+  const rows = await selectAlertRows(scope)
+    .select('responderId')
+    .distinct()
+    .where('isOnConsole', '=', true)
+    .execute();
+  return rows.flatMap(row => row.responderId ?? []);
+}
+
 export function countConsoleAlerts(scope: OrganizationScope): Promise<number> {
   return countRowsUpToLimit(scope.database, selectAlertRows(scope).where('isOnConsole', '=', true));
 }

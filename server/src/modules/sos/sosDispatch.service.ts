@@ -5,6 +5,7 @@ import { listRecipients, type Audience } from '../notifications/recipients.repos
 import { getOrganization } from '../organization/organization.repository';
 import { scheduleEscalation, smsJob, testExpiryJob } from './sos.jobs';
 import type { SosAlertRow, StoredSosAlert } from './sos.tables';
+import { listAssignedResponderIds, lockActiveAlerts } from './sosAlerts.repository';
 import { applyAlertChanges, getAlert } from './sosChanges';
 import { notifyAboutAlert } from './sosMessages';
 
@@ -62,4 +63,14 @@ export async function dispatchAlert(
     dispatchCount,
     escalationCount: 0,
   });
+}
+
+/** Call it after a change that can take `sos:write` away, so that no sender waits for a responder without access. */
+export async function reopenOrphanedAlerts(context: OrganizationContext): Promise<void> {
+  for (const responderId of await listAssignedResponderIds(context)) {
+    const audience: Audience = { permission: 'sos:write', memberIds: [responderId] };
+    if ((await listRecipients(context, audience)).length > 0) continue;
+    for (const alert of await lockActiveAlerts(context, 'responderId', responderId))
+      await dispatchAlert(context, alert.id);
+  }
 }

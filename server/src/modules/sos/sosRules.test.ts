@@ -28,7 +28,11 @@ test("merges by the time between triggers, whatever the offset of the phone's cl
       (offsetMs, intervalMs) => {
         const getTriggerTime = timeMs =>
           resolveReportedTime(getInstant(timeMs + offsetMs), getInstant(timeMs));
-        const alert = { openedAt: getInstant(0), lastTriggeredAt: getTriggerTime(0) };
+        const alert = {
+          openedAt: getInstant(0),
+          lastTriggeredAt: getTriggerTime(0),
+          acknowledgedAt: null,
+        };
         expect(isWithinMergeWindow(alert, getTriggerTime(intervalMs), getInstant(intervalMs))).toBe(
           intervalMs < MINUTE_MS,
         );

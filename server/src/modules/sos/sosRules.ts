@@ -12,16 +12,23 @@ export function resolveReportedTime(reportedAt: Date | undefined, now: Date): Da
   return ageMs >= 0 && ageMs <= MAXIMUM_REPORT_AGE_MS ? reportedAt : now;
 }
 
-/** Each comparison uses one clock, so a wrong phone clock cannot hide a later trigger. */
+/**
+ * Triggers merge when they were made together, or when they arrive together from the outbox and
+ * precede any response. Neither interval spans two clocks, so a wrong one cannot hide a later trigger.
+ */
 export function isWithinMergeWindow(
-  alert: Pick<SosAlertRow, 'openedAt' | 'lastTriggeredAt'>,
+  {
+    openedAt,
+    lastTriggeredAt,
+    acknowledgedAt,
+  }: Pick<SosAlertRow, 'openedAt' | 'lastTriggeredAt' | 'acknowledgedAt'>,
   triggeredAt: Date,
   now: Date,
 ): boolean {
-  return (
-    now.getTime() - alert.openedAt.getTime() < SOS_MERGE_WINDOW_MS ||
-    Math.abs(triggeredAt.getTime() - alert.lastTriggeredAt.getTime()) < SOS_MERGE_WINDOW_MS
-  );
+  if (Math.abs(triggeredAt.getTime() - lastTriggeredAt.getTime()) < SOS_MERGE_WINDOW_MS)
+    return true;
+  const followsResponse = acknowledgedAt !== null && triggeredAt >= acknowledgedAt;
+  return !followsResponse && now.getTime() - openedAt.getTime() < SOS_MERGE_WINDOW_MS;
 }
 
 /** Empty when `report` lacks a coordinate or is older than `lastLocationAt`. */

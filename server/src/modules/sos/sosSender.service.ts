@@ -2,6 +2,7 @@ import { isActiveSosStatus, SECOND_MS } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { listMemberUnits } from '../members/memberLinks.repository';
+import { lockMember } from '../members/members.repository';
 import type { RequestBody } from '../serverModule';
 import type { StoredSosAlert } from './sos.tables';
 import { lockOwnAlert } from './sosAccess';
@@ -15,12 +16,16 @@ import {
   deleteEarlyCancellation,
   insertEarlyCancellation,
   insertTrigger,
-  lockSender,
 } from './sosSenders.repository';
 
 const SMS_POSITION_DELAY_MS = 4 * SECOND_MS;
 
 type Trigger = RequestBody<'createSosAlert'>;
+
+/** Serializes the caller's triggers and cancellations, also while they have no alert row. */
+async function lockSender(context: MemberContext): Promise<void> {
+  await lockMember(context, context.member.id);
+}
 
 async function createAlert(context: MemberContext, id: string, trigger: Trigger): Promise<void> {
   const now = context.clock.now();
@@ -74,14 +79,17 @@ export function raiseAlert(
 
   return runInTransaction(memberContext, async context => {
     await lockSender(context);
-    const activeAlerts = await lockActiveAlerts(context, 'memberId', context.member.id);
+    const isCancelled = await deleteEarlyCancellation(context, triggerId);
+    // A cancelled trigger never merges, because the active alert can be newer than the cancellation.
+    const activeAlerts = isCancelled
+      ? []
+      : await lockActiveAlerts(context, 'memberId', context.member.id);
     const activeAlert = activeAlerts.find(alert => alert.isTest === isTest);
     const id = activeAlert?.id ?? triggerId;
     if (!activeAlert) await createAlert(context, id, trigger);
     await insertTrigger(context, triggerId, id);
 
-    if (await deleteEarlyCancellation(context, triggerId))
-      return markAlertCancelled(context, { id, isTest });
+    if (isCancelled) return markAlertCancelled(context, { id, isTest });
     if (!activeAlert) return dispatchAlert(context, id, { smsDelayMs });
 
     const now = context.clock.now();

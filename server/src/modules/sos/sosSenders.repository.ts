@@ -2,16 +2,6 @@ import type { Language } from '@gatefold/contract';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
 
-/** Serializes the caller's triggers and cancellations, also while they have no alert row. */
-export async function lockSender({ database, member }: MemberContext): Promise<void> {
-  await database
-    .selectFrom('members')
-    .select('status')
-    .where('id', '=', member.id)
-    .forUpdate()
-    .execute();
-}
-
 export async function findSenderLanguage(
   { database, organizationId }: OrganizationScope,
   memberId: string,

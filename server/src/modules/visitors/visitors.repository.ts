@@ -8,7 +8,12 @@ import {
 import type { Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit, insertRows } from '../../database/queries';
+import {
+  containsText,
+  containsUnitLabel,
+  countRowsUpToLimit,
+  insertRows,
+} from '../../database/queries';
 import type { Database, Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 import { buildPass } from './passState';
@@ -68,7 +73,8 @@ function selectReadablePasses(
   if (search) {
     query = query.where(({ eb, or }) =>
       or([
-        containsText(['passes.visitorName', 'passes.plate'], search),
+        containsText(['passes.visitorName'], search),
+        containsUnitLabel('passes.plate', search),
         eb('passes.code', '=', normalizeCode(search)),
       ]),
     );

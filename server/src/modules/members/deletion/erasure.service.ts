@@ -2,6 +2,7 @@ import {
   addMilliseconds,
   DAY_MS,
   DELETION_PERIOD_DAYS,
+  foldText,
   HOUR_MS,
   type UserRecord,
 } from '@gatefold/contract';
@@ -65,13 +66,39 @@ function eraseFromOrganization(
   });
 }
 
+/**
+ * An account's address is not verified, so an invitation of an organization that the user never
+ * joined can be for someone else. It keeps its code, role and units.
+ */
+function redactInvitation(
+  context: OrganizationContext,
+  invitation: MemberRow,
+  user: UserRecord,
+): Promise<void> {
+  return changeMembers(context, async context => {
+    await updateMemberRow(context, invitation.id, {
+      email: null,
+      importKey: null,
+      ...(foldText(invitation.fullName ?? '') === foldText(user.fullName) && { fullName: null }),
+      ...(invitation.phone === user.phone && { phone: null }),
+    });
+    await recordAuditEvent(context, { action: 'members.deletion_completed' });
+  });
+}
+
 /** Sessions, reset codes and notifications go with the `users` row. */
 async function eraseAccount(context: ServerContext, user: UserRecord): Promise<void> {
   // The caller is not a member of the other organizations, so their audit events have no actor.
   const serverContext = { ...context, member: undefined };
-  const rows = await listPersonalRows(context, user);
+  const rows = await listMembershipHistory(context.database, [user.id]);
   for (const organizationId of new Set(rows.map(row => row.organizationId)))
     await eraseFromOrganization({ ...serverContext, organizationId }, user);
+  for (const invitation of await listInvitationsByEmail(context.database, user.email))
+    await redactInvitation(
+      { ...serverContext, organizationId: invitation.organizationId },
+      invitation,
+      user,
+    );
   await deletePendingJobsByEmail(context.database, user.email);
   await deleteUser(context.database, user.id);
   publishProfileChange(context, { userIds: [user.id] });

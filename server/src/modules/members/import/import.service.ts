@@ -148,7 +148,8 @@ async function applyPlan(context: MemberContext, plan: ImportPlan): Promise<NewM
     context,
     plan.newLinks.map(link => ({ ...link, startDate })),
   );
-  await enqueueInvitationMails(context, invitations);
+  // A queue of their own keeps these mails from delaying password resets and single invitations.
+  await enqueueInvitationMails(context, invitations, 'bulkMail');
 
   const count = plan.rows.filter(row => row.action !== 'none').length;
   if (count > 0) await recordAuditEvent(context, { action: 'members.imported', params: { count } });

@@ -5,27 +5,45 @@ export type ImportUnit = { id: string; label: string; archivedAt: Date | null; i
 /** The primary level of the Unicode Collation Algorithm, which the unique index on `label` also uses. */
 const labelCollator = new Intl.Collator('en', { sensitivity: 'base' });
 
-/** Word processors replace a hyphen with a dash. */
-const restoreHyphens = (label: string): string => label.replace(/[\u2010-\u2015\u2212]/g, '-');
+/** "A 3", "A-3" and "A3" are one label. A separator between digits stays, so "1-11" is not "11-1". */
+function normalizeSeparators(label: string): string {
+  return label.replace(/[ \u2010-\u2015\u2212-]+/g, '-').replace(/(?<=\p{L})-|-(?=\p{L})/gu, '');
+}
 
-const compareUnits = (first: ImportUnit, second: ImportUnit): number =>
-  labelCollator.compare(restoreHyphens(first.label), restoreHyphens(second.label));
+/** Maps each of `labels` to the first equal value of `knownLabels`, or else of `labels`. */
+function matchLabels(
+  knownLabels: readonly string[],
+  labels: readonly string[],
+  createKey: (label: string) => string,
+): Map<string, string> {
+  const entries = [...knownLabels, ...labels].map(label => ({ label, key: createKey(label) }));
+  const matches = new Map<string, string>();
+  let match: (typeof entries)[number] | undefined;
+  // The sort is stable, so a known label precedes the labels that equal it.
+  for (const entry of entries.sort((first, second) =>
+    labelCollator.compare(first.key, second.key),
+  )) {
+    if (!match || labelCollator.compare(match.key, entry.key) !== 0) match = entry;
+    matches.set(entry.label, match.label);
+  }
+  return matches;
+}
 
-/** Maps each label to its stored unit, or to a new unit that takes the first spelling. */
+/** Maps each label to its closest stored unit, or to a new unit that takes the first spelling. */
 export function matchUnits(
   storedUnits: readonly ImportUnit[],
   labels: readonly string[],
 ): Map<string, ImportUnit> {
   const unitsByLabel = new Map(storedUnits.map(unit => [unit.label, unit]));
-  const candidates = [...new Set(labels)]
-    .filter(label => !unitsByLabel.has(label))
-    .map(label => ({ id: createId(), label, archivedAt: null, isNew: true }));
-
-  let matchedUnit: ImportUnit | undefined;
-  // The sort is stable, so a stored unit precedes the candidates that equal it.
-  for (const unit of [...storedUnits, ...candidates].sort(compareUnits)) {
-    if (!matchedUnit || compareUnits(matchedUnit, unit) !== 0) matchedUnit = unit;
-    if (unit.isNew) unitsByLabel.set(unit.label, matchedUnit);
+  const unknownLabels = [...new Set(labels)].filter(label => !unitsByLabel.has(label));
+  const matchMaps = [(label: string) => label, normalizeSeparators].map(createKey =>
+    matchLabels([...unitsByLabel.keys()], unknownLabels, createKey),
+  );
+  for (const label of unknownLabels) {
+    const unit = matchMaps
+      .map(matches => unitsByLabel.get(matches.get(label) ?? label))
+      .find(Boolean);
+    unitsByLabel.set(label, unit ?? { id: createId(), label, archivedAt: null, isNew: true });
   }
   return unitsByLabel;
 }
