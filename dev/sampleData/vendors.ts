@@ -40,7 +40,7 @@ export async function seedVendors({ members, facility }: SampleContext): Promise
   const painter = await admin.call('createVendor', {
     body: { name: 'Colorín Painters', serviceType: 'Painting' },
   });
-  await admin.call('setVendorArchived', { params: { id: painter.id }, body: { isArchived: true } });
+  await admin.call('updateVendor', { params: { id: painter.id }, body: { isArchived: true } });
 
   for (const body of FACILITY_VENDORS) await facility.admin.call('createVendor', { body });
 }

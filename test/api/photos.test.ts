@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@gatefold/contract';
 import sharp from 'sharp';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { renderIllustration, uploadTestPhoto } from '../../dev/photos';
 import {
   createTestOrganization,
@@ -141,4 +141,21 @@ test('returns 409 photo_limit_reached while the caller holds 100 unattached phot
   expectError(await resident.send('uploadPhoto', { body }), 409, 'photo_limit_reached');
   await sendTicket(resident, [id]);
   expect((await resident.send('uploadPhoto', { body })).status).toBe(201);
+});
+
+test('an upload that the storage refuses does not count toward the limit', async () => {
+  const { id, admin } = await createTestOrganization(server);
+  vi.spyOn(server.fileStorage, 'writeFile').mockRejectedValueOnce(
+    new Error('Storage is unavailable'),
+  );
+
+  await expect(uploadTestPhoto(admin)).rejects.toThrow('status 500');
+
+  expect(
+    await server.database
+      .selectFrom('photos')
+      .select('id')
+      .where('organizationId', '=', id)
+      .execute(),
+  ).toEqual([]);
 });

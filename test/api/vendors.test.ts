@@ -30,8 +30,7 @@ beforeEach(async () => {
   await admin.call('linkVendorMember', { params: { ...params, memberId: contact.memberId } });
 });
 
-const sendArchiveState = isArchived =>
-  admin.send('setVendorArchived', { params, body: { isArchived } });
+const sendArchiveState = isArchived => admin.send('updateVendor', { params, body: { isArchived } });
 
 const listVendorNames = async query =>
   (await admin.call('listVendors', { query })).items.map(vendor => vendor.name);

@@ -43,8 +43,3 @@ export async function createLedgerFixture(server, { shares = ['1', '1', '1'], ..
       caller.call('getUnitLedger', { params: { id }, query }),
   };
 }
-
-export async function listAccountingNotifications(caller) {
-  const { items } = await caller.call('listNotifications');
-  return items.filter(({ type }) => type.startsWith('accounting.'));
-}

@@ -9,3 +9,9 @@ export async function notifyMember(server, { organizationId, memberId }, type) {
   );
   await server.runDueJobs();
 }
+
+/** The stored notifications of `caller` whose type starts with `typePrefix`, newest first. */
+export async function listInboxItems(caller, typePrefix) {
+  const { items } = await caller.call('listNotifications');
+  return items.filter(({ type }) => type.startsWith(typePrefix));
+}

@@ -15,7 +15,6 @@ export const useRoundRoutes = createListHook('listRoundRoutes');
 export const useRoundRoute = createQueryHook('getRoundRoute');
 export const useCreateRoundRoute = createMutationHook('createRoundRoute');
 export const useUpdateRoundRoute = createMutationHook('updateRoundRoute');
-export const useArchiveRoundRoute = createMutationHook('archiveRoundRoute');
 export const useDownloadCheckpointLabels = createDownloadHook('downloadCheckpointLabels', {
   fileName: 'checkpoint-labels.html',
   mimeType: 'text/html',

@@ -4,7 +4,6 @@ export const useVendors = createListHook('listVendors');
 export const useVendor = createQueryHook('getVendor');
 export const useCreateVendor = createMutationHook('createVendor');
 export const useUpdateVendor = createMutationHook('updateVendor', ['maintenance']);
-export const useSetVendorArchived = createMutationHook('setVendorArchived');
 export const useDeleteVendor = createMutationHook('deleteVendor');
 export const useLinkVendorMember = createMutationHook('linkVendorMember');
 export const useUnlinkVendorMember = createMutationHook('unlinkVendorMember');

@@ -20,10 +20,24 @@ export function parseCents(amount: string): bigint {
   return parseScaledInteger(amount, 2);
 }
 
+/** A decimal ownership share as an integer number of millionths. */
+export function parseShare(share: string): bigint {
+  return parseScaledInteger(share, SHARE_SCALE);
+}
+
+function serializeScaledInteger(value: bigint, scale: number): string {
+  const digits = String(value < 0n ? -value : value).padStart(scale + 1, '0');
+  return `${value < 0n ? '-' : ''}${digits.slice(0, -scale)}.${digits.slice(-scale)}`;
+}
+
 /** The decimal string of the API and the database: "-1250.50". */
 export function serializeCents(cents: bigint): string {
-  const digits = String(cents < 0n ? -cents : cents).padStart(3, '0');
-  return `${cents < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  return serializeScaledInteger(cents, 2);
+}
+
+/** Without trailing zeros. */
+export function serializeShare(millionths: bigint): string {
+  return serializeScaledInteger(millionths, SHARE_SCALE).replace(/\.?0+$/, '');
 }
 
 export function sumIntegers(values: readonly bigint[]): bigint {
@@ -40,7 +54,7 @@ export function formatAmount(amount: string): string {
  * method, so the parts sum to the total. Among equal remainders, the lowest index gets the cent.
  */
 export function splitByShare(totalCents: bigint, shares: readonly string[]): bigint[] {
-  const weights = shares.map(share => parseScaledInteger(share, SHARE_SCALE));
+  const weights = shares.map(parseShare);
   const totalWeight = sumIntegers(weights);
   const parts = weights.map((weight, index) => ({
     index,

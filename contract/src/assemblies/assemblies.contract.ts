@@ -21,7 +21,6 @@ import {
 export const assembliesContract = defineContract({
   key: 'assemblies',
   errors: {
-    not_unit_representative: 403,
     assembly_closed: 409,
     assembly_not_open: 409,
     assembly_started: 409,
@@ -172,7 +171,8 @@ export const assembliesContract = defineContract({
     updateMotion: {
       method: 'PATCH',
       path: '/motions/:id',
-      summary: 'Edit a draft motion, or open or close its vote with assemblies:admin',
+      summary:
+        'Edit a draft motion, or open or close its vote with assemblies:admin. A vote opens its assembly',
       auth: 'member',
       permissions: ['assemblies:write'],
       body: updateMotionSchema,

@@ -34,7 +34,7 @@ export const createReservationSchema = z
     memberId: idSchema.optional(),
     start: instantSchema,
     end: instantSchema,
-    guests: z.int().min(1).max(1_000_000),
+    guests: z.int().min(0).max(1_000_000),
   })
   .refine(
     reservation => reservation.end > reservation.start,

@@ -69,18 +69,11 @@ export const roundsContract = defineContract({
     updateRoundRoute: {
       method: 'PATCH',
       path: '/round-routes/:id',
-      summary: 'Rename a route or replace its checkpoints',
+      summary: 'Edit a route, or archive it, which deletes its schedules and is final',
       auth: 'member',
       permissions: ['rounds:admin'],
-      body: createRoundRouteSchema.omit({ id: true }).partial(),
+      body: createRoundRouteSchema.omit({ id: true }).extend({ isArchived: z.boolean() }).partial(),
       response: roundRouteSchema,
-    },
-    archiveRoundRoute: {
-      method: 'DELETE',
-      path: '/round-routes/:id',
-      summary: 'Archive a route and delete its schedules',
-      auth: 'member',
-      permissions: ['rounds:admin'],
     },
     downloadCheckpointLabels: {
       method: 'GET',

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { createPageSchema } from '../core/paging';
 import { defineContract } from '../core/route';
 import {
@@ -57,19 +56,10 @@ export const vendorsContract = defineContract({
     updateVendor: {
       method: 'PATCH',
       path: '/vendors/:id',
-      summary: 'Edit a vendor',
+      summary: 'Edit a vendor, or archive or restore it with vendors:admin',
       auth: 'member',
       permissions: ['vendors:write'],
       body: updateVendorSchema,
-      response: vendorSchema,
-    },
-    setVendorArchived: {
-      method: 'PUT',
-      path: '/vendors/:id/archive-state',
-      summary: 'Archive a vendor that has no active ticket, or restore it',
-      auth: 'member',
-      permissions: ['vendors:admin'],
-      body: z.object({ isArchived: z.boolean() }),
       response: vendorSchema,
     },
     deleteVendor: {

@@ -8,7 +8,6 @@ import {
   createTextSchema,
   emailSchema,
   idSchema,
-  instantSchema,
   nameSchema,
   phoneSchema,
   searchSchema,
@@ -25,7 +24,7 @@ const vendorFieldsSchema = z.object({
 
 export const createVendorSchema = vendorFieldsSchema.extend(clientIdShape);
 
-export const updateVendorSchema = vendorFieldsSchema.partial();
+export const updateVendorSchema = vendorFieldsSchema.extend({ isArchived: z.boolean() }).partial();
 
 export const vendorQuerySchema = pageQuerySchema.extend({
   search: searchSchema,
@@ -42,7 +41,7 @@ export const vendorSchema = z.object({
   contactPhone: z.string().nullable(),
   contactEmail: z.string().nullable(),
   notes: z.string().nullable(),
-  archivedAt: instantSchema.nullable(),
+  isArchived: z.boolean(),
   activeTicketCount: z.int(),
 });
 export type VendorRecord = z.output<typeof vendorSchema>;

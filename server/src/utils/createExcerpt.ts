@@ -1,9 +1,7 @@
-const EXCERPT_LENGTH = 160;
-
-/** The start of `text` on one line, at most `EXCERPT_LENGTH` code points long. */
-export function createExcerpt(text: string): string {
+/** The start of `text` on one line, at most `maximumLength` code points long. */
+export function createExcerpt(text: string, maximumLength = 160): string {
   const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.length > EXCERPT_LENGTH
-    ? `${characters.slice(0, EXCERPT_LENGTH - 1).join('')}…`
+  return characters.length > maximumLength
+    ? `${characters.slice(0, maximumLength - 1).join('')}…`
     : characters.join('');
 }

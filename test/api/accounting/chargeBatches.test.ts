@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertUnits } from '@gatefold/server/modules/organization/units.repository';
 import { expect, test } from 'vitest';
-import { createLedgerFixture, listAccountingNotifications } from '../../support/accounting';
+import { createLedgerFixture } from '../../support/accounting';
 import {
   createTestMember,
   createTestOrganization,
@@ -9,6 +9,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../../support/api';
+import { listInboxItems } from '../../support/notifications';
 
 const server = setUpTestServer();
 const body = { method: 'share', amount: '100.00', description: 'Roof repair', date: '2027-02-15' };
@@ -40,10 +41,10 @@ test('charges a fixed amount to the selected units and notifies only members who
   await server.runDueJobs();
 
   expect(batch).toMatchObject({ unitCount: 2, total: '200.00' });
-  expect(await listAccountingNotifications(owner)).toMatchObject([
+  expect(await listInboxItems(owner, 'accounting.')).toMatchObject([
     { type: 'accounting.batch_posted' },
   ]);
-  expect(await listAccountingNotifications(newcomer)).toEqual([]);
+  expect(await listInboxItems(newcomer, 'accounting.')).toEqual([]);
 });
 
 test('posts no entry for a part that rounds to zero', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { createLedgerFixture, listAccountingNotifications } from '../../support/accounting';
+import { createLedgerFixture } from '../../support/accounting';
 import {
   createTestMember,
   createTestOrganization,
@@ -9,6 +9,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../../support/api';
+import { listInboxItems } from '../../support/notifications';
 
 const server = setUpTestServer();
 let organization,
@@ -51,7 +52,7 @@ test('the balance is payments minus charges, and the owner is notified of each',
   expect((await owner.call('getHomeSummary')).accounting).toEqual({
     debts: [{ unitId, unitLabel: 'A-1', balance: '-60.00' }],
   });
-  expect(await listAccountingNotifications(owner)).toMatchObject([
+  expect(await listInboxItems(owner, 'accounting.')).toMatchObject([
     { type: 'accounting.payment_posted' },
     { type: 'accounting.charge_posted' },
   ]);
@@ -149,7 +150,7 @@ test('a newcomer sees earlier entries, and their later reversals, only as one op
     404,
     'not_found',
   );
-  expect(await listAccountingNotifications(tenant)).toMatchObject([
+  expect(await listInboxItems(tenant, 'accounting.')).toMatchObject([
     { params: { description: 'Dues' } },
   ]);
   expect((await getLedger(owner)).items).toHaveLength(5);

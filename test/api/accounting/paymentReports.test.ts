@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { uploadTestPhoto } from '../../../dev/photos';
-import { createLedgerFixture, listAccountingNotifications } from '../../support/accounting';
+import { createLedgerFixture } from '../../support/accounting';
 import {
   createTestMember,
   createTestOrganization,
@@ -10,6 +10,7 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { eraseMember } from '../../support/erasure';
+import { listInboxItems } from '../../support/notifications';
 
 const server = setUpTestServer();
 const confirmation = { status: 'confirmed', description: 'Payment' };
@@ -41,7 +42,7 @@ test('a report changes no balance until it is confirmed, and concurrent confirma
   expect((await owner.send('createPaymentReport', { body: { ...body, ...params } })).status).toBe(
     200,
   );
-  expect(await listAccountingNotifications(accountant)).toMatchObject([
+  expect(await listInboxItems(accountant, 'accounting.')).toMatchObject([
     { type: 'accounting.payment_reported' },
   ]);
   expect(await accountant.call('getLedgerSummary')).toMatchObject({
@@ -55,7 +56,7 @@ test('a report changes no balance until it is confirmed, and concurrent confirma
     balance: '40.00',
     items: [{ date: '2027-02-10', reference: body.reference }],
   });
-  expect(await listAccountingNotifications(owner)).toMatchObject([
+  expect(await listInboxItems(owner, 'accounting.')).toMatchObject([
     { type: 'accounting.payment_confirmed' },
   ]);
 });
@@ -73,7 +74,7 @@ test('a confirmation can correct the amount and the date', async () => {
 test('a rejection tells the reporter the reason, posts nothing and is final', async () => {
   const { owner, params, reviewReport, getLedger } = await createReportFixture();
   await reviewReport({ status: 'rejected', reason: 'Not on the statement' });
-  expect(await listAccountingNotifications(owner)).toMatchObject([
+  expect(await listInboxItems(owner, 'accounting.')).toMatchObject([
     { params: { reason: 'Not on the statement' } },
   ]);
   expectError(await reviewReport(confirmation), 409, 'payment_report_reviewed');

@@ -1,7 +1,7 @@
 import { recurringChargesJob } from '@gatefold/server/modules/accounting/recurringCharges.job';
 import { expect, onTestFinished, test } from 'vitest';
 import { startLocalServer } from '../../../dev/startLocalServer';
-import { createLedgerFixture, listAccountingNotifications } from '../../support/accounting';
+import { createLedgerFixture } from '../../support/accounting';
 import {
   createTestOrganization,
   createTestUnit,
@@ -9,6 +9,7 @@ import {
   expectFieldError,
   setUpTestServer,
 } from '../../support/api';
+import { listInboxItems } from '../../support/notifications';
 
 const server = setUpTestServer();
 const body = { method: 'fixed', amount: '100.00', description: 'Dues', dayOfMonth: 5 };
@@ -122,7 +123,7 @@ test('a unit without a share blocks split dues, with one notification, until it 
   await runJobsAt('2027-03-06T18:00:00Z');
   expect(await listChargeDates()).toEqual([]);
   expect((await accountant.call('getRecurringCharge', { params })).status).toBe('blocked');
-  expect(await listAccountingNotifications(accountant)).toMatchObject([
+  expect(await listInboxItems(accountant, 'accounting.')).toMatchObject([
     { type: 'accounting.recurring_charge_blocked' },
   ]);
 

@@ -2,8 +2,9 @@ import { DAY_MS } from '@gatefold/contract';
 import { addDays } from '@gatefold/server/utils/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createLedgerFixture, listAccountingNotifications } from '../../support/accounting';
+import { createLedgerFixture } from '../../support/accounting';
 import { runConcurrently, setUpTestServer } from '../../support/api';
+import { listInboxItems } from '../../support/notifications';
 
 const TODAY = '2027-03-01';
 const PROPERTY_TIMEOUT_MS = 120_000;
@@ -161,8 +162,21 @@ test('reminds a unit in arrears once in 24 hours, and counts no unit without mem
   expect((await runConcurrently(3, () => sendReminders())).sort()).toEqual([0, 0, 1]);
   server.clock.setTime(server.clock.getInstant(DAY_MS));
   expect(await sendReminders({ unitId: unitIds[0] })).toBe(1);
-  const notifications = await listAccountingNotifications(owner);
+  const notifications = await listInboxItems(owner, 'accounting.');
   expect(notifications.filter(({ type }) => type === 'accounting.payment_reminder')).toHaveLength(
     2,
   );
+});
+
+test('a unit is not in arrears before the date of its charge', async () => {
+  const { accountant, postEntry } = await createLedgerFixture(server);
+  await postEntry({ date: '2027-03-02' });
+  const sendReminders = () => accountant.call('sendPaymentReminders', { body: {} });
+
+  const { owed, credit, arrears } = await accountant.call('getLedgerSummary');
+  expect([owed, credit, arrears[0].unitCount]).toEqual(['100.00', '0.00', 0]);
+  expect(await sendReminders()).toEqual({ unitCount: 0 });
+
+  server.clock.setTime('2027-03-02T00:00:00-06:00');
+  expect(await sendReminders()).toEqual({ unitCount: 1 });
 });

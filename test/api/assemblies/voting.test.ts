@@ -62,7 +62,7 @@ test('a tenant, a neighbor and the chair get 403, and an owner of two units vote
   await openVote();
 
   for (const caller of [tenant, owners[1], admin])
-    expectError(await sendVote(caller, 'no', { unitId }), 403, 'not_unit_representative');
+    expectError(await sendVote(caller, 'no', { unitId }), 403, 'permission_denied');
   expectError(
     await sendVote(tenant, 'no', { unitId, isPaperBallot: true }),
     403,

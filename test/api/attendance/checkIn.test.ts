@@ -157,3 +157,14 @@ test("erases a member's name and positions, and keeps their hours in the timeshe
     { memberName: null, durationMinutes: 60 },
   ]);
 });
+
+test('a repeated id returns its own record, also after a later check-in', async () => {
+  const fixture = await createAttendanceFixture(server);
+  const { id } = await fixture.recordAttendance('in');
+  await fixture.recordAttendance('out', '2027-03-01T19:00:00Z');
+  await fixture.recordAttendance('in', '2027-03-01T20:00:00Z');
+
+  expect(
+    await fixture.employee.send('createAttendance', { body: { id, kind: 'in' } }),
+  ).toMatchObject({ status: 200, body: { id } });
+});

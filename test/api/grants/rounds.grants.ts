@@ -7,7 +7,6 @@ export const grants = {
   'POST ~/round-routes': SUPERVISORS,
   'GET ~/round-routes/:id': GUARDS,
   'PATCH ~/round-routes/:id': SUPERVISORS,
-  'DELETE ~/round-routes/:id': SUPERVISORS,
   'GET ~/round-routes/:id/labels': SUPERVISORS,
   'POST ~/round-schedules': SUPERVISORS,
   'PATCH ~/round-schedules/:id': SUPERVISORS,

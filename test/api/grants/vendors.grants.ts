@@ -7,7 +7,6 @@ export const grants = {
   'POST ~/vendors': ADMINISTRATOR,
   'GET ~/vendors/:id': ADMINISTRATOR,
   'PATCH ~/vendors/:id': ADMINISTRATOR,
-  'PUT ~/vendors/:id/archive-state': ADMINISTRATOR,
   'DELETE ~/vendors/:id': ADMINISTRATOR,
   'PUT ~/vendors/:id/members/:memberId': ADMINISTRATOR,
   'DELETE ~/vendors/:id/members/:memberId': ADMINISTRATOR,

@@ -45,7 +45,10 @@ test('ends the schedules of an archived route and accepts only a run that starte
   const { supervisor, guard, route, startRun, listRuns, createSchedule } =
     await createRoundsFixture(server);
   await createSchedule();
-  await supervisor.call('archiveRoundRoute', { params: { id: route.id } });
+  await supervisor.call('updateRoundRoute', {
+    params: { id: route.id },
+    body: { isArchived: true },
+  });
   expect(await guard.call('getRoundPlan')).toEqual({ routes: [], scheduledRounds: [] });
   expectError(
     await guard.send('createRoundRun', { body: { routeId: route.id } }),
@@ -115,12 +118,7 @@ test("rejects an empty route and hides another organization's routes and schedul
     'checkpoints',
     'required',
   );
-  for (const name of [
-    'getRoundRoute',
-    'updateRoundRoute',
-    'archiveRoundRoute',
-    'downloadCheckpointLabels',
-  ])
+  for (const name of ['getRoundRoute', 'updateRoundRoute', 'downloadCheckpointLabels'])
     expectError(await admin.send(name, { params: { id: route.id } }), 404, 'not_found');
   const params = { id: schedule.id };
   for (const name of ['updateRoundSchedule', 'deleteRoundSchedule'])

@@ -119,3 +119,18 @@ test('reports the members on duty, the runs in progress and the outcomes by loca
     { date: '2027-03-02', completed: 0, incomplete: 0, missed: 0 },
   ]);
 });
+
+test('archiving a route records the rounds that were already missed', async () => {
+  const { supervisor, route, createSchedule, listRuns } = await createRoundsFixture(server);
+  await createSchedule();
+  server.clock.setTime('2027-03-01T13:59:50-06:00');
+  await server.runDueJobs();
+
+  server.clock.setTime('2027-03-01T14:00:05-06:00');
+  await supervisor.call('updateRoundRoute', {
+    params: { id: route.id },
+    body: { isArchived: true },
+  });
+
+  expect(await listRuns()).toMatchObject([{ status: 'missed' }]);
+});

@@ -133,7 +133,6 @@ export const assemblies = {
   },
   minutes: { title: 'Minutes', share: 'Share minutes', opened: 'Opened', closed: 'Closed' },
   errors: {
-    not_unit_representative: 'Only the owner of a {{term.unit}} or their proxy can do this.',
     assembly_closed: 'This assembly has closed.',
     assembly_not_open: 'Open the assembly first.',
     assembly_started: 'This cannot change once the assembly has opened.',

@@ -135,8 +135,6 @@ export const assemblies: typeof english = {
   },
   minutes: { title: 'Acta', share: 'Compartir acta', opened: 'Apertura', closed: 'Cierre' },
   errors: {
-    not_unit_representative:
-      'Solo el propietario de un {{term.unit}} o su representante puede hacer esto.',
     assembly_closed: 'Esta asamblea ya concluyó.',
     assembly_not_open: 'Primero abre la asamblea.',
     assembly_started: 'Esto no se puede cambiar una vez abierta la asamblea.',

@@ -7,9 +7,9 @@ import { DetailLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import {
-  useArchiveRoundRoute,
   useDownloadCheckpointLabels,
   useRoundRoute,
+  useUpdateRoundRoute,
 } from '@services/rounds.service';
 import { formatWeekdays } from '@utils/formatWeekdays';
 import { joinDetails } from '@utils/text';
@@ -50,7 +50,7 @@ export function RoundRouteDetailScreen({
   const params = { id: routeId };
   const query = useRoundRoute({ params });
   const downloadLabels = useDownloadCheckpointLabels();
-  const archiveRoute = useArchiveRoundRoute();
+  const updateRoute = useUpdateRoundRoute();
 
   return (
     <DetailLayout
@@ -110,7 +110,7 @@ export function RoundRouteDetailScreen({
               message: t('rounds.editor.archiveMessage'),
             }}
             successMessage={t('rounds.editor.archived')}
-            onPress={() => archiveRoute({ params }).then(goBack)}
+            onPress={() => updateRoute({ params, body: { isArchived: true } }).then(goBack)}
           />
         </>
       )}

@@ -3,30 +3,30 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@components/buttons';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
-import { useDeleteVendor, useSetVendorArchived } from '@services/vendors.service';
+import { useDeleteVendor, useUpdateVendor } from '@services/vendors.service';
 
 export function VendorArchiveActions({
-  vendor: { id, name, archivedAt },
+  vendor: { id, name, isArchived },
 }: {
   vendor: VendorDetail;
 }): ReactElement {
   const { t } = useLocalization();
   const { goBack } = useAppNavigation();
-  const setVendorArchived = useSetVendorArchived();
+  const updateVendor = useUpdateVendor();
   const deleteVendor = useDeleteVendor();
   return (
     <>
       <ActionButton
         variant="outline"
-        icon={archivedAt ? 'archive-arrow-up-outline' : 'archive-outline'}
-        label={t(archivedAt ? 'vendors.restore' : 'vendors.archive')}
+        icon={isArchived ? 'archive-arrow-up-outline' : 'archive-outline'}
+        label={t(isArchived ? 'vendors.restore' : 'vendors.archive')}
         confirmation={
-          archivedAt
+          isArchived
             ? undefined
             : { title: t('vendors.archiveTitle', { name }), message: t('vendors.archiveMessage') }
         }
         successMessage={t('common.saved')}
-        onPress={() => setVendorArchived({ params: { id }, body: { isArchived: !archivedAt } })}
+        onPress={() => updateVendor({ params: { id }, body: { isArchived: !isArchived } })}
       />
       <ActionButton
         variant="redText"

@@ -48,7 +48,7 @@ export function VendorDetailScreen({ route }: ScreenProps<'VendorDetail'>): Reac
           <SummaryPanel
             label={vendor.serviceType}
             title={vendor.name}
-            status={vendor.archivedAt ? { label: t('vendors.archived'), tone: 'navy' } : undefined}
+            status={vendor.isArchived ? { label: t('vendors.archived'), tone: 'navy' } : undefined}
           />
           <FactList
             facts={[
@@ -58,7 +58,7 @@ export function VendorDetailScreen({ route }: ScreenProps<'VendorDetail'>): Reac
               { label: t('vendors.notes'), value: vendor.notes },
             ]}
           />
-          {canManageTickets && !vendor.archivedAt && <VendorTickets vendorId={vendorId} />}
+          {canManageTickets && !vendor.isArchived && <VendorTickets vendorId={vendorId} />}
           {canManageTickets && canEdit && <VendorMembers vendor={vendor} />}
           {canArchive && <VendorArchiveActions vendor={vendor} />}
         </>

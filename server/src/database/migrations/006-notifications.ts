@@ -24,6 +24,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
     primaryKey: ['id', 'user_id'],
     indexes: {
       created: ['created_at'],
+      record: ['record_id'],
       inbox: ['user_id', 'created_at', 'id'],
       unread: ['user_id', 'read_at', 'created_at', 'id'],
     },

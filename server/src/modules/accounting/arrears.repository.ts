@@ -20,9 +20,9 @@ function buildAgeCondition(
   arrears: ArrearsFilter,
 ): RawBuilder<SqlBool> {
   const today = getLocalDate(clock.now(), timeZone);
-  const { minimumDays, maximumDays } = AGE_RANGES[arrears];
-  const conditions = [sql`oldest_unpaid_date is not null`];
-  if (minimumDays) conditions.push(sql`oldest_unpaid_date <= ${addDays(today, -minimumDays)}`);
+  // With a minimum of 0, a charge that is dated in the future is not in arrears.
+  const { minimumDays = 0, maximumDays } = AGE_RANGES[arrears];
+  const conditions = [sql`oldest_unpaid_date <= ${addDays(today, -minimumDays)}`];
   if (maximumDays) conditions.push(sql`oldest_unpaid_date >= ${addDays(today, -maximumDays)}`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
@@ -54,6 +54,17 @@ export function sumArrearsByAge(
       return { age, unitCount, owedCents: BigInt(cents ?? 0) };
     }),
   );
+}
+
+/** The unsigned sum of the negative balances, including those that are not yet in arrears. */
+export async function sumOwedCents({ database, organizationId }: MemberContext): Promise<bigint> {
+  const { cents } = await database
+    .selectFrom('unitBalances')
+    .select(buildCentsSum(sql`-balance`).as('cents'))
+    .where('organizationId', '=', organizationId)
+    .where('oldestUnpaidDate', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return BigInt(cents ?? 0);
 }
 
 /** The caller's units that have a negative balance. */

@@ -12,9 +12,10 @@ import type { MemberContext, OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
-import { defineJob } from '../../jobs/defineJob';
 import { enqueueJob } from '../../jobs/enqueueJob';
+import { defineOrganizationJob } from '../../jobs/organizationJobs';
 import { publishChange } from '../../realtime/publish';
+import { formatNameList } from '../../utils/formatNameList';
 import { createId } from '../../utils/ids';
 import { recordAuditEvent } from '../audit/audit.service';
 import { notifyMembers } from '../notifications/notifications.service';
@@ -29,14 +30,10 @@ import { listBatchCharges, listUnitLinks } from './ledger.repository';
 import { postEntries, type PostingContext } from './posting.service';
 import { lockLedger } from './summaries.repository';
 
-const NAMED_UNIT_LIMIT = 30;
-
 function requireShares(units: readonly ChargeUnit[]): string[] {
   const labels = units.filter(unit => unit.ownershipShare === null).map(unit => unit.label);
   if (labels.length === 0) return units.flatMap(unit => unit.ownershipShare ?? []);
-  const omittedCount = labels.length - NAMED_UNIT_LIMIT;
-  const labelList =
-    labels.slice(0, NAMED_UNIT_LIMIT).join(', ') + (omittedCount > 0 ? ` (+${omittedCount})` : '');
+  const labelList = formatNameList(labels);
   throw new ApiError('split_share_missing', `ownershipShare is null for the units ${labelList}`, {
     params: { units: labelList },
   });
@@ -70,26 +67,24 @@ export async function allocateCharge(
 }
 
 /** A job, so that thousands of notifications are not inserted while the ledger is locked. */
-export const batchNotificationJob = defineJob({
+export const batchNotificationJob = defineOrganizationJob({
   type: 'accounting.notify_batch',
-  queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), batchId: z.string() }),
-  run: ({ organizationId, batchId }, serverContext) =>
-    runInTransaction({ ...serverContext, organizationId }, async context => {
-      if (!(await setBatchTimestamp(context, batchId, 'notifiedAt'))) return;
-      const { date, description } = requireFound(await findBatch(context, batchId), 'charge batch');
-      const charges = await listBatchCharges(context, batchId);
-      const links = await listUnitLinks(
-        context,
-        charges.map(charge => charge.unitId),
-        date,
-      );
-      await notifyMembers(
-        context,
-        { permission: 'accounting:read', memberIds: links.map(link => link.memberId) },
-        { type: 'accounting.batch_posted', params: { description, chargeDate: date } },
-      );
-    }),
+  async run({ batchId }, context) {
+    if (!(await setBatchTimestamp(context, batchId, 'notifiedAt'))) return;
+    const { date, description } = requireFound(await findBatch(context, batchId), 'charge batch');
+    const charges = await listBatchCharges(context, batchId);
+    const links = await listUnitLinks(
+      context,
+      charges.map(charge => charge.unitId),
+      date,
+    );
+    await notifyMembers(
+      context,
+      { permission: 'accounting:read', memberIds: links.map(link => link.memberId) },
+      { type: 'accounting.batch_posted', params: { description, chargeDate: date } },
+    );
+  },
 });
 
 /** Call it in a transaction. */

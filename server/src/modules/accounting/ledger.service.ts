@@ -13,7 +13,7 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { createCsvResponse, type CsvColumn } from '../../http/csv';
 import { recordAuditEvent } from '../audit/audit.service';
-import { listMemberUnits } from '../members/memberLinks.repository';
+import { requireMemberUnit } from '../members/requireMemberUnit';
 import { notifyMembers } from '../notifications/notifications.service';
 import { findUnit } from '../organization/units.repository';
 import type { FileResponse, RequestBody, RequestQuery, ResponseBody } from '../serverModule';
@@ -117,11 +117,7 @@ export function reverseEntry(
 /** The first date that the caller may read in the unit's ledger, or null for no limit. */
 async function getOpeningDate(context: MemberContext, unitId: string): Promise<string | null> {
   if (hasPermission(context.member, 'accounting:write')) return null;
-  const links = await listMemberUnits(context, context.member.id);
-  return requireFound(
-    links.find(link => link.unitId === unitId),
-    'unit',
-  ).startDate;
+  return (await requireMemberUnit(context, unitId)).startDate;
 }
 
 export async function getUnitLedger(

@@ -9,7 +9,7 @@ import type { MemberContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit } from '../../database/queries';
 import type { Tables } from '../../database/tables';
-import { listPhotoIds } from '../photos/photos.service';
+import { includePhotoIds } from '../photos/photos.service';
 import type { RequestQuery } from '../serverModule';
 
 export type PaymentReportRow = Tables['paymentReports'];
@@ -41,17 +41,6 @@ function selectReadableReports(context: MemberContext, status?: PaymentReportSta
     : query.where('reports.reporterMemberId', '=', context.member.id);
 }
 
-async function attachPhotoIds(
-  scope: OrganizationScope,
-  reports: readonly Omit<PaymentReportRecord, 'photoIds'>[],
-): Promise<PaymentReportRecord[]> {
-  const photoIds = await listPhotoIds(
-    scope,
-    reports.map(report => report.id),
-  );
-  return reports.map(report => ({ ...report, photoIds: photoIds.get(report.id) ?? [] }));
-}
-
 export async function listReports(
   context: MemberContext,
   { status, unitId, ...pageQuery }: RequestQuery<'listPaymentReports'>,
@@ -62,7 +51,7 @@ export async function listReports(
     'reports.createdAt': 'instant',
     'reports.id': 'id',
   });
-  return { ...page, items: await attachPhotoIds(context, page.items) };
+  return { ...page, items: await includePhotoIds(context, page.items) };
 }
 
 export async function findReport(
@@ -70,7 +59,7 @@ export async function findReport(
   id: string,
 ): Promise<PaymentReportRecord | undefined> {
   const reports = await selectReadableReports(context).where('reports.id', '=', id).execute();
-  return (await attachPhotoIds(context, reports))[0];
+  return (await includePhotoIds(context, reports))[0];
 }
 
 export function countPendingReports(scope: OrganizationScope): Promise<number> {

@@ -6,9 +6,10 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { getLocalDate } from '../../utils/calendar';
 import { createId } from '../../utils/ids';
 import { recordAuditEvent } from '../audit/audit.service';
-import { listMemberUnits } from '../members/memberLinks.repository';
+import { requireMemberUnit } from '../members/requireMemberUnit';
 import { notifyMembers } from '../notifications/notifications.service';
-import { attachPhotos, deletePhotos, listPhotoIds } from '../photos/photos.service';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
+import { attachPhotos, deleteEntryPhotos } from '../photos/photos.service';
 import type { RequestBody } from '../serverModule';
 import { clearEntryReferences } from './ledger.repository';
 import { createEntry } from './ledger.service';
@@ -40,11 +41,7 @@ export function createReport(
 ): Promise<PaymentReportRecord> {
   return runInTransaction(context, async context => {
     const { database, organizationId, member, clock } = context;
-    const units = await listMemberUnits(context, member.id);
-    requireFound(
-      units.find(unit => unit.unitId === body.unitId),
-      `unitId (${body.unitId})`,
-    );
+    await requireMemberUnit(context, body.unitId);
     const today = getLocalDate(clock.now(), context.timeZone);
     if (body.date > today) {
       throw new ApiError(
@@ -131,7 +128,8 @@ export function reviewReport(
 }
 
 async function deleteReports(context: OrganizationContext, ids: string[]): Promise<void> {
-  await deletePhotos(context, [...(await listPhotoIds(context, ids)).values()].flat());
+  await deleteEntryPhotos(context, ids);
+  await deleteRecordNotifications(context, ids);
   await deleteReportRows(context, ids);
 }
 

@@ -6,13 +6,13 @@ import {
   shiftMonth,
 } from '@gatefold/contract';
 import type { OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import type { RecurringJobDefinition } from '../../jobs/defineJob';
+import { processDueRecords } from '../../jobs/organizationJobs';
 import { addDays, getLocalDate } from '../../utils/calendar';
 import { createId } from '../../utils/ids';
 import { notifyMembers } from '../notifications/notifications.service';
-import { getOrganization } from '../organization/organization.repository';
+import { isModuleEnabled } from '../organization/enabledModules.repository';
 import { postBatch } from './chargeBatches.service';
 import { publishAccountingChange } from './posting.service';
 import {
@@ -33,7 +33,7 @@ export async function postDueBatches(
   const charge = await findRecurringCharge(context, id, { forUpdate: true });
   if (!charge || charge.status === 'paused' || charge.nextDate > today) return;
 
-  if (!(await getOrganization(context)).modules.includes('accounting')) {
+  if (!(await isModuleEnabled(context, 'accounting'))) {
     // Otherwise, enabling the module again would charge every month in between.
     return updateRecurringChargeRow(context, id, {
       nextDate: getNextDueDate(today, charge.dayOfMonth),
@@ -73,27 +73,18 @@ export async function postDueBatches(
 export const recurringChargesJob: RecurringJobDefinition = {
   type: 'accounting.post_recurring_charges',
   intervalMs: 5 * MINUTE_MS,
-  async run(serverContext) {
-    const now = serverContext.clock.now();
+  async run(context) {
+    const now = context.clock.now();
     // No time zone is more than a day ahead of UTC.
     const charges = await listScheduledCharges(
-      serverContext.database,
+      context.database,
       addDays(getLocalDate(now, 'UTC'), 1),
     );
-    for (const { id, organizationId, nextDate, timeZone } of charges) {
-      const today = getLocalDate(now, timeZone);
-      if (nextDate > today) continue;
-      try {
-        await runInTransaction({ ...serverContext, organizationId }, context =>
-          postDueBatches(context, id, today),
-        );
-      } catch (error) {
-        // The next run retries this charge, and the other organizations do not wait for it.
-        serverContext.logger.error(
-          { err: error, recurringChargeId: id },
-          'Recurring charge failed',
-        );
-      }
-    }
+    const dueCharges = charges
+      .map(charge => ({ ...charge, today: getLocalDate(now, charge.timeZone) }))
+      .filter(({ nextDate, today }) => nextDate <= today);
+    await processDueRecords(context, dueCharges, (context, { id, today }) =>
+      postDueBatches(context, id, today),
+    );
   },
 };

@@ -15,7 +15,7 @@ function selectRecurringCharges({ database, organizationId }: OrganizationScope)
     .where('organizationId', '=', organizationId);
 }
 
-async function attachUnitIds(
+async function includeUnitIds(
   { database, organizationId }: OrganizationScope,
   rows: readonly RecurringChargeRow[],
 ): Promise<RecurringChargeRecord[]> {
@@ -45,7 +45,7 @@ export async function listRecurringCharges(
     createdAt: 'instant',
     id: 'id',
   });
-  return { ...page, items: await attachUnitIds(scope, page.items) };
+  return { ...page, items: await includeUnitIds(scope, page.items) };
 }
 
 export async function findRecurringCharge(
@@ -54,7 +54,7 @@ export async function findRecurringCharge(
   { forUpdate = false } = {},
 ): Promise<RecurringChargeRecord | undefined> {
   const query = selectRecurringCharges(scope).where('id', '=', id);
-  const [charge] = await attachUnitIds(
+  const [charge] = await includeUnitIds(
     scope,
     await (forUpdate ? query.forUpdate() : query).execute(),
   );

@@ -11,6 +11,7 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { getLocalDate } from '../../utils/calendar';
 import { recordAuditEvent } from '../audit/audit.service';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import type { RequestBody } from '../serverModule';
 import { allocateCharge } from './chargeBatches.service';
 import { publishAccountingChange } from './posting.service';
@@ -102,6 +103,7 @@ export function updateRecurringCharge(
 export function deleteRecurringCharge(context: MemberContext, id: string): Promise<void> {
   return runInTransaction(context, async context => {
     await recordChange(context, id, 'deleted');
+    await deleteRecordNotifications(context, [id]);
     await deleteRecurringChargeRow(context, id);
   });
 }

@@ -5,6 +5,10 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { publishChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
+import {
+  deleteRecordNotifications,
+  updateRecordNotifications,
+} from '../notifications/recordNotifications.repository';
 import { listAllRoles } from '../organization/roles.repository';
 import type { RequestBody, ResponseBody } from '../serverModule';
 import {
@@ -15,7 +19,7 @@ import {
   lockAnnouncement,
   updateAnnouncementRow,
 } from './announcements.repository';
-import { fanOutJob } from './fanOutJob';
+import { buildNotificationParams, fanOutJob } from './fanOutJob';
 import { findFeedItem, insertReads, type FeedItem } from './feed.repository';
 
 type AnnouncementDetail = ResponseBody<'getAnnouncement'>;
@@ -114,7 +118,7 @@ async function recordChange(
     recordId: id,
     params: { title },
   });
-  publishChange(context, { permissions: ['announcements:read'] }, 'announcements');
+  publishChange(context, { permissions: ['announcements:read'] }, 'announcements', 'notifications');
 }
 
 export function updateAnnouncement(
@@ -133,6 +137,8 @@ export function updateAnnouncement(
       pinRank: isPinned ? 1 : 0,
       editedAt: changesText ? context.clock.now() : previous.editedAt,
     });
+    if (changesText)
+      await updateRecordNotifications(context, id, buildNotificationParams({ title, body }));
     await recordChange(context, 'updated', { id, title });
     return getAnnouncement(context, id);
   });
@@ -141,6 +147,7 @@ export function updateAnnouncement(
 export function deleteAnnouncement(context: MemberContext, id: string): Promise<void> {
   return runInTransaction(context, async context => {
     const announcement = await lockEditableAnnouncement(context, id);
+    await deleteRecordNotifications(context, [id]);
     await deleteAnnouncementRow(context, id);
     await recordChange(context, 'deleted', announcement);
   });

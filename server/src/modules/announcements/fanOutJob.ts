@@ -1,24 +1,31 @@
+import type { MessageParams } from '@gatefold/contract';
 import * as z from 'zod';
 import type { OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
-import { defineJob } from '../../jobs/defineJob';
+import { defineOrganizationJob } from '../../jobs/organizationJobs';
 import { publishChange } from '../../realtime/publish';
 import { createExcerpt } from '../../utils/createExcerpt';
 import { notifyMembers } from '../notifications/notifications.service';
-import { getOrganization } from '../organization/organization.repository';
+import { isModuleEnabled } from '../organization/enabledModules.repository';
 import {
   listAudienceRoleIds,
   lockAnnouncement,
   updateAnnouncementRow,
 } from './announcements.repository';
 
+export function buildNotificationParams({
+  title,
+  body,
+}: Record<'title' | 'body', string>): MessageParams {
+  return { title, excerpt: createExcerpt(body) };
+}
+
 /** `recipientCount` commits together with the notifications, so a repeated run stores none. */
 async function notifyAudience(context: OrganizationContext, id: string): Promise<void> {
   const announcement = await lockAnnouncement(context, id);
   if (!announcement || announcement.recipientCount !== null) return;
-  if (!(await getOrganization(context)).modules.includes('announcements')) return;
+  if (!(await isModuleEnabled(context, 'announcements'))) return;
 
-  const { authorMemberId, title, body } = announcement;
+  const { authorMemberId } = announcement;
   const recipients = await notifyMembers(
     context,
     {
@@ -29,7 +36,7 @@ async function notifyAudience(context: OrganizationContext, id: string): Promise
     {
       type: 'announcements.published',
       recordId: id,
-      params: { title, excerpt: createExcerpt(body) },
+      params: buildNotificationParams(announcement),
     },
   );
   await updateAnnouncementRow(context, id, { recipientCount: recipients.length });
@@ -42,12 +49,8 @@ async function notifyAudience(context: OrganizationContext, id: string): Promise
 }
 
 /** A job, so that the time to publish does not depend on the size of the audience. */
-export const fanOutJob = defineJob({
+export const fanOutJob = defineOrganizationJob({
   type: 'announcements.fan_out',
-  queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), announcementId: z.string() }),
-  run: ({ organizationId, announcementId }, serverContext) =>
-    runInTransaction({ ...serverContext, organizationId }, context =>
-      notifyAudience(context, announcementId),
-    ),
+  run: ({ announcementId }, context) => notifyAudience(context, announcementId),
 });

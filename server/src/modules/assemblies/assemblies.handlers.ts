@@ -15,8 +15,9 @@ import {
   getMotion,
   updateMotion,
 } from './motions.service';
-import { listAssemblyUnits, setAttendance, setUnitPresence } from './presences.service';
+import { setAttendance, setUnitPresence } from './presences.service';
 import { listProxyCandidates, setProxy } from './proxies.service';
+import { listAssemblyUnits } from './roster.service';
 import { castVote } from './votes.service';
 
 export const assembliesHandlers: Handlers<'assemblies'> = {
@@ -42,7 +43,10 @@ export const assembliesHandlers: Handlers<'assemblies'> = {
   createMotion: (request, context) =>
     createIdempotently(request, {
       create: id => createMotion(context, request.params.id, id, request.body),
-      findExisting: id => findMotionDetail(context, id),
+      async findExisting(id) {
+        const motion = await findMotionDetail(context, id);
+        return motion?.assemblyId === request.params.id ? motion : undefined;
+      },
     }),
   getMotion: ({ params }, context) => getMotion(context, params.id),
   updateMotion: ({ params, body }, context) => updateMotion(context, params.id, body),

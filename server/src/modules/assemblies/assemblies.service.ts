@@ -8,6 +8,8 @@ import {
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import type { RequestBody } from '../serverModule';
 import {
   deleteAssemblyRow,
@@ -19,14 +21,12 @@ import {
 } from './assemblies.repository';
 import type { AssemblyRow } from './assemblies.tables';
 import {
+  announceTransition,
   notifyRepresentatives,
   publishAssemblyChange,
   recordAssemblyEvent,
-  scheduleReminder,
-  type AssemblyHeading,
 } from './assemblyEvents';
 import {
-  assertCanChair,
   assertNotClosed,
   assertOpen,
   lockUnclosedAssembly,
@@ -34,7 +34,9 @@ import {
 } from './assemblyGuards';
 import { listMotions } from './motions.repository';
 import { buildMotions, closeMotion } from './motions.service';
+import { openAssembly } from './openAssembly';
 import { insertUnitSnapshots, listVotingUnits } from './presences.repository';
+import { scheduleReminder } from './reminderJob';
 import { listRepresentatives } from './representatives.repository';
 import { calculateQuorum } from './tally';
 
@@ -85,16 +87,6 @@ export async function getNextAssembly(
     memberId: context.member.id,
   });
   return representative && { ...assembly, isAttending: representative.isAttending };
-}
-
-async function announceTransition(
-  context: MemberContext,
-  assembly: AssemblyHeading,
-  event: 'scheduled' | 'opened' | 'closed' | 'cancelled',
-): Promise<void> {
-  await recordAssemblyEvent(context, assembly, event);
-  await notifyRepresentatives(context, assembly, event);
-  publishAssemblyChange(context);
 }
 
 export async function createAssembly(
@@ -148,13 +140,6 @@ async function editAssembly(
   return assembly;
 }
 
-async function openAssembly(context: MemberContext, assembly: AssemblyRow): Promise<void> {
-  assertNotClosed(assembly);
-  await requireVotingUnits(context, assembly);
-  await updateAssemblyRow(context, assembly.id, { status: 'open', openedAt: context.clock.now() });
-  await announceTransition(context, assembly, 'opened');
-}
-
 /** Stores the results, units and quorum, so that no later change to units or owners alters the minutes. */
 async function closeAssembly(context: MemberContext, assembly: AssemblyRow): Promise<void> {
   assertOpen(assembly);
@@ -175,7 +160,7 @@ export async function updateAssembly(
   id: string,
   { status, ...fields }: RequestBody<'updateAssembly'>,
 ): Promise<AssemblyRecord> {
-  if (status) assertCanChair(context);
+  if (status) requirePermission(context, 'assemblies:admin', `status (${status})`);
   await runInTransaction(context, async context => {
     let assembly = requireFound(await lockAssembly(context, id), `assembly (${id})`);
     if (Object.keys(fields).length > 0) assembly = await editAssembly(context, assembly, fields);
@@ -192,6 +177,7 @@ export function cancelAssembly(context: MemberContext, id: string): Promise<void
     const assembly = await lockUnclosedAssembly(context, id);
     assertNotStarted(assembly);
     await announceTransition(context, assembly, 'cancelled');
+    await deleteRecordNotifications(context, [id]);
     await deleteAssemblyRow(context, id);
   });
 }

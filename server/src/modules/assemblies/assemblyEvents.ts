@@ -1,27 +1,13 @@
-import {
-  addMilliseconds,
-  DAY_MS,
-  instantSchema,
-  type assembliesContract,
-  type MessageParams,
-} from '@gatefold/contract';
-import * as z from 'zod';
+import type { assembliesContract, MessageParams } from '@gatefold/contract';
 import type { MemberContext, OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
-import { defineJob } from '../../jobs/defineJob';
-import { enqueueJob } from '../../jobs/enqueueJob';
 import { publishChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
 import { notifyMembers } from '../notifications/notifications.service';
-import { getOrganization } from '../organization/organization.repository';
-import { lockAssembly, updateAssemblyRow } from './assemblies.repository';
 import type { AssemblyRow } from './assemblies.tables';
 import { listRepresentativeIds } from './representatives.repository';
 
 export type AssemblyHeading = Pick<AssemblyRow, 'id' | 'title' | 'scheduledAt'>;
 type Contract = typeof assembliesContract;
-
-const getReminderTime = (scheduledAt: Date): Date => addMilliseconds(scheduledAt, -DAY_MS);
 
 export function publishAssemblyChange(context: OrganizationContext): void {
   publishChange(context, { permissions: ['assemblies:read'] }, 'assemblies');
@@ -62,46 +48,12 @@ export async function notifyRepresentatives(
   );
 }
 
-export const reminderJob = defineJob({
-  type: 'assemblies.send_reminder',
-  queue: 'default',
-  payloadSchema: z.object({
-    organizationId: z.string(),
-    assemblyId: z.string(),
-    scheduledAt: instantSchema,
-  }),
-  run: ({ organizationId, assemblyId, scheduledAt }, serverContext) =>
-    runInTransaction({ ...serverContext, organizationId }, async context => {
-      const assembly = await lockAssembly(context, assemblyId);
-      if (
-        assembly?.status !== 'scheduled' ||
-        assembly.scheduledAt.getTime() !== scheduledAt.getTime()
-      )
-        return;
-      const now = context.clock.now();
-      const isSent =
-        assembly.remindedAt !== null && assembly.remindedAt >= getReminderTime(scheduledAt);
-      const { modules } = await getOrganization(context);
-      if (isSent || scheduledAt < now || !modules.includes('assemblies')) return;
-      await updateAssemblyRow(context, assemblyId, { remindedAt: now });
-      await notifyRepresentatives(context, assembly, 'reminder');
-    }),
-});
-
-export async function scheduleReminder(
-  context: OrganizationContext,
-  { id, scheduledAt }: AssemblyHeading,
+export async function announceTransition(
+  context: MemberContext,
+  assembly: AssemblyHeading,
+  event: 'scheduled' | 'opened' | 'closed' | 'cancelled',
 ): Promise<void> {
-  const runAt = getReminderTime(scheduledAt);
-  if (runAt <= context.clock.now()) return;
-  await enqueueJob(
-    context,
-    reminderJob,
-    {
-      organizationId: context.organizationId,
-      assemblyId: id,
-      scheduledAt: scheduledAt.toISOString(),
-    },
-    { runAt },
-  );
+  await recordAssemblyEvent(context, assembly, event);
+  await notifyRepresentatives(context, assembly, event);
+  publishAssemblyChange(context);
 }

@@ -1,17 +1,10 @@
-import { hasPermission } from '@gatefold/contract';
-import type { MemberContext, OrganizationScope } from '../../context';
+import type { OrganizationScope } from '../../context';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { formatNameList } from '../../utils/formatNameList';
 import { lockAssembly } from './assemblies.repository';
 import type { AssemblyRow } from './assemblies.tables';
 import { listVotingUnits } from './presences.repository';
 import type { VotingUnit } from './tally';
-
-const NAMED_UNIT_LIMIT = 20;
-
-export function assertCanChair({ member }: MemberContext): void {
-  if (!hasPermission(member, 'assemblies:admin'))
-    throw new ApiError('permission_denied', 'The caller does not hold assemblies:admin');
-}
 
 export function assertNotClosed({ id, status }: AssemblyRow): void {
   if (status === 'closed') throw new ApiError('assembly_closed', `assembly (${id}) is closed`);
@@ -41,8 +34,7 @@ export async function requireVotingUnits(
   const labels = units.filter(unit => unit.ownershipShare === null).map(unit => unit.label);
   if (!isWeighted || labels.length === 0) return units;
 
-  const unitLabels =
-    labels.slice(0, NAMED_UNIT_LIMIT).join(', ') + (labels.length > NAMED_UNIT_LIMIT ? '…' : '');
+  const unitLabels = formatNameList(labels);
   throw new ApiError(
     'voting_share_missing',
     `ownershipShare is missing for ${labels.length} units: ${unitLabels}`,

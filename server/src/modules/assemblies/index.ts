@@ -1,8 +1,8 @@
 import type { ServerModule } from '../serverModule';
 import { assembliesHandlers } from './assemblies.handlers';
 import { getNextAssembly } from './assemblies.service';
-import { reminderJob } from './assemblyEvents';
 import { handleMemberDeactivation, handleOwnershipEnd } from './proxies.service';
+import { reminderJob } from './reminderJob';
 
 export const assembliesModule: ServerModule<'assemblies'> = {
   key: 'assemblies',

@@ -8,6 +8,7 @@ import {
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
 import type { RequestBody } from '../serverModule';
 import { lockAssembly } from './assemblies.repository';
 import type { AssemblyRow, MotionRow } from './assemblies.tables';
@@ -16,13 +17,7 @@ import {
   publishAssemblyChange,
   recordAssemblyEvent,
 } from './assemblyEvents';
-import {
-  assertCanChair,
-  assertNotClosed,
-  assertOpen,
-  lockUnclosedAssembly,
-  requireVotingUnits,
-} from './assemblyGuards';
+import { assertNotClosed, lockUnclosedAssembly, requireVotingUnits } from './assemblyGuards';
 import {
   countVotesByMotion,
   deleteMotionRow,
@@ -32,6 +27,7 @@ import {
   listVotes,
   updateMotionRow,
 } from './motions.repository';
+import { openAssembly } from './openAssembly';
 import { listRepresentatives } from './representatives.repository';
 import { calculateOutcome } from './tally';
 
@@ -134,9 +130,9 @@ async function openMotion(
   assembly: AssemblyRow,
   motion: MotionRow,
 ): Promise<void> {
-  assertOpen(assembly);
   assertDraft(assembly, motion);
-  await requireVotingUnits(context, assembly);
+  if (assembly.status === 'scheduled') await openAssembly(context, assembly);
+  else await requireVotingUnits(context, assembly);
   await updateMotionRow(context, motion.id, { status: 'voting' });
   await recordAssemblyEvent(context, assembly, 'voting_opened');
   await notifyRepresentatives(context, assembly, 'voting_opened', { text: motion.text });
@@ -165,7 +161,7 @@ export function updateMotion(
   { status, ...fields }: RequestBody<'updateMotion'>,
 ): Promise<Motion> {
   return runInTransaction(context, async context => {
-    if (status) assertCanChair(context);
+    if (status) requirePermission(context, 'assemblies:admin', `status (${status})`);
     const { assembly, motion } = await lockMotion(context, id);
     if (Object.keys(fields).length > 0) {
       assertDraft(assembly, motion);

@@ -1,18 +1,14 @@
-import { hasPermission, type AssemblyUnit, type Page } from '@gatefold/contract';
 import type { MemberContext, OrganizationContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
-import { ApiError, requireFound } from '../../http/ApiError';
+import { ApiError } from '../../http/ApiError';
 import { requireActiveUnit } from '../organization/units.service';
-import type { RequestQuery } from '../serverModule';
-import { findAssembly } from './assemblies.repository';
 import { publishAssemblyChange, recordAssemblyEvent } from './assemblyEvents';
 import { lockUnclosedAssembly } from './assemblyGuards';
 import { listMotions, listVotes } from './motions.repository';
-import { listPresences, listRoster, replacePresences, type Presence } from './presences.repository';
+import { listPresences, replacePresences, type Presence } from './presences.repository';
 import {
   deleteAttendee,
   insertAttendee,
-  isUnitOwner,
   listDependentUnitIds,
   listRepresentatives,
 } from './representatives.repository';
@@ -38,20 +34,20 @@ export async function refreshPresences(
   publishAssemblyChange(context);
   if (unitIds.length === 0) return;
   const representatives = await listRepresentatives(context, assemblyId, { unitIds });
-  const votedUnitIds = await listVotedUnitIds(context, assemblyId, unitIds);
+  const attendeePresences = new Map<string, Presence>();
+  for (const { unitId, capacity, memberId, isAttending } of representatives) {
+    if (isAttending && !attendeePresences.has(unitId))
+      attendeePresences.set(unitId, { unitId, presence: capacity, memberId });
+  }
+  const votedUnitIds = new Set(await listVotedUnitIds(context, assemblyId, unitIds));
   const retainedPresences = (await listPresences(context, assemblyId, unitIds)).filter(
-    ({ unitId, presence }) => presence === 'recorded' || votedUnitIds.includes(unitId),
+    ({ unitId, presence }) =>
+      !attendeePresences.has(unitId) && (presence === 'recorded' || votedUnitIds.has(unitId)),
   );
-
-  const presences = [...new Set(unitIds)].flatMap((unitId): Presence[] => {
-    const attendee = representatives.find(
-      candidate => candidate.unitId === unitId && candidate.isAttending,
-    );
-    return attendee
-      ? [{ unitId, presence: attendee.capacity, memberId: attendee.memberId }]
-      : retainedPresences.filter(presence => presence.unitId === unitId);
-  });
-  await replacePresences(context, assemblyId, unitIds, presences);
+  await replacePresences(context, assemblyId, unitIds, [
+    ...attendeePresences.values(),
+    ...retainedPresences,
+  ]);
 }
 
 /** Changes and publishes nothing if the member and all their units are already present. */
@@ -59,7 +55,7 @@ export async function confirmAttendance(context: MemberContext, assemblyId: stri
   const memberId = context.member.id;
   const units = await listRepresentatives(context, assemblyId, { memberId });
   if (!units[0])
-    throw new ApiError('not_unit_representative', 'The caller owns no unit and holds no proxy');
+    throw new ApiError('permission_denied', 'The caller owns no unit and holds no proxy');
   const unitIds = units.map(unit => unit.unitId);
   if (!units[0].isAttending) await insertAttendee(context, assemblyId, memberId);
   else if ((await listPresences(context, assemblyId, unitIds)).length === unitIds.length) return;
@@ -130,44 +126,11 @@ export function setUnitPresence(
   return runInTransaction(context, async context => {
     const assembly = await lockUnclosedAssembly(context, assemblyId);
     const { label } = await requireActiveUnit(context, unitId);
+    const wasPresent = (await listPresences(context, assemblyId, [unitId])).length > 0;
+    if (isPresent === wasPresent) return;
     await (isPresent ? markUnitPresent : markUnitAbsent)(context, assemblyId, unitId);
     await recordAssemblyEvent(context, assembly, isPresent ? 'marked_present' : 'marked_absent', {
       label,
     });
   });
-}
-
-export async function listAssemblyUnits(
-  context: MemberContext,
-  assemblyId: string,
-  filter: RequestQuery<'listAssemblyUnits'>,
-): Promise<Page<AssemblyUnit>> {
-  const { member } = context;
-  const assembly = requireFound(
-    await findAssembly(context, assemblyId),
-    `assembly (${assemblyId})`,
-  );
-  const { items, nextCursor } = await listRoster(context, assembly, filter);
-  const canReadNames =
-    hasPermission(member, 'assemblies:write') || (await isUnitOwner(context, member.id));
-  const motionIds =
-    filter.motionId && hasPermission(member, 'assemblies:admin') ? [filter.motionId] : [];
-  const votes = await listVotes(
-    context,
-    motionIds,
-    items.map(row => row.unitId),
-  );
-  const ballotKinds = new Map(
-    votes.map(vote => [vote.unitId, vote.isPaperBallot ? 'paper' : 'app'] as const),
-  );
-  return {
-    nextCursor,
-    items: items.map(({ unitId, label, presence, memberId, fullName }) => ({
-      unitId,
-      label,
-      presence: presence ?? 'absent',
-      representativeName: memberId && canReadNames ? fullName : undefined,
-      ballotKind: ballotKinds.get(unitId),
-    })),
-  };
 }

@@ -2,6 +2,7 @@ import type { MemberContext, OrganizationContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
 import { listMemberOptions } from '../lookups/lookups.repository';
+import { lockEligibleMember } from '../members/memberLocks.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import { requireActiveUnit } from '../organization/units.service';
 import type { RequestQuery, ResponseBody } from '../serverModule';
@@ -45,23 +46,27 @@ export function setProxy(
 
     await deleteProxies(context, { assemblyId, unitId });
     if (memberId) {
+      if (
+        findCapacity(memberId) === 'owner' ||
+        !(await lockEligibleMember(context, memberId, 'assemblies:read'))
+      ) {
+        throw new ApiError(
+          'invalid_proxy',
+          `memberId (${memberId}) must be an active member with assemblies:read who does not own the unit`,
+          { path: 'memberId' },
+        );
+      }
       await insertProxy(context, {
         assemblyId,
         unitId,
         memberId,
         grantorMemberId: context.member.id,
       });
-      const recipients = await notifyMembers(
+      await notifyMembers(
         context,
         { permission: 'assemblies:read', memberIds: [memberId] },
         { type: 'assemblies.proxy_granted', recordId: assemblyId, params: { title, label } },
       );
-      if (recipients.length === 0 || findCapacity(memberId) === 'owner')
-        throw new ApiError(
-          'invalid_proxy',
-          `memberId (${memberId}) must be an active member with assemblies:read who does not own the unit`,
-          { path: 'memberId' },
-        );
     }
     await refreshPresences(context, assemblyId, [unitId]);
   });

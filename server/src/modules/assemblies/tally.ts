@@ -1,6 +1,13 @@
-import type { MajorityType, MotionOutcome, Quorum, Vote, VoteChoice } from '@gatefold/contract';
-
-const SHARE_DECIMAL_COUNT = 6;
+import {
+  parseShare,
+  serializeShare,
+  sumIntegers,
+  type MajorityType,
+  type MotionOutcome,
+  type Quorum,
+  type Vote,
+  type VoteChoice,
+} from '@gatefold/contract';
 
 export type VotingUnit = {
   unitId: string;
@@ -16,23 +23,9 @@ const MAJORITY_CONDITIONS: Record<MajorityType, (yes: bigint, no: bigint) => boo
   three_quarters: (yes, no) => 4n * yes >= 3n * (yes + no),
 };
 
-/** A decimal share as an integer number of millionths. */
-function parseShare(share: string): bigint {
-  const [integerDigits, fractionDigits = ''] = share.split('.');
-  return BigInt(integerDigits + fractionDigits.padEnd(SHARE_DECIMAL_COUNT, '0'));
-}
-
-function formatShare(millionths: bigint): string {
-  const digits = String(millionths).padStart(SHARE_DECIMAL_COUNT + 1, '0');
-  return `${digits.slice(0, -SHARE_DECIMAL_COUNT)}.${digits.slice(-SHARE_DECIMAL_COUNT)}`.replace(
-    /\.?0+$/,
-    '',
-  );
-}
-
 function sumWeights(units: readonly VotingUnit[], { isWeighted }: VotingRules): bigint {
   if (!isWeighted) return BigInt(units.length);
-  return units.reduce((sum, unit) => sum + parseShare(unit.ownershipShare ?? '0'), 0n);
+  return sumIntegers(units.map(unit => parseShare(unit.ownershipShare ?? '0')));
 }
 
 /** Rounds down, so that a value below a threshold is never displayed as reaching it. */
@@ -82,9 +75,9 @@ export function calculateOutcome(
       yesPercent: calculatePercent(yes.weight, yes.weight + no.weight),
       shares: rules.isWeighted
         ? {
-            yes: formatShare(yes.weight),
-            no: formatShare(no.weight),
-            abstain: formatShare(abstain.weight),
+            yes: serializeShare(yes.weight),
+            no: serializeShare(no.weight),
+            abstain: serializeShare(abstain.weight),
           }
         : null,
       paperBallotUnitLabels: units

@@ -2,10 +2,10 @@ import type { Vote } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
 import { publishChange } from '../../realtime/publish';
 import { requireActiveUnit } from '../organization/units.service';
 import { recordAssemblyEvent } from './assemblyEvents';
-import { assertCanChair } from './assemblyGuards';
 import { listVotes, upsertVote } from './motions.repository';
 import { assertVoting, lockMotion } from './motions.service';
 import { confirmAttendance, markUnitPresent } from './presences.service';
@@ -19,10 +19,10 @@ export function castVote(context: MemberContext, vote: Vote): Promise<Vote> {
     const { label } = await requireActiveUnit(context, unitId);
     const representatives = await listRepresentatives(context, assembly.id, { unitIds: [unitId] });
     const memberIds = representatives.map(representative => representative.memberId);
-    if (isPaperBallot) assertCanChair(context);
+    if (isPaperBallot) requirePermission(context, 'assemblies:admin', 'isPaperBallot');
     else if (!memberIds.includes(context.member.id))
       throw new ApiError(
-        'not_unit_representative',
+        'permission_denied',
         `The caller neither owns unit (${unitId}) nor holds its proxy`,
       );
     assertVoting(motion);
@@ -31,6 +31,7 @@ export function castVote(context: MemberContext, vote: Vote): Promise<Vote> {
       const [storedVote] = await listVotes(context, [motionId], [unitId]);
       if (storedVote && !storedVote.isPaperBallot)
         throw new ApiError('unit_already_voted', `unit (${unitId}) has voted in the app`);
+      if (storedVote?.choice === vote.choice) return vote;
       await markUnitPresent(context, assembly.id, unitId);
       await recordAssemblyEvent(context, assembly, 'paper_ballot_recorded', { label });
     } else {

@@ -1,6 +1,6 @@
 import { createIdempotently } from '../../http/idempotency';
+import { createId } from '../../utils/ids';
 import type { Handlers } from '../serverModule';
-import { listRecords } from './attendance.repository';
 import { findCurrentShift, recordAttendance } from './attendance.service';
 import { listOnDutyMembers } from './onDuty.repository';
 import {
@@ -14,16 +14,11 @@ import { getShiftTotals, listMemberTotals } from './timesheet.repository';
 import { exportTimesheet } from './timesheetExport';
 
 export const attendanceHandlers: Handlers<'attendance'> = {
-  createAttendance: (request, context) =>
-    createIdempotently(request, {
-      async create(id) {
-        const { record, isRepeat } = await recordAttendance(context, id, request.body);
-        if (isRepeat) request.setStatus(200);
-        return record;
-      },
-      findExisting: async id =>
-        (await listRecords(context, { id, memberId: context.member.id }))[0],
-    }),
+  async createAttendance({ body, setStatus }, context) {
+    const { record, isRepeat } = await recordAttendance(context, body.id ?? createId(), body);
+    if (isRepeat) setStatus(200);
+    return record;
+  },
 
   getAttendanceStatus: async (_request, context) => ({
     openShift: (await findCurrentShift(context)) ?? null,

@@ -14,16 +14,11 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
 import { createId } from '../../utils/ids';
 import { listMemberLocations } from '../members/memberLinks.repository';
+import { lockMember } from '../members/memberLocks.repository';
 import type { RequestBody } from '../serverModule';
 import { insertRecord, listActiveLocations, listRecords } from './attendance.repository';
 import { addShiftFlags, calculateDurationMinutes, getOpenShiftCutoff } from './shiftRules';
-import {
-  findOpenShift,
-  insertShift,
-  lockMemberShifts,
-  updateShift,
-  type StoredShift,
-} from './shifts.repository';
+import { findOpenShift, insertShift, updateShift, type StoredShift } from './shifts.repository';
 
 const REPEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -171,7 +166,10 @@ export function recordAttendance(
 ): Promise<{ record: AttendanceRecord; isRepeat: boolean }> {
   const memberId = context.member.id;
   return runInTransaction(context, async context => {
-    await lockMemberShifts(context, memberId);
+    await lockMember(context, memberId);
+    const [storedRecord] = await listRecords(context, { id, memberId });
+    if (storedRecord) return { record: storedRecord, isRepeat: true };
+
     const shift = await findCurrentShift(context);
     const from = addMilliseconds(context.clock.now(), -REPEAT_INTERVAL_MS);
     const latestRecord = (await listRecords(context, { memberId, from })).at(-1);

@@ -4,6 +4,7 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { createId } from '../../utils/ids';
 import { recordAuditEvent } from '../audit/audit.service';
+import { lockMember } from '../members/memberLocks.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
 import { listActiveLocations, listRecords } from './attendance.repository';
@@ -14,7 +15,6 @@ import {
   findOverlappingShift,
   findShift,
   insertShift,
-  lockMemberShifts,
   updateShift,
   type StoredShift,
 } from './shifts.repository';
@@ -115,7 +115,7 @@ export function addShift(
   { memberId, locationId, startedAt, endedAt, reason }: RequestBody<'createShift'>,
 ): Promise<ShiftRecord> {
   return runInTransaction(context, async context => {
-    if (!(await lockMemberShifts(context, memberId)))
+    if (!(await lockMember(context, memberId)))
       throw new ApiError('not_found', `memberId (${memberId}) was not found`);
     const locations = await listActiveLocations(context);
     requireFound(
@@ -145,7 +145,7 @@ export async function correctShift(
 ): Promise<ShiftRecord> {
   const { memberId } = requireFound(await findShift(context, id), 'shift');
   return runInTransaction(context, async context => {
-    await lockMemberShifts(context, memberId);
+    await lockMember(context, memberId);
     const previous = requireFound(await findShift(context, id), 'shift');
     const { startedAt, endedAt = previous.endedAt, reason } = body;
     const changes = {

@@ -124,20 +124,6 @@ export function listExpiredShifts(
     .execute();
 }
 
-/** Serializes the changes to one member's shifts. Resolves to false for an unknown member. */
-export async function lockMemberShifts(
-  { database, organizationId }: OrganizationScope,
-  id: string,
-): Promise<boolean> {
-  const rows = await database
-    .selectFrom('members')
-    .select('status')
-    .where(({ and }) => and({ organizationId, id }))
-    .forUpdate()
-    .execute();
-  return rows.length > 0;
-}
-
 export async function insertShift(
   { database, organizationId }: OrganizationScope,
   shift: ShiftValues,

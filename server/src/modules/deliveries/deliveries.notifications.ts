@@ -1,12 +1,11 @@
 import type { NotificationType } from '@gatefold/contract';
 import * as z from 'zod';
 import type { OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
-import { defineJob } from '../../jobs/defineJob';
+import { defineOrganizationJob } from '../../jobs/organizationJobs';
 import { publishChange } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notifications.service';
 import { listRecipients, type Audience } from '../notifications/recipients.repository';
-import { getOrganization } from '../organization/organization.repository';
+import { isModuleEnabled } from '../organization/enabledModules.repository';
 import { findUnit } from '../organization/units.repository';
 import { lockDeliveries, updateDeliveries, type DeliveryRow } from './deliveries.repository';
 
@@ -42,16 +41,14 @@ export async function notifyOccupants(
   });
 }
 
-export const deliveryReminderJob = defineJob({
+export const deliveryReminderJob = defineOrganizationJob({
   type: 'deliveries.send_reminder',
-  queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), deliveryId: z.string() }),
-  run: ({ organizationId, deliveryId }, serverContext) =>
-    runInTransaction({ ...serverContext, organizationId }, async context => {
-      const [delivery] = await lockDeliveries(context, [deliveryId]);
-      if (delivery?.status !== 'waiting' || delivery.remindedAt) return;
-      if (!(await getOrganization(context)).modules.includes('deliveries')) return;
-      await updateDeliveries(context, [deliveryId], { remindedAt: context.clock.now() });
-      await notifyOccupants(context, 'deliveries.reminder', delivery.unitId, [delivery]);
-    }),
+  async run({ deliveryId }, context) {
+    const [delivery] = await lockDeliveries(context, [deliveryId]);
+    if (delivery?.status !== 'waiting' || delivery.remindedAt) return;
+    if (!(await isModuleEnabled(context, 'deliveries'))) return;
+    await updateDeliveries(context, [deliveryId], { remindedAt: context.clock.now() });
+    await notifyOccupants(context, 'deliveries.reminder', delivery.unitId, [delivery]);
+  },
 });

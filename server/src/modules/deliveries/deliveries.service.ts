@@ -5,6 +5,7 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { groupBy } from '../../utils/collections';
 import { recordAuditEvent } from '../audit/audit.service';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import { requireActiveUnit } from '../organization/units.service';
 import { attachPhotos, deleteEntryPhotos } from '../photos/photos.service';
 import type { RequestBody } from '../serverModule';
@@ -109,6 +110,7 @@ export function deleteDelivery(context: MemberContext, id: string): Promise<void
     requireWaitingStatus(await lockDeliveries(context, [id]));
     const { unitId, unitLabel, carrier } = await getDelivery(context, id);
     await deleteEntryPhotos(context, [id]);
+    await deleteRecordNotifications(context, [id]);
     await deleteDeliveryRow(context, id);
     await recordAuditEvent(context, {
       action: 'deliveries.deleted',

@@ -109,8 +109,7 @@ export async function listPersonalIncidentIds(
   return incidents.map(incident => incident.id);
 }
 
-/** Clears the positions, and deletes the notifications, which quote the description. */
-export async function anonymizeIncidents(
+export async function clearIncidentPositions(
   { database, organizationId }: OrganizationScope,
   ids: readonly string[],
 ): Promise<void> {
@@ -120,10 +119,5 @@ export async function anonymizeIncidents(
     .set({ lat: null, lng: null })
     .where('organizationId', '=', organizationId)
     .where('id', 'in', ids)
-    .execute();
-  await database
-    .deleteFrom('notifications')
-    .where('organizationId', '=', organizationId)
-    .where('recordId', 'in', ids)
     .execute();
 }

@@ -1,9 +1,10 @@
 import { hasPermission } from '@gatefold/contract';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import type { ServerModule } from '../serverModule';
 import { eraseReportData } from '../timeline/timeline.service';
 import { incidentsHandlers } from './incidents.handlers';
 import {
-  anonymizeIncidents,
+  clearIncidentPositions,
   countOpenIncidents,
   findIncident,
   listPersonalIncidentIds,
@@ -20,7 +21,8 @@ export const incidentsModule: ServerModule<'incidents'> = {
   }),
   async erasePersonalData(context, memberId) {
     const incidentIds = await listPersonalIncidentIds(context, memberId);
-    await anonymizeIncidents(context, incidentIds);
+    await clearIncidentPositions(context, incidentIds);
+    await deleteRecordNotifications(context, incidentIds);
     await eraseReportData(context, 'incidents', memberId, incidentIds);
   },
 };

@@ -3,8 +3,8 @@ import type { MemberContext, OrganizationContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { recordAuditEvent } from '../audit/audit.service';
-import { listRecipients } from '../notifications/recipients.repository';
-import { getOrganization } from '../organization/organization.repository';
+import { lockEligibleMember } from '../members/memberLocks.repository';
+import { isModuleEnabled } from '../organization/enabledModules.repository';
 import type { RequestBody } from '../serverModule';
 import { listTimelineEntries } from '../timeline/timeline.repository';
 import {
@@ -40,11 +40,7 @@ async function lockAssignableVendor(context: MemberContext, vendorId: string): P
 }
 
 async function requireAssignableMember(context: MemberContext, memberId: string): Promise<void> {
-  const members = await listRecipients(context, {
-    permission: 'maintenance:write',
-    memberIds: [memberId],
-  });
-  if (members.length === 0) {
+  if (!(await lockEligibleMember(context, memberId, 'maintenance:write'))) {
     throw new ApiError(
       'assignee_ineligible',
       `assigneeMemberId (${memberId}) must be an active member with maintenance:write`,
@@ -134,8 +130,7 @@ export async function unassignMemberTickets(
 ): Promise<void> {
   const tickets = await lockAssignedTickets(context, memberId);
   if (tickets.length === 0) return;
-  const { modules } = await getOrganization(context);
-  const managerIds = modules.includes('maintenance')
+  const managerIds = (await isModuleEnabled(context, 'maintenance'))
     ? await listManagerIds(context, 'maintenance')
     : [];
   for (const ticket of tickets) {

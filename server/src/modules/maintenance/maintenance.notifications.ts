@@ -15,7 +15,7 @@ async function listAssigneeIds(
   { assigneeMemberId, vendorId }: Ticket,
 ): Promise<string[]> {
   if (assigneeMemberId) return [assigneeMemberId];
-  if (!vendorId || (await findVendor(context, vendorId))?.archivedAt) return [];
+  if (!vendorId || (await findVendor(context, vendorId))?.isArchived) return [];
   return (await listVendorMembers(context, vendorId)).map(member => member.id);
 }
 

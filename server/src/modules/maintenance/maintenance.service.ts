@@ -6,7 +6,7 @@ import {
 } from '@gatefold/contract';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
-import { listMemberUnits } from '../members/memberLinks.repository';
+import { requireMemberUnit } from '../members/requireMemberUnit';
 import { requireLocation } from '../organization/locations.service';
 import { requireActiveUnit } from '../organization/units.service';
 import { attachPhotos } from '../photos/photos.service';
@@ -66,12 +66,7 @@ export async function getTicketDetail(context: TicketContext, id: string): Promi
 
 async function requireReportableUnit(context: TicketContext, unitId: string): Promise<void> {
   await requireActiveUnit(context, unitId);
-  if (hasPermission(context.member, 'maintenance:admin')) return;
-  const units = await listMemberUnits(context, context.member.id);
-  requireFound(
-    units.find(unit => unit.unitId === unitId),
-    `unitId (${unitId})`,
-  );
+  if (!hasPermission(context.member, 'maintenance:admin')) await requireMemberUnit(context, unitId);
 }
 
 export function createTicket(

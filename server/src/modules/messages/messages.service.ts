@@ -1,7 +1,8 @@
-import { hasPermission, type MessageRecord, type MessageThreadRecord } from '@gatefold/contract';
+import type { MessageRecord, MessageThreadRecord } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
 import { publishChange } from '../../realtime/publish';
 import { createExcerpt } from '../../utils/createExcerpt';
 import { findMember } from '../members/members.repository';
@@ -90,8 +91,7 @@ export function createThread(
   return runInTransaction(context, async context => {
     const side = getCallerSide(context, memberId);
     if (side === 'administration') {
-      if (!hasPermission(context.member, 'messages:admin'))
-        throw new ApiError('permission_denied', `memberId (${memberId}) requires messages:admin`);
+      requirePermission(context, 'messages:admin', `memberId (${memberId})`);
       requireFound(await findMember(context, memberId), `memberId (${memberId})`);
     }
     await insertThread(context, {

@@ -44,10 +44,14 @@ export async function storePhoto(context: MemberContext, bytes: Buffer): Promise
   const id = createId();
   // The row precedes the files, so that the cleanup job also finds an interrupted upload.
   await insertPhoto(context, { id, uploaderMemberId: member.id, createdAt: clock.now() });
-  await Promise.all([
-    fileStorage.writeFile(getPhotoFileKey({ organizationId, id }, 'full'), full),
-    fileStorage.writeFile(getPhotoFileKey({ organizationId, id }, 'thumbnail'), thumbnail),
-  ]);
+  try {
+    await fileStorage.writeFile(getPhotoFileKey({ organizationId, id }, 'full'), full);
+    await fileStorage.writeFile(getPhotoFileKey({ organizationId, id }, 'thumbnail'), thumbnail);
+  } catch (error) {
+    // Otherwise, retries during a storage outage would use up `UNATTACHED_PHOTO_LIMIT`.
+    await deletePhotos(context, [id]);
+    throw error;
+  }
   return { id };
 }
 

@@ -5,16 +5,15 @@ import type {
 } from '@gatefold/contract';
 import * as z from 'zod';
 import type { OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import { requireFound } from '../../http/ApiError';
-import { defineJob } from '../../jobs/defineJob';
+import { defineOrganizationJob } from '../../jobs/organizationJobs';
 import { publishChange } from '../../realtime/publish';
 import { groupBy } from '../../utils/collections';
+import { lockMember } from '../members/memberLocks.repository';
 import { notifyMembers } from '../notifications/notifications.service';
-import { getOrganization } from '../organization/organization.repository';
+import { isModuleEnabled } from '../organization/enabledModules.repository';
 import { findArea } from './areas.repository';
 import {
-  lockActiveMember,
   lockFutureReservations,
   lockReservation,
   updateReservationRows,
@@ -54,7 +53,7 @@ export async function cancelReservations(
     { ids: reservations.map(({ id }) => id) },
     { status: 'cancelled', cancellationReason, releasedAt: context.clock.now() },
   );
-  if (!(await getOrganization(context)).modules.includes('reservations')) return;
+  if (!(await isModuleEnabled(context, 'reservations'))) return;
 
   for (const [areaId, areaReservations] of groupBy(reservations, ({ areaId }) => areaId)) {
     const { name: areaName } = requireFound(await findArea(context, areaId), 'area');
@@ -75,19 +74,17 @@ export async function cancelMemberReservations(
   context: OrganizationContext,
   filter: { memberId: string; unitId?: string },
 ): Promise<void> {
-  await lockActiveMember(context, filter.memberId);
+  await lockMember(context, filter.memberId);
   await cancelReservations(context, await lockFutureReservations(context, filter), 'member_left');
 }
 
 /** Runs at the start of a reservation that needed approval. */
-export const approvalExpiryJob = defineJob({
+export const approvalExpiryJob = defineOrganizationJob({
   type: 'reservations.expire_approval',
-  queue: 'default',
   payloadSchema: z.object({ organizationId: z.string(), reservationId: z.string() }),
-  run: ({ organizationId, reservationId }, serverContext) =>
-    runInTransaction({ ...serverContext, organizationId }, async context => {
-      const reservation = await lockReservation(context, reservationId);
-      if (reservation?.status === 'pending')
-        await cancelReservations(context, [reservation], 'approval_expired');
-    }),
+  async run({ reservationId }, context) {
+    const reservation = await lockReservation(context, reservationId);
+    if (reservation?.status === 'pending')
+      await cancelReservations(context, [reservation], 'approval_expired');
+  },
 });

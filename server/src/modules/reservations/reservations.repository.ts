@@ -151,19 +151,6 @@ export function lockReservation(
   return selectReservations(scope).selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
 }
 
-/** Serializes a new reservation with the member's move-out or removal, which cancel theirs. */
-export function lockActiveMember(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-): Promise<{ id: string } | undefined> {
-  return database
-    .selectFrom('members')
-    .select('id')
-    .where(expression => expression.and({ organizationId, id: memberId, status: 'active' }))
-    .forUpdate()
-    .executeTakeFirst();
-}
-
 export function insertReservation(
   { database, organizationId }: OrganizationScope,
   reservation: Omit<Insertable<ReservationRow>, 'organizationId'>,

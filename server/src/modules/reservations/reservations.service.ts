@@ -2,9 +2,11 @@ import { hasPermission, type Area, type ReservationRecord } from '@gatefold/cont
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { recordAuditEvent } from '../audit/audit.service';
 import { listMemberUnits } from '../members/memberLinks.repository';
+import { lockEligibleMember } from '../members/memberLocks.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import { findUnit } from '../organization/units.repository';
 import type { RequestBody } from '../serverModule';
@@ -17,7 +19,6 @@ import {
   findReservation,
   insertReservation,
   listOverlappingReservations,
-  lockActiveMember,
   lockReservation,
   updateReservationRows,
 } from './reservations.repository';
@@ -37,9 +38,10 @@ async function resolveHolder(
   { memberId = context.member.id, unitId }: RequestBody<'createReservation'>,
 ): Promise<Holder> {
   const isAdministrator = hasPermission(context.member, 'reservations:admin');
-  if (memberId !== context.member.id && !isAdministrator)
-    throw new ApiError('permission_denied', `memberId (${memberId}) requires reservations:admin`);
-  requireFound(await lockActiveMember(context, memberId), `memberId (${memberId})`);
+  if (memberId !== context.member.id)
+    requirePermission(context, 'reservations:admin', `memberId (${memberId})`);
+  if (!(await lockEligibleMember(context, memberId, null)))
+    throw new ApiError('not_found', `memberId (${memberId}) was not found`);
 
   const units = await listMemberUnits(context, memberId);
   if (!unitId) return { memberId, unitId: units[0]?.unitId ?? null };
@@ -124,8 +126,8 @@ export function updateReservation(
   return runInTransaction(context, async context => {
     await lockArea(context, (await getReservation(context, id)).areaId);
     const isAdministrator = hasPermission(context.member, 'reservations:admin');
-    if (status !== 'cancelled' && !isAdministrator)
-      throw new ApiError('permission_denied', `status (${status}) requires reservations:admin`);
+    if (status !== 'cancelled')
+      requirePermission(context, 'reservations:admin', `status (${status})`);
 
     await lockReservation(context, id);
     const reservation = await getReservation(context, id);

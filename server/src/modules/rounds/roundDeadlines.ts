@@ -1,12 +1,11 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '@gatefold/contract';
 import type { OrganizationContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import type { RecurringJobDefinition } from '../../jobs/defineJob';
+import { processDueRecords } from '../../jobs/organizationJobs';
 import { createId } from '../../utils/ids';
 import { notifyMembers } from '../notifications/notifications.service';
 import { getOrganization } from '../organization/organization.repository';
-import { lockRoute } from './roundRoutes.repository';
-import { getActiveRoute } from './roundRoutes.service';
+import { getActiveRoute, lockRoute } from './roundRoutes.repository';
 import { insertRun, listOverdueRuns, listScheduledRuns, lockRun } from './roundRuns.repository';
 import { closeIncompleteRun, publishRunChange } from './roundRuns.service';
 import {
@@ -82,26 +81,33 @@ export async function recordMissedRounds(
   return advancedSchedule;
 }
 
+async function checkSchedule(
+  context: OrganizationContext,
+  { id, routeId }: Pick<StoredSchedule, 'id' | 'routeId'>,
+): Promise<void> {
+  await lockRoute(context, routeId);
+  const schedule = await findSchedule(context, id);
+  if (schedule) await recordMissedRounds(context, schedule);
+}
+
+async function closeOverdueRun(
+  context: OrganizationContext,
+  { id }: { id: string },
+): Promise<void> {
+  const run = await lockRun(context, { id });
+  if (run?.status === 'in_progress') await closeIncompleteRun(context, run, run.deadlineAt);
+}
+
 export const roundDeadlinesJob: RecurringJobDefinition = {
   type: 'rounds.check_deadlines',
   intervalMs: 30 * SECOND_MS,
   async run(context) {
-    const now = context.clock.now();
-    for (const { id, organizationId, routeId } of await listSchedulesToCheck(
-      context.database,
-      now,
-    )) {
-      await runInTransaction({ ...context, organizationId }, async context => {
-        await lockRoute(context, routeId);
-        const schedule = await findSchedule(context, id);
-        if (schedule) await recordMissedRounds(context, schedule);
-      });
-    }
-    for (const { id, organizationId } of await listOverdueRuns(context.database, now)) {
-      await runInTransaction({ ...context, organizationId }, async context => {
-        const run = await lockRun(context, { id });
-        if (run?.status === 'in_progress') await closeIncompleteRun(context, run, run.deadlineAt);
-      });
-    }
+    const { database, clock } = context;
+    await processDueRecords(
+      context,
+      await listSchedulesToCheck(database, clock.now()),
+      checkSchedule,
+    );
+    await processDueRecords(context, await listOverdueRuns(database, clock.now()), closeOverdueRun);
   },
 };

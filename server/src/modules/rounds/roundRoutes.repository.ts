@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import type { Tables } from '../../database/tables';
+import { requireFound } from '../../http/ApiError';
 
 /** No response schema declares `labelText`, so it leaves the server on the printable page only. */
 export type StoredCheckpoint = Checkpoint & { labelText: string | null };
@@ -97,4 +98,9 @@ export async function updateRouteRow(
     .where('organizationId', '=', organizationId)
     .where('id', '=', id)
     .execute();
+}
+
+export async function getActiveRoute(scope: OrganizationScope, id: string): Promise<StoredRoute> {
+  const route = await findRoute(scope, id);
+  return requireFound(route?.archivedAt ? undefined : route, `round route (${id})`);
 }

@@ -1,14 +1,14 @@
 import type { AuditAction } from '@gatefold/contract';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { runInTransaction } from '../../database/transaction';
-import { requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
 import { createId } from '../../utils/ids';
 import { generateToken, hashSecret } from '../../utils/secrets';
 import { recordAuditEvent } from '../audit/audit.service';
 import type { RequestBody } from '../serverModule';
+import { recordMissedRounds } from './roundDeadlines';
 import {
-  findRoute,
+  getActiveRoute,
   insertRoute,
   insertRouteVersion,
   lockRoute,
@@ -16,7 +16,7 @@ import {
   type StoredCheckpoint,
   type StoredRoute,
 } from './roundRoutes.repository';
-import { deleteSchedules } from './roundSchedules.repository';
+import { deleteSchedules, listSchedules } from './roundSchedules.repository';
 
 function buildCheckpoints(
   inputs: RequestBody<'createRoundRoute'>['checkpoints'],
@@ -27,11 +27,6 @@ function buildCheckpoints(
     const labelText = input.usesQrLabel ? (previous?.labelText ?? generateToken()) : null;
     return { ...input, id, labelText, labelHash: labelText && hashSecret(labelText) };
   });
-}
-
-export async function getActiveRoute(scope: OrganizationScope, id: string): Promise<StoredRoute> {
-  const route = await findRoute(scope, id);
-  return requireFound(route?.archivedAt ? undefined : route, `round route (${id})`);
 }
 
 export async function lockActiveRoute(scope: OrganizationScope, id: string): Promise<StoredRoute> {
@@ -70,6 +65,13 @@ export function createRoute(
   });
 }
 
+/** Records the rounds that are already missed first, so that archiving a route cannot hide them. */
+async function endSchedules(context: MemberContext, routeId: string): Promise<void> {
+  for (const schedule of await listSchedules(context, { routeId }))
+    await recordMissedRounds(context, schedule);
+  await deleteSchedules(context, { routeId });
+}
+
 export function updateRoute(
   context: MemberContext,
   id: string,
@@ -77,23 +79,16 @@ export function updateRoute(
 ): Promise<StoredRoute> {
   return runInTransaction(context, async context => {
     const route = await lockActiveRoute(context, id);
+    if (body.isArchived) await endSchedules(context, id);
     route.name = body.name ?? route.name;
     if (body.checkpoints) {
       route.version += 1;
       route.checkpoints = buildCheckpoints(body.checkpoints, route.checkpoints);
       await insertRouteVersion(context, route);
     }
-    await updateRouteRow(context, id, { name: route.name, version: route.version });
-    await recordPlanChange(context, 'rounds.route_updated', route);
+    const archivedAt = body.isArchived ? context.clock.now() : null;
+    await updateRouteRow(context, id, { name: route.name, version: route.version, archivedAt });
+    await recordPlanChange(context, `rounds.route_${archivedAt ? 'archived' : 'updated'}`, route);
     return route;
-  });
-}
-
-export function archiveRoute(context: MemberContext, id: string): Promise<void> {
-  return runInTransaction(context, async context => {
-    const route = await lockActiveRoute(context, id);
-    await updateRouteRow(context, id, { archivedAt: context.clock.now() });
-    await deleteSchedules(context, { routeId: id });
-    await recordPlanChange(context, 'rounds.route_archived', route);
   });
 }

@@ -8,6 +8,7 @@ import type { MemberContext, OrganizationContext, OrganizationScope } from '../.
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
+import { formatNameList } from '../../utils/formatNameList';
 import { notifyMembers } from '../notifications/notifications.service';
 import { includePhotoIds } from '../photos/photos.service';
 import type { RequestBody } from '../serverModule';
@@ -116,9 +117,7 @@ export async function closeIncompleteRun(
 ): Promise<void> {
   await updateRuns(context, { id: run.id }, { status: 'incomplete', endedAt });
   const { unvisitedCheckpointNames: names } = await getRunProgress(context, run);
-  const checkpointNames =
-    names.slice(0, NOTIFIED_CHECKPOINT_NAME_LIMIT).join(', ') +
-    (names.length > NOTIFIED_CHECKPOINT_NAME_LIMIT ? '…' : '');
+  const checkpointNames = formatNameList(names, NOTIFIED_CHECKPOINT_NAME_LIMIT);
   await notifyMembers(
     context,
     { permission: 'rounds:admin' },

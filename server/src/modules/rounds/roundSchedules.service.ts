@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
-import { listRecipients } from '../notifications/recipients.repository';
+import { lockEligibleMember } from '../members/memberLocks.repository';
 import type { RequestBody } from '../serverModule';
 import { recordMissedRounds } from './roundDeadlines';
 import type { StoredRoute } from './roundRoutes.repository';
@@ -21,12 +21,7 @@ async function getSchedule(context: MemberContext, id: string): Promise<StoredSc
 }
 
 async function validateGuard(context: MemberContext, guardMemberId: string | null): Promise<void> {
-  if (!guardMemberId) return;
-  const guards = await listRecipients(context, {
-    permission: 'rounds:write',
-    memberIds: [guardMemberId],
-  });
-  if (guards.length === 0) {
+  if (guardMemberId && !(await lockEligibleMember(context, guardMemberId, 'rounds:write'))) {
     throw new ApiError(
       'not_found',
       `guardMemberId (${guardMemberId}) is not an active member with rounds:write`,

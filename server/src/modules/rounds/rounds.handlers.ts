@@ -4,8 +4,8 @@ import type { Handlers } from '../serverModule';
 import { createLabelPage } from './checkpointLabels';
 import { recordVisit, updateVisit } from './checkpointVisits.service';
 import { getRoundPlan } from './roundPlan.service';
-import { findRoute, listRoutes } from './roundRoutes.repository';
-import { archiveRoute, createRoute, getActiveRoute, updateRoute } from './roundRoutes.service';
+import { findRoute, getActiveRoute, listRoutes } from './roundRoutes.repository';
+import { createRoute, updateRoute } from './roundRoutes.service';
 import { listRuns } from './roundRuns.repository';
 import { findRunDetails, finishRun, getRunDetails, startRun } from './roundRuns.service';
 import { findSchedule, listSchedules } from './roundSchedules.repository';
@@ -27,8 +27,6 @@ export const roundsHandlers: Handlers<'rounds'> = {
   }),
 
   updateRoundRoute: ({ params, body }, context) => updateRoute(context, params.id, body),
-
-  archiveRoundRoute: ({ params }, context) => archiveRoute(context, params.id),
 
   downloadCheckpointLabels: async ({ params }, context) =>
     createLabelPage(

@@ -58,3 +58,31 @@ export async function insertTimelineEntry(
     .values({ ...entry, organizationId })
     .execute();
 }
+
+/** The reports that the member wrote an entry for or was assigned. */
+export async function listParticipantReportIds(
+  { database, organizationId }: OrganizationScope,
+  module: TimelineKey['module'],
+  memberId: string,
+): Promise<string[]> {
+  const entries = await database
+    .selectFrom('timelineEntries')
+    .select('recordId')
+    .distinct()
+    .where(({ and }) => and({ organizationId, module }))
+    .where(({ or }) => or({ authorMemberId: memberId, assigneeMemberId: memberId }))
+    .execute();
+  return entries.map(entry => entry.recordId);
+}
+
+export async function deleteMemberComments(
+  { database, organizationId }: OrganizationScope,
+  module: TimelineKey['module'],
+  authorMemberId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('timelineEntries')
+    .where(({ and }) => and({ organizationId, module, authorMemberId }))
+    .where('status', 'is', null)
+    .execute();
+}

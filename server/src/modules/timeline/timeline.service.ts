@@ -3,14 +3,19 @@ import type { MemberContext, OrganizationContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { createIdempotently } from '../../http/idempotency';
+import { splitIntoChunks } from '../../utils/collections';
+import { createExcerpt } from '../../utils/createExcerpt';
 import { createId } from '../../utils/ids';
+import { redactFreeText } from '../members/deletion/redaction.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import { listRecipients } from '../notifications/recipients.repository';
+import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import { attachPhotos, deleteMemberPhotos } from '../photos/photos.service';
-import { redactReports } from './redaction.repository';
 import {
+  deleteMemberComments,
   getNextSortIndex,
   insertTimelineEntry,
+  listParticipantReportIds,
   listTimelineEntries,
   type TimelineEntryRow,
 } from './timeline.repository';
@@ -19,6 +24,8 @@ import type { ReportRow, TimelineKey } from './timeline.tables';
 /** A timeline is sent whole with its report, so comments stop at this many entries. */
 const TIMELINE_ENTRY_LIMIT = 300;
 const SUMMARY_LENGTH = 90;
+const REDACTION_CHUNK_SIZE = 100;
+const REPORT_TABLES = { maintenance: 'maintenanceTickets', incidents: 'incidents' } as const;
 
 type TimelineModule = TimelineKey['module'];
 type EntryFields = Partial<
@@ -116,13 +123,6 @@ export async function listManagerIds(
   return managers.map(manager => manager.memberId);
 }
 
-function summarizeDescription(description: string): string {
-  const characters = [...description.replace(/\s+/g, ' ')];
-  return (
-    characters.slice(0, SUMMARY_LENGTH).join('') + (characters.length > SUMMARY_LENGTH ? '…' : '')
-  );
-}
-
 /** Notifies `memberIds`, except the member who made the change. */
 export async function notifyReportMembers<Module extends TimelineModule>(
   context: OrganizationContext & { member?: { id: string } },
@@ -137,7 +137,7 @@ export async function notifyReportMembers<Module extends TimelineModule>(
     {
       type,
       recordId: report.id,
-      params: { summary: summarizeDescription(report.description) },
+      params: { summary: createExcerpt(report.description, SUMMARY_LENGTH) },
       subjectMemberId: report.reporterMemberId,
     },
   );
@@ -151,5 +151,15 @@ export async function eraseReportData(
   personalReportIds: readonly string[],
 ): Promise<void> {
   await deleteMemberPhotos(context, memberId, module);
-  await redactReports(context, module, memberId, personalReportIds);
+  const reportIds = new Set([
+    ...personalReportIds,
+    ...(await listParticipantReportIds(context, module, memberId)),
+  ]);
+  await deleteMemberComments(context, module, memberId);
+  for (const chunk of splitIntoChunks([...reportIds], REDACTION_CHUNK_SIZE)) {
+    const redactedIds = await redactFreeText(context, memberId, REPORT_TABLES[module], chunk);
+    await redactFreeText(context, memberId, 'timelineEntries', chunk);
+    // A notification quotes the description.
+    await deleteRecordNotifications(context, redactedIds);
+  }
 }

@@ -1,3 +1,4 @@
+import { redactFreeText } from '../members/deletion/redaction.repository';
 import type { ServerModule } from '../serverModule';
 import { deleteVendorMember } from './vendorMembers.repository';
 import { vendorsHandlers } from './vendors.handlers';
@@ -9,5 +10,8 @@ export const vendorsModule: ServerModule<'vendors'> = {
   async handleMemberDeactivation(context, memberId, status) {
     if (status === 'removed') await deleteVendorMember(context, memberId);
   },
-  erasePersonalData: eraseVendorContact,
+  async erasePersonalData(context, memberId) {
+    await eraseVendorContact(context, memberId);
+    await redactFreeText(context, memberId, 'vendors');
+  },
 };

@@ -1,7 +1,8 @@
-import { hasPermission, type Permission } from '@gatefold/contract';
+import type { Permission } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
-import { listRecipients } from '../notifications/recipients.repository';
+import { requirePermission } from '../../http/requirePermission';
+import { lockEligibleMember } from '../members/memberLocks.repository';
 import {
   deleteVendorMember,
   findMemberVendor,
@@ -10,19 +11,14 @@ import {
 import { recordVendorChange, runWithLockedVendor } from './vendors.service';
 
 /** A link grants access to tickets, so it takes the permission that assigns them. */
-function requireMaintenanceAdmin({ member }: MemberContext): void {
-  if (!hasPermission(member, 'maintenance:admin')) {
-    throw new ApiError(
-      'permission_denied',
-      "Changing a vendor's members requires maintenance:admin",
-    );
-  }
+function requireMaintenanceAdmin(context: MemberContext): void {
+  requirePermission(context, 'maintenance:admin', "Changing a vendor's members");
 }
 
 /** A member with `maintenance:admin` reads every ticket, which a link could not restrict. */
 async function requireEligibleMember(context: MemberContext, memberId: string): Promise<void> {
-  const isGranted = async (permission: Permission): Promise<boolean> =>
-    (await listRecipients(context, { permission, memberIds: [memberId] })).length > 0;
+  const isGranted = (permission: Permission): Promise<boolean> =>
+    lockEligibleMember(context, memberId, permission);
   if (!(await isGranted('maintenance:read')) || (await isGranted('maintenance:admin'))) {
     throw new ApiError(
       'vendor_member_ineligible',

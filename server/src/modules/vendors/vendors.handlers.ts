@@ -3,13 +3,7 @@ import type { Handlers } from '../serverModule';
 import { listVendorMembers } from './vendorMembers.repository';
 import { linkVendorMember, unlinkVendorMember } from './vendorMembers.service';
 import { findVendor, listVendors } from './vendors.repository';
-import {
-  createVendor,
-  deleteVendor,
-  getVendor,
-  setVendorArchived,
-  updateVendor,
-} from './vendors.service';
+import { createVendor, deleteVendor, getVendor, updateVendor } from './vendors.service';
 
 export const vendorsHandlers: Handlers<'vendors'> = {
   listVendors: ({ query }, context) => listVendors(context, query),
@@ -26,9 +20,6 @@ export const vendorsHandlers: Handlers<'vendors'> = {
   }),
 
   updateVendor: ({ params, body }, context) => updateVendor(context, params.id, body),
-
-  setVendorArchived: ({ params, body }, context) =>
-    setVendorArchived(context, params.id, body.isArchived),
 
   deleteVendor: ({ params }, context) => deleteVendor(context, params.id),
 

@@ -5,7 +5,6 @@ import { paginate } from '../../database/paginate';
 import { containsText } from '../../database/queries';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
-import { createTextRedactor } from '../timeline/redaction.repository';
 
 export type VendorRow = Tables['vendors'];
 
@@ -26,7 +25,14 @@ function selectVendorRecords(scope: OrganizationScope) {
     .$narrowType<{ activeTicketCount: NotNull }>();
 }
 
-export function listVendors(
+function parseVendor({
+  archivedAt,
+  ...vendor
+}: VendorRow & { activeTicketCount: number }): VendorRecord {
+  return { ...vendor, isArchived: archivedAt !== null };
+}
+
+export async function listVendors(
   scope: OrganizationScope,
   filter: RequestQuery<'listVendors'>,
 ): Promise<Page<VendorRecord>> {
@@ -36,14 +42,16 @@ export function listVendors(
     ? query.where('id', '=', id)
     : query.where('archivedAt', isArchived ? 'is not' : 'is', null);
   if (search) query = query.where(containsText(['name', 'serviceType', 'contactName'], search));
-  return paginate(query, filter, 'asc', { name: 'text', id: 'id' });
+  const page = await paginate(query, filter, 'asc', { name: 'text', id: 'id' });
+  return { ...page, items: page.items.map(parseVendor) };
 }
 
-export function findVendor(
+export async function findVendor(
   scope: OrganizationScope,
   id: string,
 ): Promise<VendorRecord | undefined> {
-  return selectVendorRecords(scope).where('id', '=', id).executeTakeFirst();
+  const row = await selectVendorRecords(scope).where('id', '=', id).executeTakeFirst();
+  return row && parseVendor(row);
 }
 
 /** Assigning a ticket, archiving and deleting all take this lock. */
@@ -104,7 +112,6 @@ export async function eraseVendorContact(
   { database, organizationId }: OrganizationScope,
   memberId: string,
 ): Promise<void> {
-  const redactColumn = await createTextRedactor({ database, organizationId }, memberId);
   const member = database.selectFrom('members').where('members.id', '=', memberId);
   await database
     .updateTable('vendors')
@@ -112,7 +119,6 @@ export async function eraseVendorContact(
       contactName: fn('nullif', ['contactName', member.select('fullName')]),
       contactPhone: fn('nullif', ['contactPhone', member.select('phone')]),
       contactEmail: fn('nullif', ['contactEmail', member.select('email')]),
-      notes: redactColumn('notes'),
     }))
     .where('organizationId', '=', organizationId)
     .execute();

@@ -2,8 +2,10 @@ import type { AuditAction, VendorRecord } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
+import { requirePermission } from '../../http/requirePermission';
 import { publishChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
+import { resolveArchiveChange } from '../organization/archiving';
 import type { RequestBody } from '../serverModule';
 import {
   deleteVendorRow,
@@ -55,34 +57,25 @@ export function createVendor(
 export function updateVendor(
   context: MemberContext,
   id: string,
-  changes: RequestBody<'updateVendor'>,
+  { isArchived, ...fields }: RequestBody<'updateVendor'>,
 ): Promise<VendorRecord> {
-  return runWithLockedVendor(context, id, async (context, vendor) => {
-    const { name = vendor.name } = changes;
-    await updateVendorRow(context, id, { ...changes, name });
-    await recordVendorChange(context, 'vendors.updated', { id, name });
-    return getVendor(context, id);
-  });
-}
-
-export function setVendorArchived(
-  context: MemberContext,
-  id: string,
-  isArchived: boolean,
-): Promise<VendorRecord> {
+  if (isArchived !== undefined) requirePermission(context, 'vendors:admin', 'isArchived');
   return runWithLockedVendor(context, id, async context => {
     const vendor = await getVendor(context, id);
-    if (isArchived === (vendor.archivedAt !== null)) return vendor;
     if (isArchived && vendor.activeTicketCount > 0) {
       throw new ApiError(
         'vendor_has_active_tickets',
         `activeTicketCount (${vendor.activeTicketCount}) must be 0 to archive the vendor`,
       );
     }
-    const archivedAt = isArchived ? context.clock.now() : null;
-    await updateVendorRow(context, id, { archivedAt });
-    await recordVendorChange(context, isArchived ? 'vendors.archived' : 'vendors.restored', vendor);
-    return { ...vendor, archivedAt };
+    const { event, archivedAt } = resolveArchiveChange(
+      isArchived === vendor.isArchived ? undefined : isArchived,
+      context.clock,
+    );
+    if (event === 'updated' && Object.keys(fields).length === 0) return vendor;
+    await updateVendorRow(context, id, { ...fields, archivedAt });
+    await recordVendorChange(context, `vendors.${event}`, { ...vendor, ...fields });
+    return getVendor(context, id);
   });
 }
 
