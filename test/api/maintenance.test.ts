@@ -177,13 +177,11 @@ test('returns 422 for an empty comment and for a missing or ineligible assignee'
   );
 
   const reader = await createTestMember(organization, { permissions: { maintenance: 'read' } });
-  for (const { memberId } of [reader, (await createTestOrganization(server)).admin]) {
-    expectError(
-      await sendAssignment(admin, ticket, { assigneeMemberId: memberId }),
-      422,
-      'assignee_ineligible',
-    );
-  }
+  const { admin: foreignAdmin } = await createTestOrganization(server);
+  const assignMember = ({ memberId }) =>
+    sendAssignment(admin, ticket, { assigneeMemberId: memberId });
+  expectError(await assignMember(reader), 422, 'assignee_ineligible');
+  expectError(await assignMember(foreignAdmin), 404, 'not_found');
 });
 
 test('suspending the assignee returns the ticket to the unassigned queue', async () => {

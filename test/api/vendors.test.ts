@@ -122,7 +122,7 @@ test('linking needs maintenance admin and an eligible member without a vendor', 
   expectError(await sendLink(editor, editor), 403, 'permission_denied');
   expectError(await sendLink(admin, contact), 409, 'vendor_member_taken');
   expectError(await sendLink(admin, admin), 422, 'vendor_member_ineligible');
-  expectError(await sendLink(admin, foreignAdmin), 422, 'vendor_member_ineligible');
+  expectError(await sendLink(admin, foreignAdmin), 404, 'not_found');
   expectError(await sendLink(foreignAdmin, foreignAdmin), 404, 'not_found');
   expectError(await foreignAdmin.send('getVendor', { params }), 404, 'not_found');
 });

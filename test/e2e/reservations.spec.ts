@@ -8,7 +8,8 @@ import {
   selectOption,
   test,
 } from '../support/e2e';
-import { createReservationFixture, createTestArea, getReservation } from '../support/reservations';
+import { createTestHousehold } from '../support/household';
+import { createTestArea, getReservation } from '../support/reservations';
 
 const DATE = addDays(getLocalDate(new Date(), 'America/Mexico_City'), 3);
 
@@ -30,7 +31,7 @@ test('acceptance check 5: a second booking of 18:00–19:00 is rejected as an ov
   server,
   openApp,
 }) => {
-  const { admin, resident, neighbor } = await createReservationFixture(server);
+  const { admin, resident, neighbor } = await createTestHousehold(server);
   await createTestArea(admin);
   const residentPage = await openReservationSheet(await openApp(resident), ['18:00–19:00']);
   const neighborPage = await openReservationSheet(await openApp(neighbor), ['18:00–19:00']);
@@ -48,7 +49,7 @@ test('a resident requests adjacent slots, is approved live and cancels', async (
   server,
   openApp,
 }) => {
-  const { admin, resident } = await createReservationFixture(server);
+  const { admin, resident } = await createTestHousehold(server);
   await createTestArea(admin, { needsApproval: true });
   const page = await openReservationSheet(await openApp(resident), ['16:00–17:00', '18:00–19:00']);
   await fillFields(page, { Guests: '11' });
@@ -73,7 +74,7 @@ test('a resident requests adjacent slots, is approved live and cancels', async (
 });
 
 test('an administrator declines a request with a reason', async ({ server, openApp }) => {
-  const { admin, resident } = await createReservationFixture(server);
+  const { admin, resident } = await createTestHousehold(server);
   const area = await createTestArea(admin, { needsApproval: true }, DATE);
   await area.createReservation(resident, '18:00', '19:00');
   const adminPage = await openApp(admin, { path: '/reservations/approvals' });
@@ -92,7 +93,7 @@ test('an administrator creates an area, and closes a date that has a booking', a
   server,
   openApp,
 }) => {
-  const { admin, resident } = await createReservationFixture(server);
+  const { admin, resident } = await createTestHousehold(server);
   const area = await createTestArea(admin, {}, DATE);
   const reservation = await area.createReservation(resident, '18:00', '19:00');
   const page = await openApp(admin, { path: '/areas' });

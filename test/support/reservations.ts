@@ -1,19 +1,3 @@
-import { createTestMember, createTestOrganization, createTestUnit } from '../../dev/factories';
-
-/** A residential organization in UTC−6, with one resident in each of two units. */
-export async function createReservationFixture(server) {
-  const organization = await createTestOrganization(server);
-  const unitId = await createTestUnit(organization, 'A-3');
-  const resident = await createTestMember(organization, 'resident', {
-    unitId,
-    fullName: 'Ana Ruiz',
-  });
-  const neighbor = await createTestMember(organization, 'resident', {
-    unitId: await createTestUnit(organization, 'B-2'),
-  });
-  return { organization, admin: organization.admin, unitId, resident, neighbor };
-}
-
 export function buildAreaBody(overrides = {}) {
   return {
     name: 'Clubhouse',

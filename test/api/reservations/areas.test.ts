@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { expectError, expectFieldError, setUpTestServer } from '../../support/api';
+import { createTestHousehold } from '../../support/household';
 import {
   buildAreaBody,
-  createReservationFixture,
   createTestArea,
   getReservation,
   listPushedTypes,
@@ -13,7 +13,7 @@ const server = setUpTestServer();
 let admin, resident;
 
 beforeAll(async () => {
-  ({ admin, resident } = await createReservationFixture(server));
+  ({ admin, resident } = await createTestHousehold(server));
 });
 
 const updateArea = ({ params }, body) => admin.send('updateArea', { params, body });

@@ -7,18 +7,14 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../../support/api';
-import {
-  createReservationFixture,
-  createTestArea,
-  listPushedTypes,
-  sendStatusChange,
-} from '../../support/reservations';
+import { createTestHousehold } from '../../support/household';
+import { createTestArea, listPushedTypes, sendStatusChange } from '../../support/reservations';
 
 const server = setUpTestServer();
 let organization, admin, unitId, resident, neighbor;
 
 beforeAll(async () => {
-  ({ organization, admin, unitId, resident, neighbor } = await createReservationFixture(server));
+  ({ organization, admin, unitId, resident, neighbor } = await createTestHousehold(server));
 });
 
 const listOutcomes = responses => responses.map(({ status, body }) => body.code ?? status).sort();

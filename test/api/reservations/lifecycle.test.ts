@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createTestMember, expectError, runConcurrently, setUpTestServer } from '../../support/api';
 import { eraseMember } from '../../support/erasure';
+import { createTestHousehold } from '../../support/household';
 import {
-  createReservationFixture,
   createTestArea,
   getReservation,
   listPushedTypes,
@@ -13,7 +13,7 @@ const server = setUpTestServer();
 let organization, admin, unitId, resident, neighbor, area, reservation;
 
 beforeEach(async () => {
-  ({ organization, admin, unitId, resident, neighbor } = await createReservationFixture(server));
+  ({ organization, admin, unitId, resident, neighbor } = await createTestHousehold(server));
   area = await createTestArea(admin, { needsApproval: true, maxActivePerUnit: 1 });
   reservation = await area.createReservation(resident, '16:00', '19:00');
 });
