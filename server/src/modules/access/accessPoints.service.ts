@@ -13,13 +13,13 @@ import {
   updateAccessPointName,
 } from './accessPoints.repository';
 
-async function applyChange(
-  outerContext: MemberContext,
+async function applyAccessPointChange(
+  context: MemberContext,
   event: 'created' | 'renamed' | 'deleted',
   change: (context: MemberContext) => Promise<AccessPoint>,
 ): Promise<AccessPoint> {
   try {
-    return await runInTransaction(outerContext, async context => {
+    return await runInTransaction(context, async context => {
       const { id, name } = await change(context);
       await recordAuditEvent(context, {
         action: `access.point_${event}`,
@@ -44,28 +44,28 @@ async function applyChange(
 }
 
 export function createAccessPoint(
-  outerContext: MemberContext,
+  context: MemberContext,
   accessPoint: AccessPoint,
 ): Promise<AccessPoint> {
-  return applyChange(outerContext, 'created', async context => {
+  return applyAccessPointChange(context, 'created', async context => {
     await insertAccessPoint(context, accessPoint);
     return accessPoint;
   });
 }
 
 export function renameAccessPoint(
-  outerContext: MemberContext,
+  context: MemberContext,
   accessPoint: AccessPoint,
 ): Promise<AccessPoint> {
-  return applyChange(outerContext, 'renamed', async context => {
+  return applyAccessPointChange(context, 'renamed', async context => {
     requireFound(await findAccessPoint(context, accessPoint.id), 'accessPoint');
     await updateAccessPointName(context, accessPoint);
     return accessPoint;
   });
 }
 
-export async function deleteAccessPoint(outerContext: MemberContext, id: string): Promise<void> {
-  await applyChange(outerContext, 'deleted', async context => {
+export async function deleteAccessPoint(context: MemberContext, id: string): Promise<void> {
+  await applyAccessPointChange(context, 'deleted', async context => {
     const accessPoint = requireFound(await findAccessPoint(context, id), 'accessPoint');
     await deleteAccessPointRow(context, id);
     return accessPoint;

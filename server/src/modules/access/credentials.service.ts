@@ -25,7 +25,7 @@ export async function getCredential(context: MemberContext, id: string): Promise
 }
 
 /** Checks the stored result, so that a partial update is validated against the fields that it kept. */
-async function completeChange(
+async function completeCredentialChange(
   context: MemberContext,
   id: string,
   event: 'issued' | 'updated' | 'lost' | 'revoked',
@@ -43,7 +43,7 @@ async function completeChange(
 }
 
 export function createCredential(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   body: RequestBody<'createCredential'>,
 ): Promise<CredentialRecord> {
@@ -51,7 +51,7 @@ export function createCredential(
   const value = wiegand ? encodeWiegandNumber(wiegand) : (fields.value ?? '');
   const matchKey = normalizeCredentialValue(fields.kind, value);
 
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     // The lock serializes the insert with the removal of the holder, which revokes their credentials.
     requireFound(await lockMember(context, fields.memberId), `memberId (${fields.memberId})`);
     try {
@@ -72,12 +72,12 @@ export function createCredential(
       });
     }
     if (accessPointIds) await replaceCredentialAccessPoints(context, id, accessPointIds);
-    return completeChange(context, id, 'issued');
+    return completeCredentialChange(context, id, 'issued');
   });
 }
 
 export function updateCredential(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   {
     accessPointIds,
@@ -85,7 +85,7 @@ export function updateCredential(
     ...changes
   }: Omit<RequestBody<'updateCredential'>, 'status'> & { status?: 'lost' | 'revoked' },
 ): Promise<CredentialRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { memberId, holderName } = await getCredential(context, id);
     if (
       !(await updateActiveCredentials(
@@ -111,6 +111,6 @@ export function updateCredential(
         },
       );
     }
-    return completeChange(context, id, changes.status ?? 'updated');
+    return completeCredentialChange(context, id, changes.status ?? 'updated');
   });
 }

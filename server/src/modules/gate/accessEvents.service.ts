@@ -84,11 +84,8 @@ export async function getAccessEvent(
   return requireFound(await findAccessEvent(context, id), 'accessEvent');
 }
 
-export function reviewAccessEvent(
-  outerContext: MemberContext,
-  id: string,
-): Promise<AccessEventRecord> {
-  return runInTransaction(outerContext, async context => {
+export function reviewAccessEvent(context: MemberContext, id: string): Promise<AccessEventRecord> {
+  return runInTransaction(context, async context => {
     if (
       await updateAccessEvents(
         context,

@@ -8,10 +8,10 @@ import { publishGateChange } from './accessEvents.service';
 import { deleteDenylistEntry, insertDenylistEntry } from './denylist.repository';
 
 export function addDenylistEntry(
-  outerContext: MemberContext,
+  context: MemberContext,
   entry: DenylistEntry,
 ): Promise<DenylistEntry> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     try {
       await insertDenylistEntry(context, entry);
     } catch (error) {
@@ -26,8 +26,8 @@ export function addDenylistEntry(
   });
 }
 
-export function removeDenylistEntry(outerContext: MemberContext, id: string): Promise<void> {
-  return runInTransaction(outerContext, async context => {
+export function removeDenylistEntry(context: MemberContext, id: string): Promise<void> {
+  return runInTransaction(context, async context => {
     if (!(await deleteDenylistEntry(context, id)))
       throw new ApiError('not_found', 'denylistEntry was not found');
     await recordAuditEvent(context, { action: 'gate.denylist_entry_removed', recordId: id });

@@ -7,7 +7,8 @@ import { reviewAccessEvent } from './accessEvents.service';
 import { exportAccessEvents } from './accessLogExport';
 import { findDenylistEntry, listDenylistEntries } from './denylist.repository';
 import { addDenylistEntry, removeDenylistEntry } from './denylist.service';
-import { createAccessEvent, getGateSnapshot } from './gate.service';
+import { createAccessEvent } from './gate.service';
+import { getGateSnapshot } from './gateSnapshot.service';
 import { listOnSiteVisitors } from './onSite.repository';
 import { validatePass } from './passAttempts.service';
 
@@ -38,7 +39,10 @@ export const gateHandlers: Handlers<'gate'> = {
   createAccessRequest: (request, context) =>
     createIdempotently(request, {
       create: id => createAccessRequest(context, id, request.body),
-      findExisting: id => findAccessRequest(context, id),
+      async findExisting(id) {
+        const accessRequest = await findAccessRequest(context, id);
+        return accessRequest?.guardMemberId === context.member.id ? accessRequest : undefined;
+      },
     }),
 
   listAccessRequests: ({ query }, context) => listAccessRequests(context, query),

@@ -1,7 +1,7 @@
 import type { ServerModule } from '../serverModule';
 import { updateAccessEvents } from './accessEvents.repository';
 import { gateHandlers } from './gate.handlers';
-import { getGateSummary } from './gate.service';
+import { getGateSummary } from './gateSummary.service';
 
 export const gateModule: ServerModule<'gate'> = {
   key: 'gate',

@@ -24,7 +24,7 @@ function attachPass(attempt: AccessAttempt, pass: PresentedPass | undefined): Ac
 }
 
 /** Applies an allowed entry or exit to its pass, and resolves to whether it leaves the visitor on site. */
-async function applyMovement(
+async function applyEventToPass(
   context: OrganizationContext,
   pass: PresentedPass,
   { at, direction }: DecidedEvent,
@@ -74,7 +74,7 @@ export async function recordPassAttempt(
   const { reason } = evaluatePassValidity(pass, { direction, denylistNote, timeMs: at.getTime() });
   const event = decideAttempt(attachPass(attempt, pass), reason);
   if (event.result === 'allowed')
-    event.isOnSite = pass ? await applyMovement(context, pass, event) : direction === 'in';
+    event.isOnSite = pass ? await applyEventToPass(context, pass, event) : direction === 'in';
   await storeAccessEvent(context, event);
   return { event, pass };
 }

@@ -39,12 +39,12 @@ export async function applyAccessRequest(
 export async function recordWalkIn(context: MemberContext, attempt: AccessAttempt): Promise<void> {
   const { id, at, visitorName, plate, unitId, note } = attempt;
   const isEntry = attempt.direction === 'in' && attempt.decision === 'allow';
-  const isBarred =
+  const isDeniedByDenylist =
     attempt.direction === 'in' &&
     !(isEntry && note) &&
     ((await isDenylisted(context, 'name', visitorName)) ||
       (await isDenylisted(context, 'plate', plate)));
-  if (isBarred && isEntry && !attempt.uploaderMemberId)
+  if (isDeniedByDenylist && isEntry && !attempt.uploaderMemberId)
     throw new ApiError(
       'denylist_note_required',
       'note is required to admit a visitor on the denylist',
@@ -52,7 +52,7 @@ export async function recordWalkIn(context: MemberContext, attempt: AccessAttemp
     );
 
   await storeAccessEvent(context, {
-    ...decideAttempt(attempt, isBarred ? 'denylisted' : null),
+    ...decideAttempt(attempt, isDeniedByDenylist ? 'denylisted' : null),
     isOnSite: isEntry,
   });
   if (isEntry && unitId) {

@@ -32,14 +32,14 @@ function assertCanSetAccessPoint({ member }: MemberContext): void {
     throw new ApiError('permission_denied', 'Setting accessPointId requires access:admin');
 }
 
-async function applyChange(
-  outerContext: MemberContext,
+async function applyIntegrationChange(
+  context: MemberContext,
   id: string,
   event: 'registered' | 'updated' | 'key_rotated' | 'revoked',
   change: (context: MemberContext) => Promise<void>,
 ): Promise<IntegrationRecord> {
   try {
-    return await runInTransaction(outerContext, async context => {
+    return await runInTransaction(context, async context => {
       await change(context);
       const integration = await getIntegration(context, id);
       await recordAuditEvent(context, {
@@ -70,12 +70,12 @@ async function saveChanges(
 }
 
 export async function createIntegration(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   { apiKey = generateApiKey(randomBytes), ...settings }: RequestBody<'createIntegration'>,
 ): Promise<ResponseBody<'createIntegration'>> {
-  if (settings.accessPointId) assertCanSetAccessPoint(outerContext);
-  const integration = await applyChange(outerContext, id, 'registered', context =>
+  if (settings.accessPointId) assertCanSetAccessPoint(context);
+  const integration = await applyIntegrationChange(context, id, 'registered', context =>
     insertIntegration(context, {
       ...settings,
       id,
@@ -88,24 +88,24 @@ export async function createIntegration(
 }
 
 export async function updateIntegration(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   changes: RequestBody<'updateIntegration'>,
 ): Promise<IntegrationRecord> {
-  const integration = await getIntegration(outerContext, id);
+  const integration = await getIntegration(context, id);
   if (integration.status === changes.status) return integration;
-  if (changes.accessPointId !== undefined) assertCanSetAccessPoint(outerContext);
-  return applyChange(outerContext, id, changes.status ?? 'updated', context =>
+  if (changes.accessPointId !== undefined) assertCanSetAccessPoint(context);
+  return applyIntegrationChange(context, id, changes.status ?? 'updated', context =>
     saveChanges(context, id, changes),
   );
 }
 
 export async function rotateIntegrationKey(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   apiKey = generateApiKey(randomBytes),
 ): Promise<ResponseBody<'rotateIntegrationKey'>> {
-  const integration = await applyChange(outerContext, id, 'key_rotated', async context => {
+  const integration = await applyIntegrationChange(context, id, 'key_rotated', async context => {
     await saveChanges(context, id, { keyHash: hashSecret(apiKey) });
     // The update holds the row lock, so `accessPointId` cannot change after this check.
     const { accessPointId } = await getIntegration(context, id);

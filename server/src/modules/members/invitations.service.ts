@@ -2,16 +2,15 @@ import type { MemberRecord } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { recordAuditEvent } from '../audit/audit.service';
-import type { RequestBody, ResponseBody } from '../serverModule';
+import type { RequestBody } from '../serverModule';
 import { getMember } from './directory.service';
 import { enqueueInvitationMails } from './invitation.mail';
-import { buildJoinUrl, generateInvitation } from './inviteCodes';
+import { generateInvitation } from './inviteCodes';
 import { changeMembers } from './memberChanges';
 import { replaceMemberLocations, replaceMemberUnits } from './memberLinks.service';
 import { requireGrantableRole, requireManageableMember } from './memberRules';
 import { findMember, insertMembers, updateMemberRow } from './members.repository';
 import type { CurrentMemberRow } from './members.tables';
-import { findJoinCode, updateJoinCode } from './memberSettings.repository';
 
 async function assertEmailAvailable(context: MemberContext, email: string): Promise<void> {
   if (await findMember(context, email, 'email'))
@@ -98,19 +97,4 @@ export async function updateInvitation(
   }
   if (member.status === 'invited' && (isEmailChanged || roleId !== member.roleId))
     await replaceInviteCode(context, { ...member, email });
-}
-
-export async function getJoinCode(context: MemberContext): Promise<ResponseBody<'getJoinCode'>> {
-  const code = await findJoinCode(context);
-  return { code, url: code && buildJoinUrl(context, code) };
-}
-
-/** A null `code` disables joining without an invitation. */
-export function setJoinCode(context: MemberContext, code: string | null): Promise<void> {
-  return changeMembers(context, async context => {
-    await updateJoinCode(context, code);
-    await recordAuditEvent(context, {
-      action: code ? 'members.join_code_rotated' : 'members.join_code_disabled',
-    });
-  });
 }

@@ -5,15 +5,10 @@ import { listDeletionRequests } from './deletion/deletionRequests.service';
 import { completeDeletion } from './deletion/erasure.service';
 import { getMember, getMemberCounts, listMembers } from './directory.service';
 import { importMembers } from './import/import.service';
-import {
-  findOwnInvitation,
-  getJoinCode,
-  inviteMember,
-  renewInvitation,
-  setJoinCode,
-} from './invitations.service';
+import { findOwnInvitation, inviteMember, renewInvitation } from './invitations.service';
 import { generateInviteCode } from './inviteCodes';
 import { exportInviteCodes } from './inviteCodes.csv';
+import { getJoinCode, setJoinCode } from './joinCode.service';
 import { approveMembers, removeMember, updateMember } from './members.service';
 import { findOwnJoinRequest, joinOrganization, leaveOrganization } from './memberships.service';
 import { recordUnitSale } from './unitSales.service';

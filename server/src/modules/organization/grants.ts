@@ -1,8 +1,4 @@
-import {
-  isPermissionGranted,
-  listGrantedPermissions,
-  type RolePermissions,
-} from '@gatefold/contract';
+import { holdsPermissions, type RolePermissions } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 
@@ -11,12 +7,9 @@ export function assertHoldsPermissions(
   { member }: MemberContext,
   permissions: RolePermissions,
 ): void {
-  const missingPermissions = listGrantedPermissions(permissions).filter(
-    permission => !isPermissionGranted(member.permissions, permission),
-  );
-  if (missingPermissions.length > 0)
+  if (!holdsPermissions(member.permissions, permissions))
     throw new ApiError(
       'permission_denied',
-      `The caller does not hold ${missingPermissions.join(', ')}`,
+      `permissions (${JSON.stringify(permissions)}) must not exceed those of the caller`,
     );
 }

@@ -29,13 +29,13 @@ function buildResponseChanges(
 
 /** The first responder takes the alert. Any responder can resolve it. */
 export function respondToAlert(
-  memberContext: MemberContext,
+  context: MemberContext,
   triggerId: string,
   status: 'acknowledged' | 'en_route' | 'resolved',
   resolvedNote: string | null = null,
 ): Promise<StoredSosAlert> {
-  requireCurrentSession(memberContext);
-  return runInTransaction(memberContext, async context => {
+  requireCurrentSession(context);
+  return runInTransaction(context, async context => {
     const { member, clock } = context;
     const { id } = await lockReadableAlert(context, triggerId);
     if (!hasPermission(member, 'sos:write'))
@@ -82,11 +82,11 @@ export async function dismissAlert(
 }
 
 export function reassignAlert(
-  memberContext: MemberContext,
+  context: MemberContext,
   triggerId: string,
   responderId: string,
 ): Promise<StoredSosAlert> {
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const row = await lockReadableAlert(context, triggerId);
     requireActiveAlert(row);
     if (row.responderId === responderId) return getAlert(context, row.id);

@@ -69,7 +69,7 @@ async function markAlertCancelled(
 
 /** Creates an alert, or merges the trigger into the sender's active alert with the same `isTest`. */
 export function raiseAlert(
-  memberContext: MemberContext,
+  context: MemberContext,
   triggerId: string,
   body: Trigger,
 ): Promise<StoredSosAlert> {
@@ -77,7 +77,7 @@ export function raiseAlert(
   const { isTest = false } = trigger;
   const smsDelayMs = trigger.isLocating ? SMS_POSITION_DELAY_MS : 0;
 
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     await lockSender(context);
     const isCancelled = await deleteEarlyCancellation(context, triggerId);
     // A cancelled trigger never merges, because the active alert can be newer than the cancellation.
@@ -103,15 +103,15 @@ export function raiseAlert(
 
 /** An unknown `triggerId` gives 404 and is remembered, in case the request overtook its trigger. */
 export async function cancelAlert(
-  memberContext: MemberContext,
+  context: MemberContext,
   triggerId: string,
 ): Promise<StoredSosAlert> {
-  await runInTransaction(memberContext, async context => {
+  await runInTransaction(context, async context => {
     await lockSender(context);
     if (!(await findReadableAlert(context, triggerId)))
       await insertEarlyCancellation(context, triggerId);
   });
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     await lockSender(context);
     const alert = await lockOwnAlert(context, triggerId);
     if (alert.status === 'cancelled') return getAlert(context, alert.id);
@@ -121,11 +121,11 @@ export async function cancelAlert(
 }
 
 export function updatePosition(
-  memberContext: MemberContext,
+  context: MemberContext,
   triggerId: string,
   position: RequestBody<'updateSosPosition'>,
 ): Promise<StoredSosAlert> {
-  return runInTransaction(memberContext, async context => {
+  return runInTransaction(context, async context => {
     const { id, status, lastLocationAt } = await lockOwnAlert(context, triggerId);
     if (!isActiveSosStatus(status)) return getAlert(context, id);
     const changes = buildPositionChanges(lastLocationAt, position, context.clock.now());

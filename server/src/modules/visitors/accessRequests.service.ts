@@ -35,11 +35,11 @@ async function publishRequestChange(
 }
 
 export function createAccessRequest(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   body: RequestBody<'createAccessRequest'>,
 ): Promise<AccessRequestRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     await insertAccessRequest(context, {
       ...body,
       id,
@@ -65,11 +65,11 @@ export function createAccessRequest(
 
 /** The first answer stands. */
 export function answerAccessRequest(
-  outerContext: MemberContext,
+  context: MemberContext,
   id: string,
   status: 'approved' | 'declined',
 ): Promise<AccessRequestRecord> {
-  return runInTransaction(outerContext, async context => {
+  return runInTransaction(context, async context => {
     const { guardMemberId } = requireFound(
       await findAccessRequest(context, id, context.member.id),
       'accessRequest',

@@ -3,49 +3,9 @@ import { DateTime, Info } from 'luxon';
 import QRCode from 'qrcode';
 import { escapeHtml } from '../../utils/html';
 import { parseSchedule } from '../access/validity';
+import { PASS_PAGE_TEXTS, type PassPageTexts } from './passPageTexts';
 import { derivePassStatus } from './passState';
 import type { LinkedPass } from './visitors.repository';
-
-const ENGLISH_TEXTS = {
-  locale: 'en-GB',
-  title: 'Visitor pass',
-  singleUse: 'Single use',
-  multiUse: 'Multiple entries',
-  qrCode: 'QR code of the pass',
-  validFrom: 'Valid from',
-  validTo: 'Valid until',
-  schedule: 'Days and hours',
-  visiting: 'Visiting',
-  plate: 'Vehicle plate',
-  active: 'Show this code at the gate',
-  used: 'This pass has already been used.',
-  expired: 'This pass has expired. Ask your host for a new one.',
-  revoked: 'This pass was revoked.',
-  missing: 'This pass does not exist. Ask your host to send the link again.',
-  languageLink: '<a href="?language=es" lang="es">Español</a>',
-};
-
-const TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
-  en: ENGLISH_TEXTS,
-  es: {
-    locale: 'es-MX',
-    title: 'Pase de visita',
-    singleUse: 'Un solo uso',
-    multiUse: 'Varias entradas',
-    qrCode: 'Código QR del pase',
-    validFrom: 'Válido desde',
-    validTo: 'Válido hasta',
-    schedule: 'Días y horario',
-    visiting: 'Visita a',
-    plate: 'Placas',
-    active: 'Muestra este código en la caseta',
-    used: 'Este pase ya se usó.',
-    expired: 'Este pase venció. Pide uno nuevo a quien te invitó.',
-    revoked: 'Este pase fue revocado.',
-    missing: 'Este pase no existe. Pide que te envíen el enlace de nuevo.',
-    languageLink: '<a href="?language=en" lang="en">English</a>',
-  },
-};
 
 const STYLES = `
 body { margin: 0; background: #f5f7fa; color: #0d2647; font: 500 15px/1.4 system-ui, sans-serif }
@@ -68,7 +28,7 @@ function formatSchedule({ weekdays, startTime, endTime }: AccessSchedule, locale
   return `${weekdays.map(weekday => names[weekday - 1]).join(', ')} ${startTime}–${endTime}`;
 }
 
-function renderFacts(pass: LinkedPass, texts: typeof ENGLISH_TEXTS): string {
+function renderFacts(pass: LinkedPass, texts: PassPageTexts): string {
   const { locale } = texts;
   const schedule = parseSchedule(pass.schedule);
   const formatInstant = (instant: Date): string =>
@@ -88,11 +48,7 @@ function renderFacts(pass: LinkedPass, texts: typeof ENGLISH_TEXTS): string {
     .join('');
 }
 
-async function renderPass(
-  pass: LinkedPass,
-  texts: typeof ENGLISH_TEXTS,
-  now: Date,
-): Promise<string> {
+async function renderPass(pass: LinkedPass, texts: PassPageTexts, now: Date): Promise<string> {
   const status = derivePassStatus(pass, now);
   const heading = `<p class="label">${texts.title} · ${pass.multiUse ? texts.multiUse : texts.singleUse}</p>
 <h1>${escapeHtml(pass.visitorName)}</h1><p>${escapeHtml(pass.organizationName)}</p>`;
@@ -118,7 +74,7 @@ export async function renderPassPage(
   language: Language,
   now: Date,
 ): Promise<string> {
-  const texts = TEXTS[language];
+  const texts = PASS_PAGE_TEXTS[language];
   const content = pass
     ? await renderPass(pass, texts, now)
     : `<section><h1>${texts.title}</h1><p class="refusal">${texts.missing}</p></section>`;
