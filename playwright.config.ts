@@ -2,7 +2,12 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findExecutable';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    // The app with the device simulator. Tests prepare their data through the API.
+    { name: 'features', testDir: 'test/e2e' },
+    // The output of `npm run build` on an empty MySQL database, used through screens only.
+    { name: 'days', testDir: 'test/days', use: { timezoneId: 'America/Mexico_City' } },
+  ],
   globalSetup: './test/support/buildTestWebApp.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,4 +1,8 @@
 import { createBrowserDeviceServices } from '@device/browser/createBrowserDeviceServices';
 import { mountApp } from './mountApp';
 
-mountApp(createBrowserDeviceServices());
+const device = createBrowserDeviceServices();
+mountApp(device);
+
+// Some private windows and embedded browsers have no `serviceWorker`.
+navigator.serviceWorker?.register('/service-worker.js').catch(device.crashReporter.reportError);

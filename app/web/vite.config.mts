@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -54,6 +55,27 @@ const precompressAssets: Plugin = {
   },
 };
 
+/** Writes the service worker with this build's file list, so each new build installs a new worker. */
+const emitServiceWorker: Plugin = {
+  name: 'emit-service-worker',
+  writeBundle({ dir = '' }, bundle) {
+    const assetPaths = Object.keys(bundle)
+      .filter(name => name.startsWith('assets/'))
+      .map(name => `/${name}`);
+    const version = createHash('sha256')
+      .update(assetPaths.join())
+      .update(readFileSync(join(dir, 'index.html')))
+      .digest('hex');
+    const source = readFileSync(resolvePath('serviceWorker.js'), 'utf8');
+    writeFileSync(
+      join(dir, 'service-worker.js'),
+      `const BUILD = ${JSON.stringify({ version, assetPaths })};\n${source}`,
+    );
+  },
+};
+
 export default defineConfig(
-  mergeConfig(createBrowserConfig(resolvePath('.'), false), { plugins: [precompressAssets] }),
+  mergeConfig(createBrowserConfig(resolvePath('.'), false), {
+    plugins: [precompressAssets, emitServiceWorker],
+  }),
 );

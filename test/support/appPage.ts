@@ -4,27 +4,14 @@ import { buildStoredSession } from '../../dev/storedSession';
 /** Chromium logs every refused or failed request, which the app handles. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
-/**
- * Opens the app on a new device, signed in as `caller`, or signed out for null. `simulator` is the
- * initial `SimulatorState`, and the other options go to the browser context.
- */
-export async function openAppPage(
+/** Opens `path` in a new browser context. `onProblem` receives each console error and warning. */
+export async function openMonitoredPage(
   browser: Browser,
   serverUrl,
-  caller,
-  { path = '/', simulator = {}, onProblem, ...contextOptions },
+  { path = '/', onProblem, ...contextOptions },
 ): Promise<Page> {
-  const storage = {
-    simulator: JSON.stringify(simulator),
-    ...(caller && (await buildStoredSession(caller))),
-  };
-  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
-  const context = await browser.newContext({
-    baseURL: serverUrl,
-    permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
-    ...contextOptions,
-  });
+  const context = await browser.newContext({ baseURL: serverUrl, ...contextOptions });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
 
   const page = await context.newPage();
   page.on('pageerror', error => onProblem(error.stack));
@@ -36,6 +23,27 @@ export async function openAppPage(
   return page;
 }
 
+/**
+ * Opens the app on a new device, signed in as `caller`, or signed out for null. `simulator` is the
+ * initial `SimulatorState`, and the other options go to `openMonitoredPage`.
+ */
+export async function openAppPage(
+  browser: Browser,
+  serverUrl,
+  caller,
+  { simulator = {}, ...options },
+): Promise<Page> {
+  const storage = {
+    simulator: JSON.stringify(simulator),
+    ...(caller && (await buildStoredSession(caller))),
+  };
+  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
+  return openMonitoredPage(browser, serverUrl, {
+    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
+    ...options,
+  });
+}
+
 /** Calls a method of the page's `DeviceSimulator`. */
 export function callSimulator(page: Page, method, ...args) {
   return page.evaluate(
@@ -44,14 +52,10 @@ export function callSimulator(page: Page, method, ...args) {
   );
 }
 
-/** The open sheet if there is one, otherwise the page. Screens under the top one are hidden. */
-async function getActiveLayer(page: Page) {
-  const dialogs = page.locator('[aria-modal="true"]');
-  return (await dialogs.count()) > 0 ? dialogs.last() : page;
-}
-
+/** Searches the top sheet if one is open, otherwise the page. Screens under the top one are hidden. */
 export async function pressButton(page: Page, name, role = 'button') {
-  await (await getActiveLayer(page)).getByRole(role, { name, exact: true }).click();
+  const activeLayer = page.locator('body, [aria-modal="true"]').last();
+  await activeLayer.getByRole(role, { name, exact: true }).click();
 }
 
 /** Fills text, date and time inputs, by label. */

@@ -2,6 +2,9 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+// Validators derive from a file's size and modification time, which two builds can share.
+const UNVERSIONED_FILE_OPTIONS = { immutable: false, maxAge: 0, etag: false, lastModified: false };
+
 /** Serves the browser build. Every path outside `/api` and `/assets` is a screen of the app. */
 export async function registerWebApp(server: FastifyInstance, webDirectory: string): Promise<void> {
   await server.register(helmet, {
@@ -23,8 +26,11 @@ export async function registerWebApp(server: FastifyInstance, webDirectory: stri
     immutable: true,
     maxAge: '1y',
   });
+  server.get('/service-worker.js', (_request, reply) =>
+    reply.sendFile('service-worker.js', webDirectory, UNVERSIONED_FILE_OPTIONS),
+  );
   server.get('/*', (request, reply) => {
     if (request.url.startsWith('/api/')) return reply.callNotFound();
-    return reply.sendFile('index.html', webDirectory, { immutable: false, maxAge: 0 });
+    return reply.sendFile('index.html', webDirectory, UNVERSIONED_FILE_OPTIONS);
   });
 }
