@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { SchematicMap } from '@device/shared/SchematicMap';
 import { createAppRuntime } from '@services/createAppRuntime';
@@ -16,7 +16,11 @@ const initialMetrics = {
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 const runtimes = [];
-afterEach(() => runtimes.splice(0).forEach(runtime => runtime.stop()));
+afterEach(() => {
+  // Unmounting starts the cache's expiry timers, which `stop` then clears.
+  cleanup();
+  for (const runtime of runtimes.splice(0)) runtime.stop();
+});
 
 /** Renders the whole app against the sample server. `prepareRuntime` runs before the first render. */
 export async function renderApp(prepareRuntime = async _runtime => undefined) {
