@@ -199,3 +199,14 @@ test("erasure removes the member's name and the photos of parcels addressed to t
     { status: 'collected', recipientName: null, collectedByName: null, photoIds: [] },
   ]);
 });
+
+test('finds a delivery by its unit whether the search matches one unit or hundreds', async () => {
+  await admin.call('createUnitRange', { body: { firstLabel: 'Z-1', lastLabel: 'Z-250' } });
+  const { items } = await admin.call('listUnits', { query: { search: 'Z-250' } });
+  const { id } = await logDelivery({ unitId: items[0].id });
+  await logDelivery();
+
+  for (const search of ['z250', 'z'])
+    expect(await listDeliveries(guard, { search })).toMatchObject([{ id }]);
+  expect(await listDeliveries(guard, { search: 'z249' })).toEqual([]);
+});

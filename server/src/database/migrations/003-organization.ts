@@ -55,6 +55,9 @@ export async function up(database: MigrationDatabase): Promise<void> {
       archived_at: allowNull(column.instant),
     },
     uniqueIndexes: { label: ['organization_id', 'label'] },
-    indexes: { sort_key: ['organization_id', 'sort_key'] },
+    // It holds every column, because totals, searches and the quorum read all units.
+    indexes: {
+      sort_key: ['organization_id', 'sort_key', 'id', 'archived_at', 'label', 'ownership_share'],
+    },
   });
 }

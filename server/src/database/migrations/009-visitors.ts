@@ -5,6 +5,9 @@ import {
   type MigrationDatabase,
 } from '../schemaBuilder';
 
+/** The order of the list, then the columns that its search tests in the index. */
+const LIST_COLUMNS = ['created_at', 'id', 'visitor_name', 'plate', 'code'];
+
 export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'passes', {
     columns: {
@@ -30,9 +33,9 @@ export async function up(database: MigrationDatabase): Promise<void> {
     },
     uniqueIndexes: { code: ['organization_id', 'code'], link_token: ['link_token'] },
     indexes: {
-      created: ['organization_id', 'created_at'],
+      created: ['organization_id', ...LIST_COLUMNS],
       host: ['organization_id', 'host_member_id', 'created_at'],
-      status: ['organization_id', 'status', 'created_at'],
+      status: ['organization_id', 'status', ...LIST_COLUMNS, 'valid_to'],
       validity: ['organization_id', 'status', 'valid_to'],
       plate: ['organization_id', 'plate_key'],
       updated: ['organization_id', 'updated_at'],

@@ -5,6 +5,9 @@ import {
   type MigrationDatabase,
 } from '../schemaBuilder';
 
+/** The order of the list, then the columns that its search tests in the index. */
+const LIST_COLUMNS = ['created_at', 'id', 'member_id', 'label', 'value', 'match_key'];
+
 export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'access_points', {
     columns: { name: column.text(60) },
@@ -28,8 +31,8 @@ export async function up(database: MigrationDatabase): Promise<void> {
     uniqueIndexes: { active_key: ['organization_id', 'kind', 'active_key'] },
     indexes: {
       match_key: ['organization_id', 'match_key', 'kind'],
-      created: ['organization_id', 'created_at'],
-      status: ['organization_id', 'status', 'created_at'],
+      created: ['organization_id', ...LIST_COLUMNS],
+      status: ['organization_id', 'status', ...LIST_COLUMNS],
     },
   });
 

@@ -30,7 +30,8 @@ export async function up(database: MigrationDatabase): Promise<void> {
       is_on_site: setDefault(column.boolean, false),
     },
     indexes: {
-      at: ['organization_id', 'at'],
+      // The search tests the columns after `id` in the index.
+      at: ['organization_id', 'at', 'id', 'visitor_name', 'plate', 'code', 'member_id'],
       // With `direction`, the index also covers the daily entry counts.
       result: ['organization_id', 'result', 'at', 'id', 'direction'],
       unit: ['organization_id', 'unit_id', 'at'],

@@ -5,6 +5,16 @@ import {
   type MigrationDatabase,
 } from '../schemaBuilder';
 
+/** The order of the list, then the columns that its search tests in the index. */
+const LIST_COLUMNS = [
+  'logged_at',
+  'id',
+  'unit_id',
+  'carrier',
+  'recipient_name',
+  'collected_by_name',
+];
+
 export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'deliveries', {
     columns: {
@@ -22,8 +32,8 @@ export async function up(database: MigrationDatabase): Promise<void> {
       returned_at: allowNull(column.instant),
     },
     indexes: {
-      logged: ['organization_id', 'logged_at'],
-      status: ['organization_id', 'status', 'logged_at'],
+      logged: ['organization_id', ...LIST_COLUMNS],
+      status: ['organization_id', 'status', ...LIST_COLUMNS],
       unit: ['organization_id', 'unit_id', 'logged_at'],
       unit_status: ['organization_id', 'unit_id', 'status', 'logged_at'],
     },

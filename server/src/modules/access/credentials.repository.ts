@@ -8,6 +8,7 @@ import {
 } from '@gatefold/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
+import { buildRangeCondition, buildReferenceSearch } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
 import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
@@ -68,14 +69,19 @@ export async function listCredentials(
   const { status, search } = filter;
   let query = selectReadableCredentials(context);
   if (status) query = query.where('credentials.status', '=', status);
-  if (search)
-    query = query.where(({ eb, or }) =>
-      or([
-        containsText(['fullName', 'label'], search),
-        containsUnitLabel('value', search),
-        eb('matchKey', '=', normalizeCredentialValue('card', search)),
-      ]),
-    );
+  if (search) {
+    const holderCondition = await buildReferenceSearch(context, 'memberId', 'members', search);
+    query = query
+      .where(buildRangeCondition('credentials.createdAt'))
+      .where(({ eb, or }) =>
+        or([
+          holderCondition,
+          containsText(['label'], search),
+          containsUnitLabel('value', search),
+          eb('matchKey', '=', normalizeCredentialValue('card', search)),
+        ]),
+      );
+  }
   const page = await paginate(query, filter, 'desc', {
     'credentials.createdAt': 'instant',
     'credentials.id': 'id',

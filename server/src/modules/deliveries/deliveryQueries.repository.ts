@@ -7,8 +7,9 @@ import {
 } from '@gatefold/contract';
 import type { NotNull } from 'kysely';
 import type { MemberContext } from '../../context';
+import { buildRangeCondition, buildReferenceSearch } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel, countRowsUpToLimit } from '../../database/queries';
+import { containsText, countRowsUpToLimit } from '../../database/queries';
 import { getZonedInstant } from '../../utils/calendar';
 import { listMemberUnits } from '../members/memberLinks.repository';
 import { includePhotoIds } from '../photos/photos.service';
@@ -74,12 +75,12 @@ export async function listDeliveries(
   if (status) query = query.where('deliveries.status', '=', status);
   if (unitId) query = query.where('deliveries.unitId', '=', unitId);
   if (search) {
-    query = query.where(({ or }) =>
-      or([
-        containsUnitLabel('units.label', search),
-        containsText(['carrier', 'recipientName', 'collectedByName'], search),
-      ]),
-    );
+    const unitCondition = await buildReferenceSearch(context, 'unitId', 'units', search);
+    query = query
+      .where(buildRangeCondition('loggedAt'))
+      .where(({ or }) =>
+        or([unitCondition, containsText(['carrier', 'recipientName', 'collectedByName'], search)]),
+      );
   }
   const page = await paginate(query, filter, 'desc', {
     'deliveries.loggedAt': 'instant',

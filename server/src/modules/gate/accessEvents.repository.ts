@@ -1,6 +1,7 @@
 import { ACCESS_LOG_SEARCH_DAYS, type AccessEventRecord, type Page } from '@gatefold/contract';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
+import { buildReferenceSearch } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
 import {
   containsText,
@@ -36,7 +37,7 @@ function selectAccessEvents({ database, organizationId }: OrganizationScope) {
     .where('accessEvents.organizationId', '=', organizationId);
 }
 
-export function listAccessEvents(
+export async function listAccessEvents(
   context: MemberContext,
   filter: RequestQuery<'listAccessEvents'>,
 ): Promise<Page<AccessEventRecord>> {
@@ -52,9 +53,11 @@ export function listAccessEvents(
   if (from) query = query.where('at', '>=', getDayBounds(from, timeZone).start);
   if (to) query = query.where('at', '<', getDayBounds(to, timeZone).end);
   if (search) {
+    const memberCondition = await buildReferenceSearch(context, 'memberId', 'members', search);
     query = query.where(({ or }) =>
       or([
-        containsText(['visitorName', 'members.fullName'], search),
+        memberCondition,
+        containsText(['visitorName'], search),
         containsUnitLabel('plate', search),
         containsUnitLabel('code', search),
       ]),

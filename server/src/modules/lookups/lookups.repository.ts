@@ -27,7 +27,11 @@ export async function listUnitOptions(
     .where('organizationId', '=', scope.organizationId);
   query = id ? query.where('id', '=', id) : query.where('archivedAt', 'is', null);
   if (search) {
-    const unitIds = occupants.select('unitId').where(containsText(['fullName'], search));
+    // The organization condition lets the join start at the index of member names.
+    const unitIds = occupants
+      .select('unitId')
+      .where('members.organizationId', '=', scope.organizationId)
+      .where(containsText(['fullName'], search));
     query = query.where(expression =>
       expression.or([containsUnitLabel('label', search), expression('units.id', 'in', unitIds)]),
     );

@@ -27,23 +27,44 @@ export async function createTicketContext(context: MemberContext): Promise<Ticke
   return { ...context, callerVendorId: vendor?.archivedAt ? undefined : vendor?.id };
 }
 
+type TicketLinks = Partial<Record<'assigneeMemberId' | 'vendorId' | 'reporterMemberId', string>>;
+
+/** A ticket must have one of these values. Undefined when every ticket qualifies. */
+function getCallerLinks(
+  { member, callerVendorId }: TicketContext,
+  assignedToMe: boolean | undefined,
+): TicketLinks | undefined {
+  if (!assignedToMe && hasPermission(member, 'maintenance:admin')) return undefined;
+  return {
+    assigneeMemberId: member.id,
+    ...(callerVendorId && { vendorId: callerVendorId }),
+    ...(!assignedToMe && { reporterMemberId: member.id }),
+  };
+}
+
+/** MySQL scans every ticket for an `or` of `links`, but uses an index for each part of a union. */
+function selectLinkedIds({ database, organizationId }: OrganizationScope, links: TicketLinks) {
+  const ids = Object.entries(links)
+    .map(([column, id]) =>
+      database
+        .selectFrom('maintenanceTickets')
+        .select('id')
+        .where(({ and }) => and({ organizationId, [column]: id })),
+    )
+    .reduce((union, part) => union.union(part));
+  return database.selectFrom(ids.as('linked')).select('linked.id');
+}
+
 /** The tickets that the caller reported or is assigned, or all with `maintenance:admin`. */
 function selectReadableTickets(
-  { database, organizationId, member, callerVendorId }: TicketContext,
+  context: TicketContext,
   { status, assignedToMe, vendorId }: TicketFilter,
 ) {
-  let query = database
+  const links = getCallerLinks(context, assignedToMe);
+  let query = context.database
     .selectFrom('maintenanceTickets as tickets')
-    .where('tickets.organizationId', '=', organizationId);
-  if (assignedToMe || !hasPermission(member, 'maintenance:admin')) {
-    query = query.where(({ or }) =>
-      or({
-        assigneeMemberId: member.id,
-        ...(callerVendorId && { vendorId: callerVendorId }),
-        ...(!assignedToMe && { reporterMemberId: member.id }),
-      }),
-    );
-  }
+    .where('tickets.organizationId', '=', context.organizationId);
+  if (links) query = query.where(({ or }) => or(links));
   if (vendorId) query = query.where('vendorId', '=', vendorId);
   if (status)
     query = query.where(
@@ -76,7 +97,9 @@ export async function listTickets(
   filter: RequestQuery<'listMaintenanceTickets'>,
 ): Promise<Page<MaintenanceTicketRecord>> {
   const { search } = filter;
+  const links = getCallerLinks(context, filter.assignedToMe);
   let query = selectTicketRecords(context, filter);
+  if (links) query = query.where('tickets.id', 'in', selectLinkedIds(context, links));
   if (search) {
     query = query.where(({ or }) =>
       or([

@@ -11,6 +11,7 @@ import {
 } from '@gatefold/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
 import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
@@ -135,6 +136,7 @@ export async function listUnits(
   if (search) {
     const matchingUnitIds = selectReadableLinkedMembers(context)
       .select('unitId')
+      .where('members.organizationId', '=', context.organizationId)
       .where(containsText(['fullName'], search));
     query = query.where(expression =>
       expression('units.id', 'in', matchingUnitIds).or(containsUnitLabel('label', search)),
@@ -148,6 +150,7 @@ export async function getUnitTotals(
   scope: OrganizationScope,
 ): Promise<ResponseBody<'getUnitTotals'>> {
   const units = selectUnits(scope)
+    .modifyFront(buildIndexHint('units', 'sort_key'))
     .select(({ fn }) => fn.countAll<number>().as('unitCount'))
     .where('archivedAt', 'is', null);
   const links = selectUnitLinks(scope).select('unitId').where('unitId', '=', outerUnitId);

@@ -7,6 +7,7 @@ import {
 } from '@gatefold/contract';
 import type { Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
+import { buildIndexHint, buildRangeCondition } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
 import {
   containsText,
@@ -71,14 +72,19 @@ function selectReadablePasses(
 
   if (hostMemberId) query = query.where('passes.hostMemberId', '=', hostMemberId);
   if (search) {
-    query = query.where(({ eb, or }) =>
-      or([
-        containsText(['passes.visitorName'], search),
-        containsUnitLabel('passes.plate', search),
-        eb('passes.code', '=', normalizeCode(search)),
-      ]),
-    );
+    query = query
+      .where(buildRangeCondition('passes.createdAt'))
+      .where(({ eb, or }) =>
+        or([
+          containsText(['passes.visitorName'], search),
+          containsUnitLabel('passes.plate', search),
+          eb('passes.code', '=', normalizeCode(search)),
+        ]),
+      );
   }
+  // The index that gives the sort order would also test every expired pass.
+  if (search && status === 'active' && !hostMemberId)
+    query = query.modifyFront(buildIndexHint('passes', 'validity'));
   if (status === 'active' || status === 'expired') {
     return query
       .where('passes.status', '=', 'active')
