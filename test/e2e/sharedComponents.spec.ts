@@ -4,7 +4,6 @@ import {
   createTestOrganization,
   expect,
   fillFields,
-  findText,
   pressButton,
   test,
 } from '../support/e2e';

@@ -36,9 +36,10 @@ export function ListRow({
   status,
   trailing,
 }: ListRowProps): ReactElement {
-  // Beside large text, a pill would leave room for less than a word.
   const hasLargeText = useHasLargeText();
   const lineLimit = hasLargeText ? 6 : 3;
+  // Beside large text, a pill would leave room for little more than a word.
+  const isPillBelow = hasLargeText || isProminent;
   const pill = status && <StatusPill {...status} />;
 
   return (
@@ -61,9 +62,9 @@ export function ListRow({
             {footnote}
           </AppText>
         ) : null}
-        {hasLargeText && pill && <Row style={styles.pillRow}>{pill}</Row>}
+        {isPillBelow && pill && <Row style={styles.pillRow}>{pill}</Row>}
       </Column>
-      {!hasLargeText && pill}
+      {!isPillBelow && pill}
       {trailing}
     </Row>
   );

@@ -33,7 +33,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useLocalization();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -64,6 +64,8 @@ export function BottomSheet({
             isWide && styles.wideSheet,
             hasList && styles.listSheet,
             { backgroundColor: colors.background, paddingBottom: insets.bottom },
+            // In the dark theme the backdrop alone does not show the sheet's edge.
+            isDark && { boxShadow: `0 0 0 1px ${colors.inputBorder}` },
             entryStyle,
           ]}
         >

@@ -81,6 +81,7 @@ export function CodeCheckPanel({ searchSheet }: { searchSheet: Disclosure }): Re
             label={t('gate.code')}
             placeholder={t('gate.codePlaceholder')}
             kind="code"
+            maxFontSizeMultiplier={1.3}
             autoFocus={platform === 'browser'}
             // A keyboard-type scanner ends each code with Enter. Browsers lack `submitBehavior`.
             blurOnSubmit={false}
