@@ -15,7 +15,7 @@ type LookupSource<Item, Filter> = {
   describeItem(item: Item): SelectOption;
 };
 
-export function LookupSheet<Item, Filter>({
+function LookupSheet<Item, Filter>({
   useOptions,
   filter,
   ...sheet

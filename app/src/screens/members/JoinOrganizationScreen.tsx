@@ -21,8 +21,8 @@ export function JoinOrganizationScreen({ route }: ScreenProps<'JoinOrganization'
   const form = useSchemaForm({
     schema: joinOrganizationSchema,
     defaultValues: { inviteCode: route.params?.code ?? '', note: '' },
-    async onSubmit(body) {
-      await joinOrganization({ body });
+    async onSubmit(values, id) {
+      await joinOrganization({ body: { ...values, id } });
       await session.refreshProfile();
       showToast(t('members.join.sent'));
       goBack();
