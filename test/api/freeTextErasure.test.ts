@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { uploadTestPhoto } from '../../dev/photos';
-import { createTestMember, setUpTestServer } from '../support/api';
+import { createTestMember, setUpTestServer, signUpUser } from '../support/api';
 import { eraseMember } from '../support/erasure';
 import { createTestHousehold } from '../support/household';
 import { createTestTicket, createTestVendor, sendAssignment } from '../support/maintenance';
@@ -30,6 +30,7 @@ test('keeps the words that only contain a short name', async () => {
   const { organization, admin } = await createTestHousehold(server);
   const member = await createTestMember(organization, 'resident', { fullName: 'Ana' });
   const { id } = await createTestVendor(admin, { notes: 'Ana called. Analysis by Anabel.' });
+  await admin.call('linkVendorMember', { params: { id, memberId: member.memberId } });
 
   await eraseMember(organization, member);
 
@@ -56,4 +57,23 @@ test('keeps the deliveries of another member with the same name', async () => {
     { unitId: neighborUnitId, recipientName: 'Ana Ruiz', photoIds },
     { unitId, recipientName: null },
   ]);
+});
+
+test("an applicant who takes another person's name erases none of their data", async () => {
+  const { organization, admin, unitId } = await createTestHousehold(server);
+  const fullName = 'Nora Beltrán';
+  const vendor = await createTestVendor(admin, { contactName: fullName, notes: fullName });
+  const delivery = await admin.call('createDelivery', {
+    body: { unitId, carrier: 'DHL', recipientName: fullName },
+  });
+  const { inviteCode } = await admin.call('inviteMember', {
+    body: { roleId: organization.roleIds.resident },
+  });
+  const applicant = await signUpUser(server, { fullName });
+  await applicant.call('joinOrganization', { body: { inviteCode } });
+
+  await eraseMember(organization, applicant);
+
+  expect((await admin.call('listVendors')).items).toEqual([vendor]);
+  expect((await admin.call('listDeliveries')).items).toEqual([delivery]);
 });

@@ -5,6 +5,7 @@ import { ApiError, requireFound } from '../../http/ApiError';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { groupBy } from '../../utils/collections';
 import { recordAuditEvent } from '../audit/audit.service';
+import { wasMemberAdmitted } from '../audit/memberHistory.repository';
 import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import { requireActiveUnit } from '../organization/units.service';
 import { attachPhotos, deleteEntryPhotos } from '../photos/photos.service';
@@ -125,6 +126,8 @@ export async function eraseDeliveryNames(
   context: OrganizationContext,
   memberId: string,
 ): Promise<void> {
+  // A user chooses their own name, so an applicant's name proves no link to a delivery.
+  if (!(await wasMemberAdmitted(context, memberId))) return;
   const addressedIds = await listDeliveryIdsByMemberName(context, memberId, 'recipientName');
   await updateDeliveries(context, addressedIds, { recipientName: null });
   // The photo of a parcel shows its address label.

@@ -1,3 +1,4 @@
+import { listSubjectRecordIds } from '../audit/memberHistory.repository';
 import { redactFreeText } from '../members/deletion/redaction.repository';
 import type { ServerModule } from '../serverModule';
 import { deleteVendorMember } from './vendorMembers.repository';
@@ -11,7 +12,9 @@ export const vendorsModule: ServerModule<'vendors'> = {
     if (status === 'removed') await deleteVendorMember(context, memberId);
   },
   async erasePersonalData(context, memberId) {
-    await eraseVendorContact(context, memberId);
-    await redactFreeText(context, memberId, 'vendors');
+    const vendorIds = await listSubjectRecordIds(context, memberId, 'vendors.member_linked');
+    if (vendorIds.length === 0) return;
+    await eraseVendorContact(context, memberId, vendorIds);
+    await redactFreeText(context, memberId, 'vendors', vendorIds);
   },
 };

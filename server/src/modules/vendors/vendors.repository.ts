@@ -111,6 +111,7 @@ export async function deleteVendorRow(
 export async function eraseVendorContact(
   { database, organizationId }: OrganizationScope,
   memberId: string,
+  vendorIds: readonly string[],
 ): Promise<void> {
   const member = database.selectFrom('members').where('members.id', '=', memberId);
   await database
@@ -121,5 +122,6 @@ export async function eraseVendorContact(
       contactEmail: fn('nullif', ['contactEmail', member.select('email')]),
     }))
     .where('organizationId', '=', organizationId)
+    .where('id', 'in', vendorIds)
     .execute();
 }

@@ -11,14 +11,14 @@ const FREE_TEXT_COLUMNS = {
 } as const;
 
 /**
- * Removes the member's name, e-mail address and phone number from the free text of `recordIds`, or
- * of all records. Resolves to the ids of the rows that changed.
+ * Removes the member's name, e-mail address and phone number from the free text of `recordIds`.
+ * Resolves to the ids of the rows that changed.
  */
 export async function redactFreeText(
   { database, organizationId }: OrganizationScope,
   memberId: string,
   table: keyof typeof FREE_TEXT_COLUMNS,
-  recordIds?: readonly string[],
+  recordIds: readonly string[],
 ): Promise<string[]> {
   const { textColumn, recordIdColumn } = FREE_TEXT_COLUMNS[table];
   const redactText = createRedactor(
@@ -29,15 +29,16 @@ export async function redactFreeText(
       .where('id', '=', memberId)
       .executeTakeFirstOrThrow(),
   );
-  let query = database
+  const rows = await database
     .selectFrom(table)
     .select(['id', sql.ref<string | null>(textColumn).as('text')])
     .where('organizationId', '=', organizationId)
-    .forUpdate();
-  if (recordIds) query = query.where(sql.ref(recordIdColumn), 'in', recordIds);
+    .where(sql.ref(recordIdColumn), 'in', recordIds)
+    .forUpdate()
+    .execute();
 
   const changedIds = [];
-  for (const { id, text } of await query.execute()) {
+  for (const { id, text } of rows) {
     const redactedText = text && redactText(text);
     if (redactedText === text) continue;
     await database
