@@ -2,8 +2,12 @@ import { readFileSync } from 'node:fs';
 import { CompiledQuery, MysqlDialect, type Dialect } from 'kysely';
 import { createPool, type PoolOptions } from 'mysql2';
 import { isLoopbackHost } from '../utils/network';
+import { adaptMysqlPool } from './adaptMysqlPool';
 
 const DEFAULT_CONNECTION_LIMIT = 20;
+
+/** Per connection. By default MySQL allows 151 connections and 16,382 statements in total. */
+const PREPARED_STATEMENT_LIMIT = 100;
 
 /** Query parameters: `socketPath`, `connectionLimit`, `sslCa` (a file) and `ssl=disabled`. */
 export function parseDatabaseUrl(databaseUrl: string): PoolOptions {
@@ -32,19 +36,16 @@ export function parseDatabaseUrl(databaseUrl: string): PoolOptions {
 export function createMysqlDialect(databaseUrl: string): Dialect {
   return new MysqlDialect({
     pool: async () =>
-      createPool({
-        ...parseDatabaseUrl(databaseUrl),
-        charset: 'utf8mb4_unicode_520_ci',
-        timezone: 'Z',
-        dateStrings: ['DATE'],
-        jsonStrings: true,
-        typeCast(field, readValue) {
-          const value = readValue();
-          return field.type === 'TINY' && field.length === 1 && value !== null
-            ? value === 1
-            : value;
-        },
-      }),
+      adaptMysqlPool(
+        createPool({
+          ...parseDatabaseUrl(databaseUrl),
+          charset: 'utf8mb4_unicode_520_ci',
+          timezone: 'Z',
+          dateStrings: ['DATE'],
+          jsonStrings: true,
+          maxPreparedStatements: PREPARED_STATEMENT_LIMIT,
+        }),
+      ),
     async onCreateConnection(connection) {
       await connection.executeQuery(
         CompiledQuery.raw('set session transaction isolation level read committed'),

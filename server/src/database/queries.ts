@@ -6,6 +6,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import { splitIntoChunks } from '../utils/collections';
+import { prepareQuery, type Placeholders } from './prepareQuery';
 import type { Database, Tables } from './tables';
 
 const INSERT_CHUNK_SIZE = 1000;
@@ -49,13 +50,19 @@ export async function countRowsUpToLimit<QueryTables, Table extends keyof QueryT
   return rowCount;
 }
 
+const prepareInsert = (table: keyof Tables) =>
+  prepareQuery((database, rows: Placeholders<object[]>) =>
+    database.insertInto(table).values(rows as never),
+  );
+
+const insertsByTable: Partial<Record<keyof Tables, ReturnType<typeof prepareInsert>>> = {};
+
 /** Inserts any number of rows, including none. */
 export async function insertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(rows, INSERT_CHUNK_SIZE)) {
-    await database.insertInto(table).values(chunk).execute();
-  }
+  const insertChunk = (insertsByTable[table] ??= prepareInsert(table));
+  for (const chunk of splitIntoChunks(rows, INSERT_CHUNK_SIZE)) await insertChunk(database, chunk);
 }

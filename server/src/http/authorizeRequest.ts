@@ -49,7 +49,7 @@ function authorizeMember(
       ? new ApiError('permission_denied', `Route requires ${requirement}`)
       : new ApiError('module_disabled', `The module of ${requirement} is disabled`);
   }
-  return { ...context, organizationId, timeZone, member };
+  return Object.assign(context, { organizationId, timeZone, member });
 }
 
 async function authorizeSession(
@@ -78,10 +78,10 @@ async function authorizeSession(
   }
 
   const userContext = {
-    ...context,
     userId: session.userId,
     sessionId: session.id,
     isSessionExpired: isSessionExpired(session, now),
+    ...context,
   };
   return route.auth === 'member'
     ? authorizeMember(userContext, session, route.permissions)

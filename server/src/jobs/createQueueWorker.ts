@@ -1,5 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
 import { addMilliseconds } from '@gatefold/contract';
 import type { ServerContext } from '../context';
+import { batchCalls } from '../utils/batchCalls';
 import type { JobQueue } from './defineJob';
 import { executeJob } from './executeJob';
 import { claimJobs, updateJobs } from './jobs.repository';
@@ -7,10 +9,14 @@ import { claimJobs, updateJobs } from './jobs.repository';
 /** A job of a killed process runs again after at most this long. */
 const LEASE_DURATION_MS = 8000;
 
+/** While push jobs arrive faster than they are claimed, this delay makes the claims larger. */
+const PUSH_BATCH_DELAY_MS = 50;
+
 const CONCURRENCY_LIMITS: Record<JobQueue, number> = {
   urgent: 8,
   sms: 8,
-  push: 8,
+  // Each gate entry causes a short push job, and those of one claim share its two commits.
+  push: 256,
   mail: 4,
   bulkMail: 2,
   default: 4,
@@ -35,6 +41,13 @@ export function createQueueWorker(
   const getLeaseEnd = (): Date => addMilliseconds(context.clock.now(), LEASE_DURATION_MS);
   const logFailure = (error: unknown): void =>
     context.logger.error({ err: error, queue }, 'Job table is unavailable');
+  const markJobDone = batchCalls((ids: string[]) =>
+    updateJobs(context.database, ids, {
+      status: 'done',
+      payload: null,
+      runAt: context.clock.now(),
+    }),
+  );
 
   async function startJobs(limit: number): Promise<void> {
     // A job whose lease expired is claimed again, and can finish before the claim does.
@@ -46,7 +59,7 @@ export function createQueueWorker(
       leaseEnd: getLeaseEnd(),
     });
     for (const job of jobs.filter(({ id }) => !runningIds.has(id))) {
-      const execution = executeJob(context, queue, job)
+      const execution = executeJob(context, queue, job, markJobDone)
         .catch(logFailure)
         .finally(() => {
           runningJobs.delete(job.id);
@@ -54,6 +67,8 @@ export function createQueueWorker(
         });
       runningJobs.set(job.id, execution);
     }
+    if (queue === 'push' && jobs.length > 1 && jobs.length < limit)
+      await setTimeout(PUSH_BATCH_DELAY_MS);
   }
 
   function claimDueJobs(): void {

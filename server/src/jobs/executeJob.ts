@@ -23,6 +23,7 @@ export async function executeJob(
   context: ServerContext,
   queue: JobQueue,
   job: ClaimedJob,
+  markJobDone: (id: string) => Promise<void>,
 ): Promise<void> {
   const { database, clock, modules } = context;
   const recurringJob = listRecurringJobs(context).find(({ type }) => type === job.type);
@@ -44,7 +45,7 @@ export async function executeJob(
       definition.payloadSchema.parse(JSON.parse(job.payload ?? 'null')),
       context,
     );
-    await updateJobs(database, [job.id], { status: 'done', payload: null, runAt: clock.now() });
+    await markJobDone(job.id);
   } catch (error) {
     const attemptCount = job.attemptCount + 1;
     const { maximumDelayMs, attemptLimit } = RETRY_POLICIES[queue];

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
+import { prepareQuery, type Placeholders } from '../database/prepareQuery';
 import type { Database } from '../database/tables';
 import { splitIntoChunks } from '../utils/collections';
 import { createId } from '../utils/ids';
@@ -8,16 +9,22 @@ import type { JobsTables } from './jobs.tables';
 type JobRow = JobsTables['jobs'];
 export type ClaimedJob = Pick<JobRow, 'id' | 'type' | 'payload' | 'attemptCount'>;
 
+const insertNewJobs = prepareQuery(
+  (database, { rows }: Placeholders<{ rows: Insertable<JobRow>[] }>) =>
+    database
+      .insertInto('jobs')
+      .values(rows)
+      .onDuplicateKeyUpdate({ type: sql.ref('type') }),
+);
+
 export async function insertJobs(
   database: Database,
   jobs: readonly Omit<Insertable<JobRow>, 'id' | 'status' | 'attemptCount'>[],
 ): Promise<void> {
   for (const chunk of splitIntoChunks(jobs, 1000)) {
-    await database
-      .insertInto('jobs')
-      .values(chunk.map(job => ({ ...job, id: createId(), status: 'pending', attemptCount: 0 })))
-      .onDuplicateKeyUpdate({ type: sql.ref('type') })
-      .execute();
+    await insertNewJobs(database, {
+      rows: chunk.map(job => ({ id: createId(), status: 'pending', attemptCount: 0, ...job })),
+    });
   }
 }
 

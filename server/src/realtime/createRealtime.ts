@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import { hashSecret } from '../utils/secrets';
 import { isPermissionRoom } from './rooms';
 import { loadSessionRooms, syncSocketRooms, type SocketData } from './socketAccess';
+import { throttleChanges, type ChangeEmitter } from './throttleChanges';
 
 /** Bounds how long a socket keeps its rooms when a message from another process is lost. */
 const FULL_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
@@ -19,6 +20,7 @@ export type Realtime = {
     name: Name,
     payload: RealtimeEvents[Name],
   ): void;
+  emitChange: ChangeEmitter;
   /** Re-reads the access of the sockets in `rooms` on every process, and emits `profile.changed`. */
   refreshAccess(rooms: readonly string[]): Promise<void>;
   close(): void;
@@ -40,6 +42,11 @@ export function createRealtime(cluster?: ClusterLink): Realtime {
   let context: ServerContext;
   let syncTimer: NodeJS.Timeout | undefined;
   let syncIndex = 0;
+
+  function emitEvent(rooms: readonly string[], name: string, payload: object): void {
+    // socket.io reads an empty room list as every socket.
+    if (rooms.length > 0) io.to([...rooms]).emit(name, payload);
+  }
 
   async function syncSockets(socketIds: Iterable<string>): Promise<void> {
     const sockets = [...socketIds].flatMap(id => io.sockets.sockets.get(id) ?? []);
@@ -103,10 +110,8 @@ export function createRealtime(cluster?: ClusterLink): Realtime {
         FULL_SYNC_INTERVAL_MS,
       ).unref();
     },
-    emitEvent(rooms, name, payload) {
-      // socket.io reads an empty room list as every socket.
-      if (rooms.length > 0) io.to([...rooms]).emit(name as string, payload);
-    },
+    emitEvent,
+    emitChange: throttleChanges((rooms, change) => emitEvent(rooms, 'data.changed', change)),
     refreshAccess(rooms) {
       if (cluster) io.serverSideEmit('refreshAccess', rooms);
       return refreshLocalAccess(rooms);

@@ -7,6 +7,15 @@ import { getMemberRoom, getOrganizationRoom, getPermissionRoom, getUserRoom } fr
 type SocketAudience =
   'allMembers' | { memberIds?: readonly string[]; permissions?: readonly Permission[] };
 
+function listAudienceRooms(organizationId: string, audience: SocketAudience): string[] {
+  if (audience === 'allMembers') return [getOrganizationRoom(organizationId)];
+  const { memberIds = [], permissions = [] } = audience;
+  return [
+    ...memberIds.map(getMemberRoom),
+    ...permissions.map(permission => getPermissionRoom(organizationId, permission)),
+  ];
+}
+
 /** Emits an event after the transaction commits. */
 export function publishEvent<Name extends keyof RealtimeEvents>(
   context: OrganizationContext,
@@ -14,16 +23,7 @@ export function publishEvent<Name extends keyof RealtimeEvents>(
   name: Name,
   payload: RealtimeEvents[Name],
 ): void {
-  const { organizationId } = context;
-  const rooms =
-    audience === 'allMembers'
-      ? [getOrganizationRoom(organizationId)]
-      : [
-          ...(audience.memberIds ?? []).map(getMemberRoom),
-          ...(audience.permissions ?? []).map(permission =>
-            getPermissionRoom(organizationId, permission),
-          ),
-        ];
+  const rooms = listAudienceRooms(context.organizationId, audience);
   runAfterCommit(context, () => context.realtime.emitEvent(rooms, name, payload));
 }
 
@@ -33,10 +33,9 @@ export function publishChange(
   audience: SocketAudience,
   ...topics: Topic[]
 ): void {
-  publishEvent(context, audience, 'data.changed', {
-    organizationId: context.organizationId,
-    topics,
-  });
+  const { organizationId, realtime } = context;
+  const rooms = listAudienceRooms(organizationId, audience);
+  runAfterCommit(context, () => realtime.emitChange(rooms, { organizationId, topics }));
 }
 
 /**

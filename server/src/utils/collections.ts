@@ -13,7 +13,8 @@ export function groupBy<Item, Key>(
 }
 
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
+  const chunks = [];
+  for (let index = 0; index < items.length; index += chunkSize)
+    chunks.push(items.slice(index, index + chunkSize));
+  return chunks;
 }

@@ -77,7 +77,7 @@ export function insertAccessEvent(
   { database, organizationId }: OrganizationScope,
   event: NewAccessEvent,
 ): Promise<void> {
-  return insertRows(database, 'accessEvents', [{ ...event, organizationId }]);
+  return insertRows(database, 'accessEvents', [{ organizationId, ...event }]);
 }
 
 /** Resolves to false when no event matches `filter`. */

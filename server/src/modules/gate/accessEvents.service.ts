@@ -35,11 +35,11 @@ export function decideAttempt(
   const isOffline = Boolean(event.uploaderMemberId);
   if (decision === 'allow' && (isOffline || !denialReason))
     return {
-      ...event,
       result: 'allowed',
       reason: null,
       conflictReason: denialReason,
       conflictStatus: denialReason && 'open',
+      ...event,
     };
   const reason = (isOffline ? offlineReason : denialReason) ?? 'guard_denied';
   return { ...event, result: 'denied', reason, conflictReason: null, conflictStatus: null };

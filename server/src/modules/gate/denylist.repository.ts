@@ -7,6 +7,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
+import type { QueryScope } from '../../database/prepareQuery';
 import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { RequestQuery } from '../serverModule';
 
@@ -19,7 +20,7 @@ function selectEntries({ database, organizationId }: OrganizationScope) {
 
 /** A subquery for the note of the entry that matches `keyColumn`. It is null without a match. */
 export function selectDenylistNote(
-  { organizationId }: OrganizationScope,
+  { organizationId }: QueryScope,
   kind: DenylistKind,
   keyColumn: RawBuilder<unknown>,
 ): RawBuilder<string | null> {

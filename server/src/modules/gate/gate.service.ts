@@ -14,8 +14,7 @@ async function recordCodeEvent(
 ): Promise<AccessEventRecord> {
   const { event, pass } = await recordPassAttempt(context, { ...attempt, kind: 'pass', code });
   if (!pass || event.uploaderMemberId) return getAccessEvent(context, event.id);
-  return {
-    ...event,
+  return Object.assign(event, {
     code,
     passId: pass.id,
     visitorName: pass.visitorName,
@@ -31,7 +30,7 @@ async function recordCodeEvent(
     uploaderName: null,
     accessPointName: null,
     integrationName: null,
-  };
+  });
 }
 
 export function createAccessEvent(
@@ -45,13 +44,13 @@ export function createAccessEvent(
   return runInTransaction(context, async context => {
     const now = clock.now();
     const attempt: AccessAttempt = {
-      ...fields,
       id,
       kind: 'walk_in',
       at: offline && offline.at < now ? offline.at : now,
       guardMemberId: offline?.guardMemberId ?? member.id,
       uploaderMemberId: offline && member.id,
       offlineReason: offline?.reason,
+      ...fields,
     };
     if (entryEventId) {
       const entry = await getAccessEvent(context, entryEventId);

@@ -1,11 +1,14 @@
 import {
   addMilliseconds,
   GATE_SNAPSHOT_DURATION_MS,
+  getMutingModule,
   type GatePassRecord,
+  type ModuleKey,
 } from '@gatefold/contract';
 import { sql, type InferResult } from 'kysely';
 import type { OrganizationScope } from '../../context';
-import type { Tables } from '../../database/tables';
+import { prepareQuery, type Placeholders, type QueryScope } from '../../database/prepareQuery';
+import type { Database, Tables } from '../../database/tables';
 import { groupBy } from '../../utils/collections';
 import { listScheduleIntervals, parseSchedule } from '../access/validity';
 import { derivePassStatus } from '../visitors/passState';
@@ -15,10 +18,15 @@ import { selectDenylistNote } from './denylist.repository';
 type ZonedScope = OrganizationScope & { timeZone: string };
 
 export type PresentedPass = GatePassRecord &
-  Pick<Tables['passes'], 'hostMemberId' | 'unitId' | 'isOnSite'> & { denylistNote: string | null };
+  Pick<Tables['passes'], 'hostMemberId' | 'unitId' | 'isOnSite'> & {
+    denylistNote: string | null;
+    /** Null unless the host is an active member. */
+    hostUserId: string | null;
+    hostMutedModule?: ModuleKey | null;
+  };
 
 /** Subqueries in place of joins, so that `for update` locks the pass alone. */
-function selectGatePasses(scope: OrganizationScope) {
+function selectGatePasses(scope: QueryScope) {
   return scope.database
     .selectFrom('passes')
     .select([
@@ -26,7 +34,11 @@ function selectGatePasses(scope: OrganizationScope) {
       sql<string | null>`(select full_name from members where id = passes.host_member_id)`.as(
         'hostName',
       ),
-      sql<string>`(select status from members where id = passes.host_member_id)`.as('hostStatus'),
+      sql<
+        string | null
+      >`(select user_id from members where id = passes.host_member_id and status = 'active')`.as(
+        'hostUserId',
+      ),
       sql<string | null>`(select label from units where id = passes.unit_id)`.as('unitLabel'),
       selectDenylistNote(scope, 'name', sql.ref('passes.nameKey')).as('nameNote'),
       selectDenylistNote(scope, 'plate', sql.ref('passes.plateKey')).as('plateNote'),
@@ -44,28 +56,43 @@ function buildGatePasses(
     const schedule = parseSchedule(scheduleJson);
     const intervals = listScheduleIntervals(schedule, timeZone, at, GATE_SNAPSHOT_DURATION_MS);
     return group.map(row => ({
+      intervals,
+      isMemberActive: row.hostUserId !== null,
+      denylistNote: row.nameNote ?? row.plateNote,
       ...row,
       schedule,
-      intervals,
       status: derivePassStatus(row, at),
-      isMemberActive: row.hostStatus === 'active',
-      denylistNote: row.nameNote ?? row.plateNote,
     }));
   });
 }
 
+function selectPassByCode(
+  database: Database,
+  { organizationId, code }: Placeholders<{ organizationId: string; code: string }>,
+) {
+  return selectGatePasses({ database, organizationId })
+    .select(
+      sql<ModuleKey | null>`(select module from notification_mutes join members using (user_id) where id = passes.host_member_id and module = ${getMutingModule('visitors.arrived')})`.as(
+        'hostMutedModule',
+      ),
+    )
+    .where('code', '=', code);
+}
+
+const queryPassByCode = prepareQuery(selectPassByCode);
+const lockPassByCode: typeof queryPassByCode = prepareQuery((database, placeholders) =>
+  selectPassByCode(database, placeholders).forUpdate(),
+);
+
 /** The pass with its schedule as of `at`. With `isLocking`, its row stays locked until the commit. */
 export async function findPassByCode(
-  scope: ZonedScope,
+  { database, organizationId, timeZone }: ZonedScope,
   code: string,
   { at, isLocking }: { at: Date; isLocking: boolean },
 ): Promise<PresentedPass | undefined> {
-  const query = selectGatePasses(scope).where('code', '=', code);
-  return buildGatePasses(
-    await (isLocking ? query.forUpdate() : query).execute(),
-    scope.timeZone,
-    at,
-  )[0];
+  const runQuery = isLocking ? lockPassByCode : queryPassByCode;
+  const { rows } = await runQuery(database, { organizationId, code });
+  return buildGatePasses(rows, timeZone, at)[0];
 }
 
 /** The passes with the plate that have not ended or whose visitor is on site, earliest end first. */

@@ -2,7 +2,7 @@ import { evaluatePassValidity } from '@gatefold/contract';
 import type { MemberContext, OrganizationContext } from '../../context';
 import { isDuplicateKeyError } from '../../database/errors';
 import { createId } from '../../utils/ids';
-import { notifyMembers } from '../notifications/notifications.service';
+import { notifyRecipients } from '../notifications/notifications.service';
 import type { RequestBody, ResponseBody } from '../serverModule';
 import { updatePasses } from '../visitors/visitors.repository';
 import { publishPassChange } from '../visitors/visitors.service';
@@ -20,7 +20,7 @@ function attachPass(attempt: AccessAttempt, pass: PresentedPass | undefined): Ac
   const { id: passId, hostMemberId: memberId, plate, unitId } = pass;
   // An offline gate that could not verify the code recorded whom it admitted.
   const visitorName = (attempt.uploaderMemberId && attempt.visitorName) ?? pass.visitorName;
-  return { ...attempt, passId, memberId, visitorName, plate, unitId };
+  return Object.assign({}, attempt, { passId, memberId, visitorName, plate, unitId });
 }
 
 /** Applies an allowed entry or exit to its pass, and resolves to whether it leaves the visitor on site. */
@@ -48,10 +48,10 @@ async function applyEventToPass(
   );
   if (isLatest && pass.isOnSite)
     await updateAccessEvents(context, { passId: id, isOnSite: true }, { isOnSite: false });
-  if (isEntry) {
-    await notifyMembers(
+  if (isEntry && pass.hostUserId) {
+    await notifyRecipients(
       context,
-      { permission: null, memberIds: [hostMemberId] },
+      [{ userId: pass.hostUserId, mutedModule: pass.hostMutedModule ?? null }],
       {
         type: 'visitors.arrived',
         recordId: id,

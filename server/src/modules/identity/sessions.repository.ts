@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@gatefold/contract';
 import { sql, type Insertable } from 'kysely';
 import { paginate } from '../../database/paginate';
+import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
 import type { Database, Tables } from '../../database/tables';
 
 type SessionMembership = Pick<Tables['sessions'], 'id' | 'userId' | 'lastActiveAt'> &
@@ -27,36 +28,43 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
+const querySessionWithMembership = prepareQuery(
+  (
+    database,
+    { tokenHash, organizationId }: Placeholders<{ tokenHash: string; organizationId: string }>,
+  ) =>
+    database
+      .selectFrom('sessions')
+      .leftJoin('members', join =>
+        join
+          .onRef('members.userId', '=', 'sessions.userId')
+          .on('members.organizationId', '=', organizationId),
+      )
+      .leftJoin('roles', 'roles.id', 'members.roleId')
+      .leftJoin('organizations', 'organizations.id', 'members.organizationId')
+      .select([
+        ...SESSION_MEMBERSHIP_COLUMNS,
+        'members.status as memberStatus',
+        'members.roleId',
+        'members.fullName',
+        'organizations.timeZone',
+        sql<
+          string | null
+        >`(select group_concat(module) from organization_modules where organization_id = ${organizationId})`.as(
+          'modules',
+        ),
+      ])
+      .where('sessions.tokenHash', '=', tokenHash)
+      .where('sessions.revokedAt', 'is', null),
+);
+
 /** Everything that authorizes a request, in one query. Nothing is cached, so a change applies at once. */
-export function findSessionWithMembership(
+export async function findSessionWithMembership(
   database: Database,
   tokenHash: string,
   organizationId = '',
 ): Promise<SessionWithMembership | undefined> {
-  return database
-    .selectFrom('sessions')
-    .leftJoin('members', join =>
-      join
-        .onRef('members.userId', '=', 'sessions.userId')
-        .on('members.organizationId', '=', organizationId),
-    )
-    .leftJoin('roles', 'roles.id', 'members.roleId')
-    .leftJoin('organizations', 'organizations.id', 'members.organizationId')
-    .select([
-      ...SESSION_MEMBERSHIP_COLUMNS,
-      'members.status as memberStatus',
-      'members.roleId',
-      'members.fullName',
-      'organizations.timeZone',
-      sql<
-        string | null
-      >`(select group_concat(module) from organization_modules where organization_id = ${organizationId})`.as(
-        'modules',
-      ),
-    ])
-    .where('sessions.tokenHash', '=', tokenHash)
-    .where('sessions.revokedAt', 'is', null)
-    .executeTakeFirst();
+  return (await querySessionWithMembership(database, { tokenHash, organizationId })).rows[0];
 }
 
 /** One row for each active membership of each session, or one with nulls for a session with none. */

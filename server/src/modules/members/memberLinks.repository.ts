@@ -1,24 +1,34 @@
 import type { MemberLocation, MemberUnit } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
+import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
 import { insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
 
 type UnitLink = MemberUnit & { memberId: string };
 export type NewUnitLink = Omit<Tables['memberUnits'], 'organizationId'>;
 
+type UnitLinkFilter = { memberIds?: readonly string[]; unitId?: string };
+
+const queryUnitLinks = prepareQuery(
+  (database, filter: Placeholders<UnitLinkFilter & { organizationId: string }>) => {
+    const { organizationId, memberIds, unitId } = filter;
+    let query = database
+      .selectFrom('memberUnits')
+      .innerJoin('units', 'units.id', 'memberUnits.unitId')
+      .select(['memberId', 'unitId', 'label', 'relation', 'isOccupant', 'startDate'])
+      .where('memberUnits.organizationId', '=', organizationId);
+    if (memberIds) query = query.where('memberId', 'in', memberIds);
+    if (unitId) query = query.where('unitId', '=', unitId);
+    return query.orderBy('isOccupant', 'desc').orderBy('sortKey');
+  },
+);
+
 /** Occupied units first. An empty filter gives every link of the organization. */
-export function listUnitLinks(
+export async function listUnitLinks(
   { database, organizationId }: OrganizationScope,
-  { memberIds, unitId }: { memberIds?: readonly string[]; unitId?: string },
+  { memberIds, unitId }: UnitLinkFilter,
 ): Promise<UnitLink[]> {
-  let query = database
-    .selectFrom('memberUnits')
-    .innerJoin('units', 'units.id', 'memberUnits.unitId')
-    .select(['memberId', 'unitId', 'label', 'relation', 'isOccupant', 'startDate'])
-    .where('memberUnits.organizationId', '=', organizationId);
-  if (memberIds) query = query.where('memberId', 'in', memberIds);
-  if (unitId) query = query.where('unitId', '=', unitId);
-  return query.orderBy('isOccupant', 'desc').orderBy('sortKey').execute();
+  return (await queryUnitLinks(database, { organizationId, memberIds, unitId })).rows;
 }
 
 /** The member's units, those that they occupy first. */

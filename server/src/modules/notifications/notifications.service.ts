@@ -6,9 +6,13 @@ import { defineJob } from '../../jobs/defineJob';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 import { splitIntoChunks } from '../../utils/collections';
 import { createId } from '../../utils/ids';
-import { listMutingUserIds } from './mutes.repository';
 import { findNotification } from './notifications.repository';
-import { listRecipients, type Audience, type Recipient } from './recipients.repository';
+import {
+  listRecipients,
+  type Addressee,
+  type Audience,
+  type Recipient,
+} from './recipients.repository';
 
 const PUSH_CHUNK_SIZE = 500;
 
@@ -36,23 +40,23 @@ export const pushJob = defineJob({
   },
 });
 
-/** Stores a notification for each recipient and queues the push. Call it in the transaction of the change. */
-export async function notifyMembers(
+/** `notifyMembers` for a caller that has already read its active recipients. */
+export async function notifyRecipients(
   context: OrganizationContext,
-  audience: Audience,
+  recipients: readonly Addressee[],
   input: NotificationInput,
-): Promise<Recipient[]> {
-  const recipients = await listRecipients(context, audience);
-  const userIds = recipients.map(recipient => recipient.userId);
-  const module = getMutingModule(input.type);
-  const mutingUserIds = new Set(
-    module && (await listMutingUserIds(context.database, userIds, module)),
-  );
-  const pushedUserIds = userIds.filter(userId => !mutingUserIds.has(userId));
+): Promise<void> {
+  const { organizationId } = context;
+  const { type, recordId, subjectMemberId } = input;
+  const pushedUserIds = recipients
+    .filter(({ mutedModule }) => !mutedModule)
+    .map(({ userId }) => userId);
   const notification = {
-    ...input,
     id: createId(),
-    organizationId: context.organizationId,
+    organizationId,
+    type,
+    recordId,
+    subjectMemberId,
     params: JSON.stringify(input.params ?? {}),
     createdAt: context.clock.now(),
   };
@@ -60,7 +64,11 @@ export async function notifyMembers(
   await insertRows(
     context.database,
     'notifications',
-    userIds.map(userId => ({ ...notification, userId, isMuted: mutingUserIds.has(userId) })),
+    recipients.map(({ userId, mutedModule }) => ({
+      userId,
+      isMuted: mutedModule !== null,
+      ...notification,
+    })),
   );
   await enqueueJobs(
     context,
@@ -69,7 +77,17 @@ export async function notifyMembers(
       notificationId: notification.id,
       userIds: chunk,
     })),
-    { queue: input.type.startsWith('sos.') ? 'urgent' : 'push' },
+    { queue: type.startsWith('sos.') ? 'urgent' : 'push' },
   );
+}
+
+/** Stores a notification for each recipient and queues the push. Call it in the transaction of the change. */
+export async function notifyMembers(
+  context: OrganizationContext,
+  audience: Audience,
+  input: NotificationInput,
+): Promise<Recipient[]> {
+  const recipients = await listRecipients(context, audience, getMutingModule(input.type));
+  await notifyRecipients(context, recipients, input);
   return recipients;
 }

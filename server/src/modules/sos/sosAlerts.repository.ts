@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, hasPermission, type Page } from '@gatefold/con
 import type { Insertable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
+import { prepareQuery, type Placeholders, type QueryScope } from '../../database/prepareQuery';
 import { countRowsUpToLimit, insertRows } from '../../database/queries';
 import type { RequestQuery } from '../serverModule';
 import type { SosAlertRow, StoredSosAlert } from './sos.tables';
@@ -11,7 +12,7 @@ const RECENT_PERIOD_MS = 7 * DAY_MS;
 const getRecentPeriodStart = ({ clock }: OrganizationContext): Date =>
   addMilliseconds(clock.now(), -RECENT_PERIOD_MS);
 
-function selectAlerts({ database, organizationId }: OrganizationScope) {
+function selectAlerts({ database, organizationId }: QueryScope) {
   return database
     .selectFrom('sosAlerts')
     .leftJoin('members as senders', 'senders.id', 'sosAlerts.memberId')
@@ -69,11 +70,16 @@ export function findReadableAlert(
     .executeTakeFirst();
 }
 
-export function findAlert(
-  scope: OrganizationScope,
+const queryAlert = prepareQuery(
+  (database, { organizationId, id }: Placeholders<{ organizationId: string; id: string }>) =>
+    selectAlerts({ database, organizationId }).where('sosAlerts.id', '=', id),
+);
+
+export async function findAlert(
+  { database, organizationId }: OrganizationScope,
   id: string,
 ): Promise<StoredSosAlert | undefined> {
-  return selectAlerts(scope).where('sosAlerts.id', '=', id).executeTakeFirst();
+  return (await queryAlert(database, { organizationId, id })).rows[0];
 }
 
 function selectAlertRows({ database, organizationId }: OrganizationScope) {

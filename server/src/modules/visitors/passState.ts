@@ -1,6 +1,6 @@
 import {
   addMilliseconds,
-  buildRouteUrl,
+  API_BASE_PATH,
   DAY_MS,
   routes,
   type PassRecord,
@@ -10,6 +10,9 @@ import type { ServerContext } from '../../context';
 import { parseSchedule } from '../access/validity';
 
 const ON_SITE_LIMIT_MS = 30 * DAY_MS;
+
+/** The path of the visitor's page, up to the URL-safe token that ends it. */
+export const PASS_PATH_PREFIX = API_BASE_PATH + routes.getPassPage.path.replace(':token', '');
 
 /** A visitor who entered before this instant, with no exit logged, no longer counts as on site. */
 export function getOnSiteCutoff(now: Date): Date {
@@ -29,10 +32,11 @@ export function buildPass(
 ): PassRecord {
   const now = clock.now();
   return {
+    // A key that is added after the spread would give each pass its own hidden class in V8.
+    url: publicUrl + PASS_PATH_PREFIX + row.linkToken,
     ...row,
     status: derivePassStatus(row, now),
     schedule: parseSchedule(row.schedule),
     isOnSite: row.isOnSite && row.lastEntryAt !== null && row.lastEntryAt >= getOnSiteCutoff(now),
-    url: publicUrl + buildRouteUrl(routes.getPassPage, { token: row.linkToken }),
   };
 }

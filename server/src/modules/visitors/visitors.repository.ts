@@ -8,7 +8,8 @@ import {
 import type { Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { buildIndexHint, buildRangeCondition } from '../../database/indexedSearch';
-import { paginate } from '../../database/paginate';
+import { paginate, preparePagination } from '../../database/paginate';
+import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
 import {
   containsText,
   containsUnitLabel,
@@ -21,6 +22,13 @@ import { buildPass } from './passState';
 
 type PassRow = Tables['passes'];
 type PassFilter = { status?: PassStatus; search?: string; hostMemberId?: string };
+type PassConditions = {
+  organizationId: string;
+  hostMemberId?: string;
+  status?: PassRow['status'];
+  unexpiredAt?: Date;
+  expiredAt?: Date;
+};
 
 export type LinkedPass = Pick<
   PassRow,
@@ -61,46 +69,68 @@ function selectPasses(database: Database) {
     ]);
 }
 
-/** The passes that the caller may read: their own, or all with `visitors:admin`. */
-function selectReadablePasses(
-  { database, organizationId, member, clock }: MemberContext,
-  filter: PassFilter,
+function selectMatchingPasses(
+  database: Database,
+  conditions: PassConditions | Placeholders<PassConditions>,
 ) {
-  const { status, search } = filter;
-  const hostMemberId = hasPermission(member, 'visitors:admin') ? filter.hostMemberId : member.id;
+  const { organizationId, hostMemberId, status, unexpiredAt, expiredAt } = conditions;
   let query = selectPasses(database).where('passes.organizationId', '=', organizationId);
-
   if (hostMemberId) query = query.where('passes.hostMemberId', '=', hostMemberId);
-  if (search) {
-    query = query
-      .where(buildRangeCondition('passes.createdAt'))
-      .where(({ eb, or }) =>
-        or([
-          containsText(['passes.visitorName'], search),
-          containsUnitLabel('passes.plate', search),
-          eb('passes.code', '=', normalizeCode(search)),
-        ]),
-      );
-  }
-  // The index that gives the sort order would also test every expired pass.
-  if (search && status === 'active' && !hostMemberId)
-    query = query.modifyFront(buildIndexHint('passes', 'validity'));
-  if (status === 'active' || status === 'expired') {
-    return query
-      .where('passes.status', '=', 'active')
-      .where('passes.validTo', status === 'active' ? '>=' : '<', clock.now());
-  }
-  return status ? query.where('passes.status', '=', status) : query;
+  if (status) query = query.where('passes.status', '=', status);
+  if (unexpiredAt) query = query.where('passes.validTo', '>=', unexpiredAt);
+  if (expiredAt) query = query.where('passes.validTo', '<', expiredAt);
+  return query;
 }
+
+/** Limits `filter` to the passes that the caller may read: their own, or all with `visitors:admin`. */
+function buildReadConditions(
+  { organizationId, member, clock }: MemberContext,
+  { status, hostMemberId }: PassFilter,
+): PassConditions {
+  return {
+    organizationId,
+    hostMemberId: hasPermission(member, 'visitors:admin') ? hostMemberId : member.id,
+    status: status === 'expired' ? 'active' : status,
+    unexpiredAt: status === 'active' ? clock.now() : undefined,
+    expiredAt: status === 'expired' ? clock.now() : undefined,
+  };
+}
+
+function selectReadablePasses(context: MemberContext, filter: PassFilter) {
+  const { search, status } = filter;
+  const conditions = buildReadConditions(context, filter);
+  let query = selectMatchingPasses(context.database, conditions);
+  if (!search) return query;
+  // The index that gives the sort order would also test every expired pass.
+  if (status === 'active' && !conditions.hostMemberId)
+    query = query.modifyFront(buildIndexHint('passes', 'validity'));
+  return query
+    .where(buildRangeCondition('passes.createdAt'))
+    .where(({ eb, or }) =>
+      or([
+        containsText(['passes.visitorName'], search),
+        containsUnitLabel('passes.plate', search),
+        eb('passes.code', '=', normalizeCode(search)),
+      ]),
+    );
+}
+
+const SORT_COLUMNS = { 'passes.createdAt': 'instant', 'passes.id': 'id' } as const;
+
+const queryPassPage = preparePagination(
+  (database, conditions: Placeholders<PassConditions>) =>
+    selectMatchingPasses(database, conditions),
+  'desc',
+  SORT_COLUMNS,
+);
 
 export async function listPasses(
   context: MemberContext,
   filter: RequestQuery<'listPasses'>,
 ): Promise<Page<PassRecord>> {
-  const page = await paginate(selectReadablePasses(context, filter), filter, 'desc', {
-    'passes.createdAt': 'instant',
-    'passes.id': 'id',
-  });
+  const page = filter.search
+    ? await paginate(selectReadablePasses(context, filter), filter, 'desc', SORT_COLUMNS)
+    : await queryPassPage(context.database, buildReadConditions(context, filter), filter);
   return { ...page, items: page.items.map(row => buildPass(context, row)) };
 }
 
@@ -137,19 +167,34 @@ export function insertPass(
   { database, organizationId }: OrganizationScope,
   pass: Omit<PassRow, 'organizationId'>,
 ): Promise<void> {
-  return insertRows(database, 'passes', [{ ...pass, organizationId }]);
+  return insertRows(database, 'passes', [{ organizationId, ...pass }]);
 }
+
+type PassUpdateFilter = Partial<Pick<PassRow, 'id' | 'hostMemberId' | 'unitId' | 'status'>>;
+type PassUpdate = {
+  organizationId: string;
+  filter: PassUpdateFilter;
+  changes: Updateable<PassRow>;
+};
+
+const runPassUpdate = prepareQuery(
+  (database, { organizationId, filter, changes }: Placeholders<PassUpdate>) =>
+    database
+      .updateTable('passes')
+      .set(changes)
+      .where(({ and }) => and({ ...filter, organizationId })),
+);
 
 /** Resolves to false when no pass matches `filter`. */
 export async function updatePasses(
   { database, organizationId, clock }: OrganizationContext,
-  filter: Partial<Pick<PassRow, 'id' | 'hostMemberId' | 'unitId' | 'status'>>,
+  filter: PassUpdateFilter,
   changes: Updateable<PassRow>,
 ): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('passes')
-    .set({ ...changes, updatedAt: clock.now() })
-    .where(({ and }) => and({ ...filter, organizationId }))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+  const { numAffectedRows } = await runPassUpdate(database, {
+    organizationId,
+    filter,
+    changes: { updatedAt: clock.now(), ...changes },
+  });
+  return Boolean(numAffectedRows);
 }

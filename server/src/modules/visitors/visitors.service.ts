@@ -35,6 +35,7 @@ export async function createPass(
   body: RequestBody<'createPass'>,
 ): Promise<PassRecord> {
   const { member, clock } = context;
+  const { visitorName, type, validFrom, validTo, multiUse } = body;
   const units = await listMemberUnits(context, member.id);
   const unit = body.unitId
     ? requireFound(
@@ -44,12 +45,16 @@ export async function createPass(
     : units[0];
   const now = clock.now();
   const pass = {
-    ...body,
     id,
+    visitorName,
+    type,
+    validFrom,
+    validTo,
+    multiUse,
     hostMemberId: member.id,
     unitId: unit?.unitId ?? null,
     plate: body.plate ?? null,
-    nameKey: normalizeVisitorName(body.visitorName),
+    nameKey: normalizeVisitorName(visitorName),
     plateKey: body.plate ? normalizePlate(body.plate) : null,
     code: body.code ?? generatePassCode(randomBytes),
     linkToken: generateToken(),
@@ -70,7 +75,7 @@ export async function createPass(
     throw new ApiError('pass_code_taken', 'code belongs to another pass of the organization');
   }
   publishPassChange(context, member.id);
-  return buildPass(context, { ...pass, hostName: member.fullName, unitLabel: unit?.label ?? null });
+  return buildPass(context, { hostName: member.fullName, unitLabel: unit?.label ?? null, ...pass });
 }
 
 export async function updatePass(
