@@ -34,7 +34,7 @@ test('a ticket with two photos is reported, assigned and completed with a photo'
 
   const employeePage = await openApp(employee);
   await findText(employeePage, '1 ticket assigned to you').click();
-  await pressButton(employeePage, 'Assigned to me 1', 'radio');
+  await expect(employeePage.getByRole('radio', { name: 'Assigned to me 1' })).toBeChecked();
   await employeePage.getByRole('button', { name: /Electrical.*Assigned/ }).click();
   await expect(
     employeePage.getByRole('button', { name: /^Photo \d of 2/ }).locator('img'),

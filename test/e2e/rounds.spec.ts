@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { UNSCHEDULED_ROUND_ALLOWANCE_MS } from '@gatefold/contract';
 import {
   callSimulator,
   expect,
@@ -59,7 +60,7 @@ test('a guard grants both location permissions and finishes early with a reason'
   const { guard } = await createRoundsFixture(server);
   const page = await openApp(guard, {
     path: '/rounds',
-    simulator: { permissions: { location: 'blocked', backgroundLocation: 'denied' } },
+    simulator: { permissions: { location: 'blocked', backgroundLocation: 'blocked' } },
   });
   await startRound(page);
   await page.getByRole('button', { name: 'Allow' }).click();
@@ -75,6 +76,32 @@ test('a guard grants both location permissions and finishes early with a reason'
   await pressButton(page, /Perimeter.*Incomplete/);
   await expect(findText(page, 'Not visited: Point 2, Point 3')).toBeVisible();
   await expect(findText(page, 'Called to the gate')).toBeVisible();
+});
+
+test('a round starts offline, and a reason that is being typed at the deadline is saved', async ({
+  server,
+  openApp,
+}) => {
+  const { guard } = await createRoundsFixture(server);
+  const page = await openApp(guard, { path: '/rounds', simulator: { position: null } });
+  await expect(findText(page, 'Perimeter')).toBeVisible();
+  await pressButton(page, 'Home', 'tab');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Rounds', 'tab');
+  await expect(findText(page, 'You can walk a round with no signal')).toBeVisible();
+  await startRound(page);
+  await page.getByRole('button', { name: 'Finish round' }).click();
+  await fillFields(page, { 'What happened': 'The stairs were flooded' });
+
+  await page.clock.setSystemTime(Date.now() + UNSCHEDULED_ROUND_ALLOWANCE_MS);
+  await moveTo(page, CHECKPOINTS[0]);
+  await expect(page.getByText('The time for this round ran out.')).toBeAttached();
+  await pressButton(page, 'Finish round');
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await pressButton(page, /Perimeter.*Incomplete/);
+  await expect(findText(page, 'The stairs were flooded')).toBeVisible();
 });
 
 test('a supervisor builds, reorders and schedules a route, and downloads its label', async ({

@@ -23,7 +23,6 @@ export const rounds = {
   },
   filters: {
     all: 'All',
-    in_progress: 'In progress',
     completed: 'Completed',
     incomplete: 'Incomplete',
     missed: 'Missed',
@@ -39,6 +38,7 @@ export const rounds = {
     recent: 'Your latest rounds',
     empty: 'There are no routes yet. Your supervisor sets them up.',
     start: 'Start round',
+    offlineHint: 'You can walk a round with no signal. It is sent when you are back online.',
     startHint:
       'Your location is read until the round ends. Each checkpoint is checked off as you reach it.',
   },
@@ -70,7 +70,6 @@ export const rounds = {
     endedAt: 'Finished at {{time}}',
     none: 'You have no round in progress.',
     note: 'Note',
-    photos: 'Photos',
     addNote: 'Note or photo',
     visitedAt: 'Visited at {{time}}',
     reportIncident: 'Report an incident',

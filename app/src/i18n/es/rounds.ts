@@ -25,7 +25,6 @@ export const rounds: typeof english = {
   },
   filters: {
     all: 'Todas',
-    in_progress: 'En curso',
     completed: 'Completas',
     incomplete: 'Incompletas',
     missed: 'Omitidas',
@@ -41,6 +40,7 @@ export const rounds: typeof english = {
     recent: 'Tus últimas rondas',
     empty: 'Aún no hay rutas. Tu supervisor las configura.',
     start: 'Iniciar ronda',
+    offlineHint: 'Puedes hacer una ronda sin señal. Se enviará cuando vuelva la conexión.',
     startHint:
       'Tu ubicación se lee hasta que termine la ronda. Cada punto se registra cuando llegas a él.',
   },
@@ -72,7 +72,6 @@ export const rounds: typeof english = {
     endedAt: 'Hora de término: {{time}}',
     none: 'No tienes ninguna ronda en curso.',
     note: 'Nota',
-    photos: 'Fotos',
     addNote: 'Nota o foto',
     visitedAt: 'Visitado: {{time}}',
     reportIncident: 'Reportar un incidente',

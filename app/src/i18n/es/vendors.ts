@@ -22,8 +22,8 @@ export const vendors: typeof english = {
   showMore: 'Ver más',
   members: 'Su personal en Gatefold',
   linkMember: 'Vincular a un miembro',
-  linkHint:
-    'Un miembro vinculado ve los reportes de este proveedor. Invítalo primero desde Miembros.',
+  linkHint: 'Un miembro vinculado ve los reportes de este proveedor. Primero debe haberse unido.',
+  inviteMember: 'Invitar a alguien nuevo',
   unlinkTitle: '¿Quitar a {{name}}?',
   unlinkMessage: 'Ya no verá los reportes de este proveedor.',
   archived: 'Archivado',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   BarChart,
   MenuGroup,
+  Notice,
   QueryStateView,
   SectionHeading,
   SummaryPanel,
@@ -35,21 +36,25 @@ function RecentHours({ memberId }: { memberId: string }): ReactElement {
 
   return (
     <QueryStateView query={query}>
-      {shifts => (
-        <>
-          <BarChart
-            series={[{ label: t('attendance.week'), tone: 'navy' }]}
-            groups={groups}
-            formatValue={hours => String(Number(hours.toFixed(1)))}
-          />
-          {shifts
-            .filter(shift => shift.status !== 'open')
-            .slice(0, RECENT_SHIFT_LIMIT)
-            .map(shift => (
-              <ShiftCard key={shift.id} shift={shift} />
-            ))}
-        </>
-      )}
+      {shifts =>
+        shifts.length === 0 ? (
+          <Notice message={t('attendance.noRecentShifts')} />
+        ) : (
+          <>
+            <BarChart
+              series={[{ label: t('attendance.week'), tone: 'navy' }]}
+              groups={groups}
+              formatValue={hours => String(Number(hours.toFixed(1)))}
+            />
+            {shifts
+              .filter(shift => shift.status !== 'open')
+              .slice(0, RECENT_SHIFT_LIMIT)
+              .map(shift => (
+                <ShiftCard key={shift.id} shift={shift} />
+              ))}
+          </>
+        )
+      }
     </QueryStateView>
   );
 }

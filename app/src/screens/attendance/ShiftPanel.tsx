@@ -8,11 +8,12 @@ import { describeShiftDuration, describeShiftStatus, formatShiftTimes } from './
 export function ShiftPanel({ shift }: { shift: ShiftSummary }): ReactElement {
   const localization = useLocalization();
   const nowMs = useCurrentTime(10 * SECOND_MS);
+  const times = formatShiftTimes(shift.startedAt, shift.endedAt, localization);
   return (
     <SummaryPanel
       label={shift.locationName}
       title={describeShiftDuration(shift, nowMs, localization)}
-      subtitle={formatShiftTimes(shift.startedAt, shift.endedAt, localization)}
+      subtitle={shift.endedAt ? times : localization.t('attendance.startedAt', { time: times })}
       status={describeShiftStatus(shift, localization.t)}
     />
   );

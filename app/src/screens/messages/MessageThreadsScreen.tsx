@@ -9,6 +9,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
 import { useMessageThreads } from '@services/messages.service';
+import { spacing } from '@theme/layout';
 import { describeCorrespondent } from './describeCorrespondent';
 
 function ThreadCard({ thread }: { thread: MessageThread }): ReactElement {
@@ -29,25 +30,27 @@ function ThreadCard({ thread }: { thread: MessageThread }): ReactElement {
           <Avatar name={thread.memberName ?? t('common.formerMember')} />
         )}
         <Column gap={1} fill>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {side === 'member' ? subject : describeCorrespondent(thread, t)}
-          </AppText>
           {side === 'administration' && (
-            <AppText variant="strongCaption" numberOfLines={1}>
-              {subject}
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {describeCorrespondent(thread, t)}
             </AppText>
           )}
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
-            {thread.lastMessageSide === side
-              ? t(`messages.ownExcerpts.${side}`, { excerpt })
-              : excerpt}
-          </AppText>
-        </Column>
-        <Column gap={6} style={styles.status}>
-          <AppText variant="caption" tone="secondary">
-            {date === getLocalDate() ? formatTime(lastMessageAt) : formatDate(date)}
-          </AppText>
-          <CountBadge count={unreadCount} />
+          <Row gap={spacing.small} style={styles.line}>
+            <AppText variant={side === 'member' ? 'rowTitle' : 'strongCaption'} numberOfLines={2}>
+              {subject}
+            </AppText>
+            <AppText variant="caption" tone="secondary" align="right" style={styles.date}>
+              {date === getLocalDate() ? formatTime(lastMessageAt) : formatDate(date)}
+            </AppText>
+          </Row>
+          <Row gap={spacing.small} style={styles.line}>
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {thread.lastMessageSide === side
+                ? t(`messages.ownExcerpts.${side}`, { excerpt })
+                : excerpt}
+            </AppText>
+            <CountBadge count={unreadCount} />
+          </Row>
         </Column>
       </Row>
     </Card>
@@ -89,4 +92,7 @@ export function MessageThreadsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { alignSelf: 'flex-start', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  line: { justifyContent: 'space-between', alignItems: 'flex-start' },
+  date: { flexShrink: 0, maxWidth: '35%' },
+});

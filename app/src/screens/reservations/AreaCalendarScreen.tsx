@@ -30,7 +30,8 @@ function AreaCalendar({ area }: { area: Area }): ReactElement {
   const { t, timeZone, formatDate, formatDateWeekday, formatTimeRange } = useLocalization();
   const { navigate } = useAppNavigation();
   const canBook = usePermission('reservations:write');
-  const [date, setDate] = useState(() => getCurrentCalendarDate(area, timeZone));
+  const currentDate = getCurrentCalendarDate(area, timeZone);
+  const [date, setDate] = useState(currentDate);
   const [range, setRange] = useState<SlotRange>();
   const sheet = useDisclosure();
   const calendar = useAreaSlots(
@@ -67,7 +68,10 @@ function AreaCalendar({ area }: { area: Area }): ReactElement {
           t(isClosed ? 'reservations.closedDay' : 'reservations.noSlotsLeft'),
           closureReason,
         )}
-        action={{ label: t('reservations.nextDay'), onPress: () => selectDate(shiftDate(date, 1)) }}
+        action={{
+          label: t('reservations.nextDay'),
+          onPress: () => selectDate(date < currentDate ? currentDate : shiftDate(date, 1)),
+        }}
       />
     );
   }
@@ -88,7 +92,7 @@ function AreaCalendar({ area }: { area: Area }): ReactElement {
       refetch={calendar.refetch}
       footer={canBook && footer}
     >
-      <DayPicker value={date} onChange={selectDate} />
+      <DayPicker value={date} minimumDate={currentDate} onChange={selectDate} />
       <SectionHeading title={`${formatDateWeekday(date)} ${formatDate(date)}`} />
       <QueryStateView query={calendar}>{renderDay}</QueryStateView>
       {area.description ? <Notice message={area.description} /> : null}

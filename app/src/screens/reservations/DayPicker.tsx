@@ -12,10 +12,10 @@ import { shiftDate } from '@utils/dates';
 
 const DAYS_PER_PAGE = 7;
 
-type DayPickerProps = { value: string; onChange(date: string): void };
+type DayPickerProps = { value: string; minimumDate: string; onChange(date: string): void };
 
 /** Seven days at a time, counted from today, and a date field for a distant day. */
-export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
+export function DayPicker({ value, minimumDate, onChange }: DayPickerProps): ReactElement {
   const { t, getLocalDate, formatMonth, formatDay, formatDateWeekday } = useLocalization();
   const { solid, onSolid } = useTheme().tones.navy;
   const dateField = useDisclosure();
@@ -38,6 +38,7 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
         <IconButton
           icon="chevron-left"
           label={t('reservations.previousWeek')}
+          isDisabled={getPageDate(0) <= minimumDate}
           onPress={() => onChange(getPageDate(pageIndex > 0 ? -DAYS_PER_PAGE : -1))}
         />
         <IconButton
@@ -61,6 +62,7 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
               role="radio"
               aria-checked={date === value}
               aria-label={formatDay(date)}
+              disabled={date < minimumDate}
               onPress={() => onChange(date)}
               style={[styles.day, date === value && { backgroundColor: solid }]}
             >

@@ -6,6 +6,7 @@ import { BottomSheet } from '@components/modals';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership } from '@hooks/useMembership';
+import { NetworkError } from '@services/api.errors';
 import { useRoundPlan, useRoundRuns } from '@services/rounds.service';
 import { CheckpointList } from './CheckpointRow';
 import { RouteCard } from './RouteCard';
@@ -24,6 +25,7 @@ export function GuardRoundsScreen(): ReactElement {
   const recentRuns = useRoundRuns({ query: { limit: RECENT_RUN_LIMIT } }).data ?? [];
   const [selectedRouteId, setSelectedRouteId] = useState<string>();
   const selectedRoute = plan.data?.routes.find(route => route.id === selectedRouteId);
+  const usesStoredPlan = plan.error instanceof NetworkError && plan.data !== undefined;
   const closeSheet = (): void => setSelectedRouteId(undefined);
 
   return (
@@ -33,7 +35,14 @@ export function GuardRoundsScreen(): ReactElement {
       refetch={plan.refetch}
     >
       <OutboxStatus queue="rounds" />
-      <QueryStateView query={plan}>
+      {usesStoredPlan && <Notice icon="cloud-off-outline" message={t('rounds.plan.offlineHint')} />}
+      <QueryStateView
+        query={{
+          data: plan.data,
+          refetch: plan.refetch,
+          error: usesStoredPlan ? null : plan.error,
+        }}
+      >
         {({ routes, scheduledRounds }) => (
           <>
             <ScheduledRounds

@@ -4,11 +4,13 @@ import { EmptyState, SectionHeading } from '@components/common';
 import { OutboxStatus } from '@components/common/OutboxStatus';
 import { ScreenLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useDisclosure } from '@hooks/useDisclosure';
 import { useLocalization } from '@hooks/useLocalization';
 import { findVisit, listUnvisitedCheckpoints, selectLocalRun } from '@services/rounds/localRun';
 import type { LocalRun } from '@store/rounds.slice';
 import { useAppSelector } from '@store/useAppSelector';
 import type { Tone } from '@theme/colors';
+import { EarlyFinishSheet } from './EarlyFinishSheet';
 import { LocationNotice } from './LocationNotice';
 import { RouteMap } from './RouteMap';
 import { WalkCheckpointCard } from './WalkCheckpointCard';
@@ -75,6 +77,8 @@ export function RoundWalkScreen(): ReactElement {
   const { t } = useLocalization();
   const { goBack } = useAppNavigation();
   const run = useAppSelector(selectLocalRun);
+  // Outside the footer, so that a reason that is being typed at the deadline is still saved.
+  const earlyFinishSheet = useDisclosure();
   const isActive = run !== undefined && !run.endedAt;
 
   return (
@@ -83,13 +87,22 @@ export function RoundWalkScreen(): ReactElement {
       subtitle={run?.routeName}
       footer={
         isActive ? (
-          <WalkFooter unvisitedCheckpoints={listUnvisitedCheckpoints(run)} />
+          <WalkFooter
+            unvisitedCheckpoints={listUnvisitedCheckpoints(run)}
+            onFinishEarly={earlyFinishSheet.open}
+          />
         ) : (
           <Button label={t('common.done')} onPress={goBack} />
         )
       }
     >
       {run ? <WalkContent run={run} /> : <EmptyState icon="walk" message={t('rounds.walk.none')} />}
+      {run && earlyFinishSheet.isOpen && (
+        <EarlyFinishSheet
+          unvisitedCheckpoints={listUnvisitedCheckpoints(run)}
+          onClose={earlyFinishSheet.close}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -37,7 +37,7 @@ function VisitDetails({ visit }: { visit: CheckpointVisit }): ReactElement {
         </Row>
       )}
       {note ? <AppText>{note}</AppText> : null}
-      {photoIds.length > 0 && <PhotoGallery photoIds={photoIds} thumbnailSize={72} />}
+      <PhotoGallery photoIds={photoIds} thumbnailSize={72} />
     </Column>
   );
 }

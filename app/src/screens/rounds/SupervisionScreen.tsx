@@ -22,7 +22,7 @@ import { ScheduledRounds } from './ScheduledRounds';
 
 const ON_DUTY_PREVIEW_LIMIT = 4;
 
-function WeekSection({ days }: Pick<RoundSupervision, 'days'>): ReactElement {
+function WeekSection({ days }: Pick<RoundSupervision, 'days'>): ReactElement | null {
   const { t, formatDateWeekday } = useLocalization();
   const { navigate } = useAppNavigation();
   const outcomes = ROUND_OUTCOMES.map(status => ({
@@ -31,6 +31,7 @@ function WeekSection({ days }: Pick<RoundSupervision, 'days'>): ReactElement {
     value: days.reduce((sum, day) => sum + day[status], 0),
     onPress: () => navigate('RoundRuns', { status }),
   }));
+  if (outcomes.every(({ value }) => value === 0)) return null;
 
   return (
     <>
@@ -112,7 +113,7 @@ export function SupervisionScreen(): ReactElement {
               }}
             />
           )}
-          <SectionHeading title={t('rounds.filters.in_progress')} />
+          <SectionHeading title={t('rounds.statuses.in_progress')} />
           {runsInProgress.length === 0 && (
             <Notice message={t('rounds.supervision.noneInProgress')} />
           )}

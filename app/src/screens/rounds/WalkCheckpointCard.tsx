@@ -30,7 +30,7 @@ function NoteSheet({ title, visit, onClose }: NoteSheetProps): ReactElement {
   return (
     <FormSheet title={title} form={form} onClose={onClose}>
       <TextField label={t('rounds.walk.note')} kind="multiline" {...form.bindField('note')} />
-      <PhotoField label={t('rounds.walk.photos')} isOptional {...form.bindField('photoIds')} />
+      <PhotoField label={t('photos.label')} isOptional {...form.bindField('photoIds')} />
     </FormSheet>
   );
 }
@@ -80,9 +80,7 @@ export function WalkCheckpointCard({
       }
     >
       {visit?.note ? <AppText>{visit.note}</AppText> : null}
-      {visit && visit.photoIds.length > 0 && (
-        <PhotoGallery photoIds={visit.photoIds} thumbnailSize={64} />
-      )}
+      {visit && <PhotoGallery photoIds={visit.photoIds} thumbnailSize={64} />}
       {(visit !== undefined || (isNext && canReportIncident)) && (
         <Row wrap gap={4}>
           {visit && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
 import { ActionButton } from '@components/buttons';
-import { FactList, SummaryPanel } from '@components/common';
+import { FactList, Notice, SummaryPanel } from '@components/common';
 import { DetailLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
@@ -55,9 +55,9 @@ export function VendorDetailScreen({ route }: ScreenProps<'VendorDetail'>): Reac
               { label: t('vendors.contactName'), value: vendor.contactName },
               { label: t('vendors.phone'), value: vendor.contactPhone ?? t('common.none') },
               { label: t('vendors.email'), value: vendor.contactEmail },
-              { label: t('vendors.notes'), value: vendor.notes },
             ]}
           />
+          {vendor.notes ? <Notice icon="note-text-outline" message={vendor.notes} /> : null}
           {canManageTickets && !vendor.isArchived && <VendorTickets vendorId={vendorId} />}
           {canManageTickets && canEdit && <VendorMembers vendor={vendor} />}
           {canArchive && <VendorArchiveActions vendor={vendor} />}

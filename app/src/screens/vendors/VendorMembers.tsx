@@ -1,14 +1,18 @@
 import type { VendorDetail } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { ActionButton } from '@components/buttons';
+import { ActionButton, Button } from '@components/buttons';
 import { Avatar, Card, ListRow, SectionHeading } from '@components/common';
 import { MemberField } from '@components/inputs';
 import { useAction } from '@hooks/useAction';
+import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
+import { usePermission } from '@hooks/useMembership';
 import { useLinkVendorMember, useUnlinkVendorMember } from '@services/vendors.service';
 
 export function VendorMembers({ vendor: { id, members } }: { vendor: VendorDetail }): ReactElement {
   const { t } = useLocalization();
+  const { navigate } = useAppNavigation();
+  const canInvite = usePermission('members:write');
   const linkMember = useLinkVendorMember();
   const unlinkMember = useUnlinkVendorMember();
   const linkAction = useAction(
@@ -50,6 +54,14 @@ export function VendorMembers({ vendor: { id, members } }: { vendor: VendorDetai
           value={null}
           onChange={linkAction.run}
         />
+        {canInvite && (
+          <Button
+            variant="text"
+            icon="email-plus-outline"
+            label={t('vendors.inviteMember')}
+            onPress={() => navigate('InviteMember')}
+          />
+        )}
       </Card>
     </>
   );

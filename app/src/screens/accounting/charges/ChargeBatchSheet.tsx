@@ -24,6 +24,16 @@ export function ChargeBatchSheet({
   const reverseBatch = useReverseChargeBatch();
   const reversalSheet = useDisclosure();
 
+  if (reversalSheet.isOpen) {
+    return (
+      <ReasonSheet
+        action="reverseBatch"
+        subject={joinDetails(batch.description, formatDate(batch.date))}
+        onSubmit={reason => reverseBatch({ params: { id: batch.id }, body: { reason } })}
+        onClose={reversalSheet.close}
+      />
+    );
+  }
   return (
     <BottomSheet title={t('accounting.charges.detailTitle')} onClose={onClose}>
       <AmountPanel
@@ -45,14 +55,6 @@ export function ChargeBatchSheet({
           variant="redText"
           label={t('accounting.reverseBatch.label')}
           onPress={reversalSheet.open}
-        />
-      )}
-      {reversalSheet.isOpen && (
-        <ReasonSheet
-          action="reverseBatch"
-          subject={joinDetails(batch.description, formatDate(batch.date))}
-          onSubmit={reason => reverseBatch({ params: { id: batch.id }, body: { reason } })}
-          onClose={reversalSheet.close}
         />
       )}
     </BottomSheet>
