@@ -9,6 +9,7 @@ import { IconButton } from '../buttons/IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from '../headers/ScreenHeader';
 import { SearchField } from '../inputs/SearchField';
 import { PagedList, type PagedListProps } from './PagedList';
+import { ScreenActivity } from './ScreenActivity';
 import { ScreenFrame } from './ScreenFrame';
 
 const FLOATING_BUTTON_CLEARANCE = 92;
@@ -70,19 +71,21 @@ export function ListLayout<Item>({
           <SearchField search={search} autoFocus />
         </View>
       )}
-      <PagedList
-        {...list}
-        empty={
-          isNarrowed
-            ? {
-                icon: 'magnify',
-                message: t(search?.term ? 'common.noMatches' : 'common.noFilterMatches'),
-              }
-            : { action: createAction || undefined, ...empty }
-        }
-        refreshControl={refreshControl}
-        bottomPadding={createAction ? FLOATING_BUTTON_CLEARANCE : undefined}
-      />
+      <ScreenActivity>
+        <PagedList
+          {...list}
+          empty={
+            isNarrowed
+              ? {
+                  icon: 'magnify',
+                  message: t(search?.term ? 'common.noMatches' : 'common.noFilterMatches'),
+                }
+              : { action: createAction || undefined, ...empty }
+          }
+          refreshControl={refreshControl}
+          bottomPadding={createAction ? FLOATING_BUTTON_CLEARANCE : undefined}
+        />
+      </ScreenActivity>
       {createAction && hasFloatingButton && (
         <View style={styles.floatingArea}>
           <IconButton variant="gold" icon="plus" {...createAction} style={styles.floatingButton} />

@@ -24,6 +24,12 @@ export type PagedListProps<Item> = {
   bottomPadding?: number;
 };
 
+/** FlashList's default of two rows takes a render and a layout for each pair of visible rows. */
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
+
+/** The default on a phone. A browser's default is twice as far. */
+const DRAW_DISTANCE = 250;
+
 const getItemId = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualized list with the four query states, which loads the next page on scroll. */
@@ -51,6 +57,8 @@ export function PagedList<Item>({
     <FlashList
       data={query.error instanceof RequestError ? [] : (query.data ?? [])}
       tabIndex={SCROLL_VIEW_TAB_INDEX}
+      overrideProps={FIRST_DRAW_OPTIONS}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
