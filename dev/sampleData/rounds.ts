@@ -89,14 +89,14 @@ async function seedCommunityRounds(context: SampleContext): Promise<void> {
       weekdays: EVERY_DAY,
       startTimes: START_TIMES,
       allowanceMinutes: ALLOWANCE_MINUTES,
-      guardMemberId: guard.memberId,
+      guardId: guard.memberId,
     },
   });
   await seedHistory(context, perimeter);
 
   rewindClock(3 * VISIT_INTERVAL_MS);
   // An edit records the missed rounds at once, where the job would on its next run.
-  await supervisor.call('updateRoundSchedule', { params: { id }, body: { guardMemberId: null } });
+  await supervisor.call('updateRoundSchedule', { params: { id }, body: { guardId: null } });
   const commonAreas = await supervisor.call('createRoundRoute', {
     body: {
       name: 'Common areas',
@@ -126,7 +126,7 @@ async function seedCommunityRounds(context: SampleContext): Promise<void> {
       weekdays: [1, 3, 5],
       startTimes: ['10:30'],
       allowanceMinutes: 45,
-      guardMemberId: guard.memberId,
+      guardId: guard.memberId,
     },
   });
 }

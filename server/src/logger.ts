@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 
 /** Omits the message: database, mail and SMS errors quote addresses and row values in it. */
 function serializeError(error: Error & { code?: unknown }): object {
@@ -7,5 +7,6 @@ function serializeError(error: Error & { code?: unknown }): object {
 }
 
 export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  // Asynchronous writes merge the lines of concurrent requests. Pino flushes them at exit.
+  return pino({ level, serializers: { err: serializeError } }, destination({ sync: false }));
 }

@@ -19,12 +19,12 @@ async function linkVendor({ admin }, memberId) {
   return admin.send('linkVendorMember', { params: { id, memberId } });
 }
 
-async function scheduleRound({ admin }, guardMemberId) {
+async function scheduleRound({ admin }, guardId) {
   const { id: routeId } = await admin.call('createRoundRoute', {
     body: { name: 'Perimeter', checkpoints: buildCheckpoints(1) },
   });
   return admin.send('createRoundSchedule', {
-    body: { routeId, guardMemberId, weekdays: [1], startTimes: ['13:00'], allowanceMinutes: 60 },
+    body: { routeId, guardId, weekdays: [1], startTimes: ['13:00'], allowanceMinutes: 60 },
   });
 }
 

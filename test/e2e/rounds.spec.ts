@@ -142,7 +142,7 @@ test('a supervisor builds, reorders and schedules a route, and downloads its lab
   ]);
   expect(scheduledRounds[0]).toMatchObject({
     routeName: 'Basement',
-    guardMemberId: guard.memberId,
+    guardId: guard.memberId,
   });
 });
 

@@ -34,7 +34,7 @@ export const paymentReportSchema = z.object({
   id: idSchema,
   unitId: idSchema,
   unitLabel: z.string().nullable(),
-  reporterMemberId: idSchema,
+  reporterId: idSchema,
   reporterName: z.string().nullable(),
   amount: z.string(),
   date: dateSchema,

@@ -52,6 +52,7 @@ export const deliverySchema = z.object({
   storageLocation: z.string().nullable(),
   photoIds: z.array(idSchema),
   status: z.enum(DELIVERY_STATUSES),
+  loggedBy: idSchema,
   loggedByName: z.string().nullable(),
   loggedAt: instantSchema,
   collectedByName: z.string().nullable(),

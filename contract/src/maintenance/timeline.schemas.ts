@@ -22,7 +22,7 @@ export const createReportSchema = z.object({
 
 export const reportSchema = z.object({
   id: idSchema,
-  reporterMemberId: idSchema,
+  reporterId: idSchema,
   reporterName: z.string().nullable(),
   description: z.string(),
   locationId: idSchema.nullable(),

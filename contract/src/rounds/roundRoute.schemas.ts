@@ -77,7 +77,7 @@ export const roundScheduleInputSchema = z.object({
     .int()
     .min(ROUND_ALLOWANCE_MINUTES.minimum)
     .max(ROUND_ALLOWANCE_MINUTES.maximum),
-  guardMemberId: idSchema.nullish(),
+  guardId: idSchema.nullish(),
 });
 
 export const roundScheduleSchema = z.object({
@@ -86,7 +86,7 @@ export const roundScheduleSchema = z.object({
   weekdays: z.array(z.int()),
   startTimes: z.array(z.string()),
   allowanceMinutes: z.int(),
-  guardMemberId: idSchema.nullable(),
+  guardId: idSchema.nullable(),
   guardName: z.string().nullable(),
 });
 export type RoundSchedule = z.infer<typeof roundScheduleSchema>;
@@ -94,7 +94,7 @@ export type RoundSchedule = z.infer<typeof roundScheduleSchema>;
 const scheduledRoundSchema = z.object({
   routeId: idSchema,
   routeName: z.string(),
-  guardMemberId: idSchema.nullable(),
+  guardId: idSchema.nullable(),
   guardName: z.string().nullable(),
   scheduledAt: instantSchema,
   deadlineAt: instantSchema,

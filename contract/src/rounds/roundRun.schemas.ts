@@ -84,7 +84,7 @@ export const roundRunSummarySchema = z.object({
   routeId: idSchema,
   routeName: z.string(),
   /** For a missed run: the guard of the schedule, if it names one. */
-  guardMemberId: idSchema.nullable(),
+  guardId: idSchema.nullable(),
   guardName: z.string().nullable(),
   status: roundRunStatusSchema,
   scheduledAt: instantSchema.nullable(),

@@ -126,7 +126,7 @@ test("rejects an empty route and hides another organization's routes and schedul
   expectError(
     await supervisor.send('updateRoundSchedule', {
       params,
-      body: { guardMemberId: admin.memberId },
+      body: { guardId: admin.memberId },
     }),
     404,
     'not_found',

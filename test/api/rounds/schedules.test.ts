@@ -10,7 +10,7 @@ const FIRST_OCCURRENCE = {
 
 test('records a round that nobody starts as missed once and notifies once across restarts', async () => {
   const { supervisor, guard, createSchedule, listRuns } = await createRoundsFixture(server);
-  await createSchedule({ guardMemberId: guard.memberId });
+  await createSchedule({ guardId: guard.memberId });
   await runJobsAt(server, '13:59');
   expect(await listRuns()).toEqual([]);
   for (const timeOfDay of ['14:00', '14:10', '16:00']) {
@@ -70,19 +70,19 @@ test('keeps an open round due when only its guard changes or is suspended', asyn
   await runJobsAt(server, '13:10');
   await supervisor.call('updateRoundSchedule', {
     params: { id: schedule.id },
-    body: { ...schedule, guardMemberId: guard.memberId },
+    body: { ...schedule, guardId: guard.memberId },
   });
   const getFirstRound = async () => (await supervisor.call('getRoundPlan')).scheduledRounds[0];
   expect(await getFirstRound()).toMatchObject({
     ...FIRST_OCCURRENCE,
-    guardMemberId: guard.memberId,
+    guardId: guard.memberId,
   });
 
   await organization.admin.call('updateMember', {
     params: { id: guard.memberId },
     body: { status: 'suspended' },
   });
-  expect(await getFirstRound()).toMatchObject({ ...FIRST_OCCURRENCE, guardMemberId: null });
+  expect(await getFirstRound()).toMatchObject({ ...FIRST_OCCURRENCE, guardId: null });
 });
 
 test('records no missed round while the module is disabled or after the schedule is deleted', async () => {

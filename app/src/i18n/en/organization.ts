@@ -179,9 +179,9 @@ export const organization = {
       admin: 'areas, approvals and all bookings',
     },
     maintenance: {
-      read: 'their own and assigned requests',
+      read: 'their own and assigned tickets',
       write: 'report, and update assigned work',
-      admin: 'see and assign all requests',
+      admin: 'see and assign all tickets',
     },
     assemblies: {
       read: 'agendas and results; vote as an owner or proxy',

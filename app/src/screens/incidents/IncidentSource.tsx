@@ -11,7 +11,7 @@ export function IncidentSource({ incident }: { incident: Incident }): ReactEleme
   const { id, sosAlertId, roundRunId, checkpointIndex, lat, lng } = incident;
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
-  const isReporter = useMembership().id === incident.reporterMemberId;
+  const isReporter = useMembership().id === incident.reporterId;
   const canOpenAlert = usePermission('sos:read') || isReporter;
   const canOpenRun = usePermission(isReporter ? 'rounds:read' : 'rounds:admin');
 

@@ -46,9 +46,7 @@ export function GuardRoundsScreen(): ReactElement {
         {({ routes, scheduledRounds }) => (
           <>
             <ScheduledRounds
-              rounds={scheduledRounds.filter(
-                round => (round.guardMemberId ?? memberId) === memberId,
-              )}
+              rounds={scheduledRounds.filter(round => (round.guardId ?? memberId) === memberId)}
               onSelect={setSelectedRouteId}
             />
             {routes.length > 0 ? (

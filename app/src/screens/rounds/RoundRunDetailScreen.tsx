@@ -40,7 +40,7 @@ export function RoundRunDetailScreen({ route }: ScreenProps<'RoundRunDetail'>): 
       query={query}
       renderFooter={run =>
         run.status === 'in_progress' &&
-        run.guardMemberId === guardMembership?.id && (
+        run.guardId === guardMembership?.id && (
           <ActionButton
             icon="walk"
             label={t('rounds.walk.resume')}

@@ -27,7 +27,7 @@ const DEFAULT_SCHEDULE = {
   weekdays: [1, 2, 3, 4, 5, 6, 7],
   startTimes: [DEFAULT_START_TIME],
   allowanceMinutes: ROUND_ALLOWANCE_MINUTES.default,
-  guardMemberId: null,
+  guardId: null,
 };
 
 function proposeStartTime(previousTime = DEFAULT_START_TIME): string {
@@ -102,8 +102,8 @@ function ScheduleForm({ title, route, schedule }: ScheduleFormProps): ReactEleme
         isOptional
         placeholder={t('rounds.anyGuard')}
         permission="rounds:write"
-        onClear={() => form.setValue('guardMemberId', null)}
-        {...form.bindField('guardMemberId')}
+        onClear={() => form.setValue('guardId', null)}
+        {...form.bindField('guardId')}
       />
       {schedule && (
         <ActionButton

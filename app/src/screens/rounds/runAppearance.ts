@@ -24,8 +24,8 @@ export function describeRunProgress(
 }
 
 export function describeGuard(
-  { guardMemberId, guardName }: { guardMemberId: string | null; guardName: string | null },
+  { guardId, guardName }: { guardId: string | null; guardName: string | null },
   t: Translate,
 ): string {
-  return guardName ?? t(guardMemberId ? 'common.formerMember' : 'rounds.anyGuard');
+  return guardName ?? t(guardId ? 'common.formerMember' : 'rounds.anyGuard');
 }

@@ -8,7 +8,7 @@ import {
 export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'maintenance_tickets', {
     columns: {
-      reporter_member_id: column.reference('members'),
+      reporter_id: column.reference('members'),
       unit_id: allowNull(column.reference('units')),
       location_id: allowNull(column.reference('locations')),
       category: column.binaryText(32),
@@ -23,7 +23,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
     indexes: {
       created: ['organization_id', 'created_at'],
       status: ['organization_id', 'status', 'created_at'],
-      reporter: ['organization_id', 'reporter_member_id', 'status'],
+      reporter: ['organization_id', 'reporter_id', 'status'],
       assignee: ['organization_id', 'assignee_member_id', 'status'],
       vendor: ['organization_id', 'vendor_id', 'status'],
     },

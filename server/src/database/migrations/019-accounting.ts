@@ -105,7 +105,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'payment_reports', {
     columns: {
       unit_id: column.reference('units'),
-      reporter_member_id: column.reference('members'),
+      reporter_id: column.reference('members'),
       amount,
       date: column.date,
       reference,
@@ -119,7 +119,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
       created: ['organization_id', 'created_at'],
       status: ['organization_id', 'status', 'created_at'],
       unit: ['organization_id', 'unit_id', 'created_at'],
-      reporter: ['organization_id', 'reporter_member_id', 'created_at'],
+      reporter: ['organization_id', 'reporter_id', 'created_at'],
     },
   });
 }

@@ -8,7 +8,7 @@ import {
 export async function up(database: MigrationDatabase): Promise<void> {
   await createOrganizationTable(database, 'incidents', {
     columns: {
-      reporter_member_id: column.reference('members'),
+      reporter_id: column.reference('members'),
       category: column.binaryText(32),
       severity: column.binaryText(16),
       status: column.binaryText(16),
@@ -25,7 +25,7 @@ export async function up(database: MigrationDatabase): Promise<void> {
     indexes: {
       created: ['organization_id', 'created_at'],
       status: ['organization_id', 'status', 'created_at'],
-      reporter: ['organization_id', 'reporter_member_id', 'created_at'],
+      reporter: ['organization_id', 'reporter_id', 'created_at'],
     },
   });
 }

@@ -91,7 +91,7 @@ export const accountingHandlers: Handlers<'accounting'> = {
       create: id => createReport(context, id, request.body),
       async findExisting(id) {
         const report = await findReport(context, id);
-        return report?.reporterMemberId === context.member.id ? report : undefined;
+        return report?.reporterId === context.member.id ? report : undefined;
       },
     }),
 

@@ -28,7 +28,7 @@ function selectReports(
 function selectReadableReports(context: MemberContext, status?: PaymentReportStatus) {
   const query = selectReports(context, status)
     .leftJoin('units', 'units.id', 'reports.unitId')
-    .leftJoin('members', 'members.id', 'reports.reporterMemberId')
+    .leftJoin('members', 'members.id', 'reports.reporterId')
     .leftJoin('ledgerEntries', 'ledgerEntries.id', 'reports.ledgerEntryId')
     .selectAll('reports')
     .select([
@@ -38,7 +38,7 @@ function selectReadableReports(context: MemberContext, status?: PaymentReportSta
     ]);
   return hasPermission(context.member, 'accounting:write')
     ? query
-    : query.where('reports.reporterMemberId', '=', context.member.id);
+    : query.where('reports.reporterId', '=', context.member.id);
 }
 
 export async function listReports(
@@ -68,7 +68,7 @@ export function countPendingReports(scope: OrganizationScope): Promise<number> {
 
 export function lockReports(
   scope: OrganizationScope,
-  filter: Partial<Pick<PaymentReportRow, 'id' | 'reporterMemberId'>>,
+  filter: Partial<Pick<PaymentReportRow, 'id' | 'reporterId'>>,
 ): Promise<PaymentReportRow[]> {
   return selectReports(scope)
     .selectAll()

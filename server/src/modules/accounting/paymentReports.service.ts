@@ -56,7 +56,7 @@ export function createReport(
         ...body,
         id,
         organizationId,
-        reporterMemberId: member.id,
+        reporterId: member.id,
         status: 'pending',
         createdAt: clock.now(),
       },
@@ -75,7 +75,7 @@ export function createReport(
 
 async function lockPendingReport(
   context: MemberContext,
-  filter: { id: string; reporterMemberId?: string },
+  filter: { id: string; reporterId?: string },
 ): Promise<PaymentReportRow> {
   const report = requireFound((await lockReports(context, filter))[0], 'payment report');
   if (report.status !== 'pending')
@@ -89,7 +89,7 @@ export function reviewReport(
   review: RequestBody<'reviewPaymentReport'>,
 ): Promise<PaymentReportRecord> {
   return runInTransaction(context, async context => {
-    const { unitId, amount, date, reference, reporterMemberId } = await lockPendingReport(context, {
+    const { unitId, amount, date, reference, reporterId } = await lockPendingReport(context, {
       id,
     });
     const changes = { status: review.status, reviewedAt: context.clock.now() };
@@ -102,7 +102,7 @@ export function reviewReport(
         date: review.date ?? date,
         description: review.description,
       };
-      const entry = await createEntry(context, createId(), payment, reporterMemberId);
+      const entry = await createEntry(context, createId(), payment, reporterId);
       await updateReport(context, id, { ...changes, ledgerEntryId: entry.id });
     } else {
       await updateReport(context, id, { ...changes, rejectionReason: review.reason });
@@ -113,16 +113,16 @@ export function reviewReport(
     const event = `accounting.payment_${review.status}` as const;
     await notifyMembers(
       context,
-      { permission: 'accounting:read', memberIds: [reporterMemberId] },
+      { permission: 'accounting:read', memberIds: [reporterId] },
       {
         type: event,
         recordId: id,
         params: { ...params, reason: report.rejectionReason ?? '' },
-        subjectMemberId: reporterMemberId,
+        subjectMemberId: reporterId,
       },
     );
     await recordAuditEvent(context, { action: event, recordId: id, params });
-    publishAccountingChange(context, [reporterMemberId]);
+    publishAccountingChange(context, [reporterId]);
     return report;
   });
 }
@@ -135,7 +135,7 @@ async function deleteReports(context: OrganizationContext, ids: string[]): Promi
 
 export function withdrawReport(context: MemberContext, id: string): Promise<void> {
   return runInTransaction(context, async context => {
-    await lockPendingReport(context, { id, reporterMemberId: context.member.id });
+    await lockPendingReport(context, { id, reporterId: context.member.id });
     await deleteReports(context, [id]);
     publishAccountingChange(context, [context.member.id]);
   });
@@ -143,7 +143,7 @@ export function withdrawReport(context: MemberContext, id: string): Promise<void
 
 /** Confirmed payments stay in the ledger, without the reference text that the member typed. */
 export async function eraseReports(context: OrganizationContext, memberId: string): Promise<void> {
-  const reports = await lockReports(context, { reporterMemberId: memberId });
+  const reports = await lockReports(context, { reporterId: memberId });
   if (reports.length === 0) return;
   await clearEntryReferences(
     context,

@@ -60,6 +60,7 @@ function selectDeliveryRecords(context: MemberContext, units: ReadableUnits) {
     .selectAll('deliveries')
     .select([
       'units.label as unitLabel',
+      'deliveries.loggedByMemberId as loggedBy',
       'loggedBy.fullName as loggedByName',
       'closedBy.fullName as closedByName',
     ])

@@ -17,7 +17,7 @@ export const incidentsHandlers: Handlers<'incidents'> = {
       create: id => createIncident(context, id, request.body),
       async findExisting(id) {
         const incident = await findIncident(context, id);
-        return incident?.reporterMemberId === context.member.id ? incident : undefined;
+        return incident?.reporterId === context.member.id ? incident : undefined;
       },
     }),
 

@@ -16,12 +16,12 @@ function selectReadableIncidents({ database, organizationId, member }: MemberCon
     .where('incidents.organizationId', '=', organizationId);
   return hasPermission(member, 'incidents:admin')
     ? query
-    : query.where('reporterMemberId', '=', member.id);
+    : query.where('reporterId', '=', member.id);
 }
 
 function selectIncidentRecords(context: MemberContext) {
   return selectReadableIncidents(context)
-    .leftJoin('members', 'members.id', 'incidents.reporterMemberId')
+    .leftJoin('members', 'members.id', 'incidents.reporterId')
     .leftJoin('locations', 'locations.id', 'incidents.locationId')
     .selectAll('incidents')
     .select(['members.fullName as reporterName', 'locations.name as locationName']);
@@ -104,7 +104,7 @@ export async function listPersonalIncidentIds(
     .leftJoin('sosAlerts', 'sosAlerts.id', 'incidents.sosAlertId')
     .select('incidents.id')
     .where('incidents.organizationId', '=', organizationId)
-    .where(({ or }) => or({ reporterMemberId: memberId, 'sosAlerts.memberId': memberId }))
+    .where(({ or }) => or({ reporterId: memberId, 'sosAlerts.memberId': memberId }))
     .execute();
   return incidents.map(incident => incident.id);
 }

@@ -37,7 +37,7 @@ async function notifyParticipants(
   type: Extract<NotificationType, `incidents.${string}`>,
   incident: Omit<IncidentRow, 'organizationId'>,
 ): Promise<void> {
-  const memberIds = [incident.reporterMemberId, ...(await listManagerIds(context, 'incidents'))];
+  const memberIds = [incident.reporterId, ...(await listManagerIds(context, 'incidents'))];
   await notifyReportMembers(context, 'incidents', type, incident, memberIds);
   publishChange(context, { memberIds }, 'incidents');
 }
@@ -81,7 +81,7 @@ export function createIncident(
       id,
       sosAlertId: body.sosAlertId && (await resolveReadableAlertId(context, body.sosAlertId)),
       status: 'open',
-      reporterMemberId: context.member.id,
+      reporterId: context.member.id,
       createdAt: now,
       updatedAt: now,
     });
@@ -115,7 +115,7 @@ export function changeIncidentStatus(
       await recordAuditEvent(context, {
         action: event,
         recordId: id,
-        subjectMemberId: incident.reporterMemberId,
+        subjectMemberId: incident.reporterId,
       });
       await notifyParticipants(context, event, incident);
     }

@@ -79,7 +79,7 @@ async function replaceAssignment(
   await updateTicket(context, recordId, changes);
   await appendMemberEntry(context, getTicketKey(recordId), { ...changes, comment });
   await notifyParticipants(context, 'maintenance.assigned', assignedTicket, ['assignees']);
-  if (assigneeMemberId !== ticket.reporterMemberId)
+  if (assigneeMemberId !== ticket.reporterId)
     await notifyParticipants(context, 'maintenance.accepted', assignedTicket, ['reporter']);
   await publishTicketChange(context, assignedTicket);
 }

@@ -27,7 +27,7 @@ export async function notifyParticipants(
 ): Promise<void> {
   const canAssigneesRead = !ticket.vendorId || context.member.modules.includes('vendors');
   await notifyReportMembers(context, 'maintenance', type, ticket, [
-    ...(participants.includes('reporter') ? [ticket.reporterMemberId] : []),
+    ...(participants.includes('reporter') ? [ticket.reporterId] : []),
     ...(participants.includes('assignees') && canAssigneesRead
       ? await listAssigneeIds(context, ticket)
       : []),
@@ -39,7 +39,7 @@ export async function publishTicketChange(
   context: OrganizationContext,
   ticket: Ticket,
 ): Promise<void> {
-  const memberIds = [ticket.reporterMemberId, ...(await listAssigneeIds(context, ticket))];
+  const memberIds = [ticket.reporterId, ...(await listAssigneeIds(context, ticket))];
   publishChange(context, { memberIds, permissions: ['maintenance:admin'] }, 'maintenance');
   if (ticket.vendorId) publishChange(context, { permissions: ['vendors:read'] }, 'vendors');
 }

@@ -27,7 +27,7 @@ export async function createTicketContext(context: MemberContext): Promise<Ticke
   return { ...context, callerVendorId: vendor?.archivedAt ? undefined : vendor?.id };
 }
 
-type TicketLinks = Partial<Record<'assigneeMemberId' | 'vendorId' | 'reporterMemberId', string>>;
+type TicketLinks = Partial<Record<'assigneeMemberId' | 'vendorId' | 'reporterId', string>>;
 
 /** A ticket must have one of these values. Undefined when every ticket qualifies. */
 function getCallerLinks(
@@ -38,7 +38,7 @@ function getCallerLinks(
   return {
     assigneeMemberId: member.id,
     ...(callerVendorId && { vendorId: callerVendorId }),
-    ...(!assignedToMe && { reporterMemberId: member.id }),
+    ...(!assignedToMe && { reporterId: member.id }),
   };
 }
 
@@ -77,7 +77,7 @@ function selectReadableTickets(
 
 function selectTicketRecords(context: TicketContext, filter: TicketFilter) {
   return selectReadableTickets(context, filter)
-    .leftJoin('members as reporters', 'reporters.id', 'tickets.reporterMemberId')
+    .leftJoin('members as reporters', 'reporters.id', 'tickets.reporterId')
     .leftJoin('members as assignees', 'assignees.id', 'tickets.assigneeMemberId')
     .leftJoin('vendors', 'vendors.id', 'tickets.vendorId')
     .leftJoin('units', 'units.id', 'tickets.unitId')
@@ -122,10 +122,10 @@ export function countTickets(context: TicketContext, filter: TicketFilter): Prom
 export async function findTicket(
   context: TicketContext,
   id: string,
-  reporterMemberId?: string,
+  reporterId?: string,
 ): Promise<MaintenanceTicketRecord | undefined> {
   let query = selectTicketRecords(context, {}).where('tickets.id', '=', id);
-  if (reporterMemberId) query = query.where('reporterMemberId', '=', reporterMemberId);
+  if (reporterId) query = query.where('reporterId', '=', reporterId);
   return (await includePhotoIds(context, await query.execute()))[0];
 }
 
@@ -156,12 +156,12 @@ export function lockAssignedTickets(
 
 export async function listReportedTicketIds(
   { database, organizationId }: OrganizationScope,
-  reporterMemberId: string,
+  reporterId: string,
 ): Promise<string[]> {
   const tickets = await database
     .selectFrom('maintenanceTickets')
     .select('id')
-    .where(({ and }) => and({ organizationId, reporterMemberId }))
+    .where(({ and }) => and({ organizationId, reporterId }))
     .execute();
   return tickets.map(ticket => ticket.id);
 }

@@ -51,7 +51,7 @@ function listAllowedStatuses(
   return listTicketTransitions(ticket.status, {
     isManager: hasPermission(member, 'maintenance:admin'),
     isAssignee: ticket.assigneeMemberId === member.id || ticket.vendorId === callerVendorId,
-    isReporter: ticket.reporterMemberId === member.id,
+    isReporter: ticket.reporterId === member.id,
   });
 }
 
@@ -81,7 +81,7 @@ export function createTicket(
       ...body,
       id,
       status: 'open',
-      reporterMemberId: context.member.id,
+      reporterId: context.member.id,
     });
     await attachPhotos(context, photoIds, getTicketKey(id));
 

@@ -43,12 +43,12 @@ export async function setVisitNote(
 
 export async function eraseGuardVisits(
   { database, organizationId }: OrganizationScope,
-  guardMemberId: string,
+  guardId: string,
 ): Promise<void> {
   const runIds = database
     .selectFrom('roundRuns')
     .select('id')
-    .where(({ and }) => and({ organizationId, guardMemberId }));
+    .where(({ and }) => and({ organizationId, guardId }));
   await database
     .updateTable('checkpointVisits')
     .set({ lat: null, lng: null, accuracyM: null, distanceM: null, note: null })

@@ -13,11 +13,10 @@ export const roundsModule: ServerModule<'rounds'> = {
   recurringJobs: [roundDeadlinesJob],
   getHomeSummary: getRoundsHomeSummary,
   canReadRecord: async (context, runId) => Boolean(await findRun(context, runId)),
-  handleMemberDeactivation: (context, guardMemberId) =>
-    setScheduleGuard(context, { guardMemberId }, null),
-  async erasePersonalData(context, guardMemberId) {
-    await eraseGuardVisits(context, guardMemberId);
-    await updateRuns(context, { guardMemberId }, { note: null });
-    await deleteMemberPhotos(context, guardMemberId, 'rounds');
+  handleMemberDeactivation: (context, guardId) => setScheduleGuard(context, { guardId }, null),
+  async erasePersonalData(context, guardId) {
+    await eraseGuardVisits(context, guardId);
+    await updateRuns(context, { guardId }, { note: null });
+    await deleteMemberPhotos(context, guardId, 'rounds');
   },
 };

@@ -24,7 +24,7 @@ const MISSED_NOTIFICATION_LIMIT = 5;
 
 async function insertMissedRuns(
   context: OrganizationContext,
-  { routeId, guardMemberId, pendingFrom }: StoredSchedule,
+  { routeId, guardId, pendingFrom }: StoredSchedule,
   expiredOccurrences: readonly Occurrence[],
 ): Promise<void> {
   const route = await getActiveRoute(context, routeId);
@@ -39,7 +39,7 @@ async function insertMissedRuns(
     await insertRun(context, route, {
       ...occurrence,
       id,
-      guardMemberId,
+      guardId,
       status: 'missed',
       startedAt: occurrence.scheduledAt,
     });

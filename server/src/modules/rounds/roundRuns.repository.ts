@@ -18,12 +18,12 @@ function selectRuns({ database, organizationId }: OrganizationScope) {
 /** The runs that the caller may read: their own, or all with `rounds:admin`. */
 function selectReadableRuns(context: MemberContext) {
   const query = selectRuns(context)
-    .leftJoin('members', 'members.id', 'roundRuns.guardMemberId')
+    .leftJoin('members', 'members.id', 'roundRuns.guardId')
     .selectAll('roundRuns')
     .select('members.fullName as guardName');
   return hasPermission(context.member, 'rounds:admin')
     ? query
-    : query.where('guardMemberId', '=', context.member.id);
+    : query.where('guardId', '=', context.member.id);
 }
 
 export function listRuns(
@@ -53,7 +53,7 @@ export async function findRun(
 
 export function lockRun(
   scope: OrganizationScope,
-  filter: { id: string; guardMemberId?: string },
+  filter: { id: string; guardId?: string },
 ): Promise<RunRow | undefined> {
   return selectRuns(scope)
     .selectAll()
@@ -116,8 +116,7 @@ export function listOverdueRuns(
 export async function insertRun(
   { database, organizationId }: OrganizationScope,
   route: StoredRoute,
-  run: Pick<RunRow, 'id' | 'guardMemberId' | 'status' | 'startedAt' | 'deadlineAt'> &
-    Partial<RunRow>,
+  run: Pick<RunRow, 'id' | 'guardId' | 'status' | 'startedAt' | 'deadlineAt'> & Partial<RunRow>,
 ): Promise<void> {
   await database
     .insertInto('roundRuns')
@@ -136,7 +135,7 @@ export async function insertRun(
 
 export async function updateRuns(
   { database, organizationId }: OrganizationScope,
-  filter: { id: string } | { guardMemberId: string },
+  filter: { id: string } | { guardId: string },
   changes: Updateable<RunRow>,
 ): Promise<void> {
   await database

@@ -76,10 +76,7 @@ export async function getRunDetails(context: MemberContext, id: string): Promise
 
 /** Only the guard who started a run writes to it, also where the caller has `rounds:admin`. */
 export async function lockOwnRun(context: MemberContext, id: string): Promise<RunRow> {
-  return requireFound(
-    await lockRun(context, { id, guardMemberId: context.member.id }),
-    'round run',
-  );
+  return requireFound(await lockRun(context, { id, guardId: context.member.id }), 'round run');
 }
 
 export function startRun(
@@ -99,7 +96,7 @@ export function startRun(
     await insertRun(context, route, {
       id,
       startedAt,
-      guardMemberId: context.member.id,
+      guardId: context.member.id,
       status: 'in_progress',
       deadlineAt: addMilliseconds(startedAt, UNSCHEDULED_ROUND_ALLOWANCE_MS),
       ...occurrence,

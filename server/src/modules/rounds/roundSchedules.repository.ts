@@ -23,7 +23,7 @@ export async function listSchedules(
   let query = database
     .selectFrom('roundSchedules')
     .innerJoin('roundRoutes', 'roundRoutes.id', 'roundSchedules.routeId')
-    .leftJoin('members', 'members.id', 'roundSchedules.guardMemberId')
+    .leftJoin('members', 'members.id', 'roundSchedules.guardId')
     .selectAll('roundSchedules')
     .select(['roundRoutes.name as routeName', 'members.fullName as guardName'])
     .where('roundSchedules.organizationId', '=', organizationId)
@@ -68,7 +68,7 @@ export async function saveSchedule(
   { database }: OrganizationScope,
   schedule: StoredSchedule,
 ): Promise<void> {
-  const { id, organizationId, routeId, guardMemberId, ...changes } = encodeSchedule(schedule);
+  const { id, organizationId, routeId, guardId, ...changes } = encodeSchedule(schedule);
   await database
     .updateTable('roundSchedules')
     .set(changes)
@@ -78,12 +78,12 @@ export async function saveSchedule(
 
 export async function setScheduleGuard(
   { database, organizationId }: OrganizationScope,
-  filter: { id: string } | { guardMemberId: string },
-  guardMemberId: string | null,
+  filter: { id: string } | { guardId: string },
+  guardId: string | null,
 ): Promise<void> {
   await database
     .updateTable('roundSchedules')
-    .set({ guardMemberId })
+    .set({ guardId })
     .where(({ and }) => and({ ...filter, organizationId }))
     .execute();
 }

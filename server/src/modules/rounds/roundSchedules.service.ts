@@ -20,13 +20,13 @@ async function getSchedule(context: MemberContext, id: string): Promise<StoredSc
   return requireFound(await findSchedule(context, id), 'round schedule');
 }
 
-async function validateGuard(context: MemberContext, guardMemberId: string | null): Promise<void> {
-  if (guardMemberId && !(await lockEligibleMember(context, guardMemberId, 'rounds:write'))) {
+async function validateGuard(context: MemberContext, guardId: string | null): Promise<void> {
+  if (guardId && !(await lockEligibleMember(context, guardId, 'rounds:write'))) {
     throw new ApiError(
       'not_found',
-      `guardMemberId (${guardMemberId}) is not an active member with rounds:write`,
+      `guardId (${guardId}) is not an active member with rounds:write`,
       {
-        path: 'guardMemberId',
+        path: 'guardId',
       },
     );
   }
@@ -44,16 +44,16 @@ async function prepareScheduleChange(
 export function createSchedule(
   context: MemberContext,
   id: string,
-  { guardMemberId = null, ...body }: RequestBody<'createRoundSchedule'>,
+  { guardId = null, ...body }: RequestBody<'createRoundSchedule'>,
 ): Promise<StoredSchedule> {
   return runInTransaction(context, async context => {
     const route = await lockActiveRoute(context, body.routeId);
-    await validateGuard(context, guardMemberId);
+    await validateGuard(context, guardId);
     const now = context.clock.now();
     await insertSchedule(context, {
       ...body,
       id,
-      guardMemberId,
+      guardId,
       organizationId: context.organizationId,
       pendingFrom: now,
       nextCheckAt: now,
@@ -66,13 +66,13 @@ export function createSchedule(
 export function updateSchedule(
   context: MemberContext,
   id: string,
-  { guardMemberId, ...timing }: RequestBody<'updateRoundSchedule'>,
+  { guardId, ...timing }: RequestBody<'updateRoundSchedule'>,
 ): Promise<StoredSchedule> {
   return runInTransaction(context, async context => {
     const { route, schedule } = await prepareScheduleChange(context, id);
-    if (guardMemberId !== undefined) {
-      await validateGuard(context, guardMemberId);
-      await setScheduleGuard(context, { id }, guardMemberId);
+    if (guardId !== undefined) {
+      await validateGuard(context, guardId);
+      await setScheduleGuard(context, { id }, guardId);
     }
     const editedSchedule = { ...schedule, ...timing };
     if (!isDeepStrictEqual(editedSchedule, schedule)) {

@@ -55,7 +55,7 @@ export const roundsHandlers: Handlers<'rounds'> = {
       create: id => startRun(context, id, request.body),
       async findExisting(id) {
         const run = await findRunDetails(context, id);
-        return run?.guardMemberId === context.member.id ? run : undefined;
+        return run?.guardId === context.member.id ? run : undefined;
       },
     }),
 

@@ -24,7 +24,7 @@ export type RoundsTables = {
     weekdays: string;
     startTimes: string;
     allowanceMinutes: number;
-    guardMemberId: string | null;
+    guardId: string | null;
     /** Only an occurrence that starts at or after this instant can still be recorded as missed. */
     pendingFrom: Date;
     nextCheckAt: Date;
@@ -35,7 +35,7 @@ export type RoundsTables = {
     routeId: string;
     routeVersion: number;
     routeName: string;
-    guardMemberId: string | null;
+    guardId: string | null;
     status: RoundRunStatus;
     scheduledAt: Date | null;
     startedAt: Date;

@@ -55,9 +55,7 @@ export async function getRoundsHomeSummary(
   return {
     // A round for any guard is no task of those who supervise.
     dueRound:
-      dueRounds.find(({ guardMemberId }) =>
-        guardMemberId ? guardMemberId === member.id : !isSupervisor,
-      ) ?? null,
+      dueRounds.find(({ guardId }) => (guardId ? guardId === member.id : !isSupervisor)) ?? null,
     missedTodayCount: isSupervisor
       ? await countMissedRuns(context, getDayBounds(getLocalDate(now, timeZone), timeZone).start)
       : null,

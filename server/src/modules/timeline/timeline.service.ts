@@ -128,7 +128,7 @@ export async function notifyReportMembers<Module extends TimelineModule>(
   context: OrganizationContext & { member?: { id: string } },
   module: Module,
   type: Extract<NotificationType, `${Module}.${string}`>,
-  report: Pick<ReportRow, 'id' | 'description' | 'reporterMemberId'>,
+  report: Pick<ReportRow, 'id' | 'description' | 'reporterId'>,
   memberIds: readonly string[],
 ): Promise<void> {
   await notifyMembers(
@@ -138,7 +138,7 @@ export async function notifyReportMembers<Module extends TimelineModule>(
       type,
       recordId: report.id,
       params: { summary: createExcerpt(report.description, SUMMARY_LENGTH) },
-      subjectMemberId: report.reporterMemberId,
+      subjectMemberId: report.reporterId,
     },
   );
 }

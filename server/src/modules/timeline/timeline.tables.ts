@@ -5,7 +5,7 @@ export type TimelineKey = { module: 'maintenance' | 'incidents'; recordId: strin
 export type ReportRow = {
   id: string;
   organizationId: string;
-  reporterMemberId: string;
+  reporterId: string;
   locationId: string | null;
   description: string;
   createdAt: Date;

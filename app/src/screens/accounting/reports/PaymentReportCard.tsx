@@ -10,7 +10,7 @@ import { describeReportStatus } from '../accountingAppearance';
 export function PaymentReportCard({ report }: { report: PaymentReport }): ReactElement {
   const { t, formatDate } = useLocalization();
   const { navigate } = useAppNavigation();
-  const isOwnReport = useMembership().id === report.reporterMemberId;
+  const isOwnReport = useMembership().id === report.reporterId;
   const status = describeReportStatus(report, t);
   return (
     <ListCard

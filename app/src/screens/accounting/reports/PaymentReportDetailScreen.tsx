@@ -71,7 +71,7 @@ export function PaymentReportDetailScreen({
               onPress={() => navigate('UnitLedger', { unitId: report.unitId })}
             />
           )}
-          {isPending && report.reporterMemberId === membership.id && (
+          {isPending && report.reporterId === membership.id && (
             <ActionButton
               variant="redText"
               label={t('accounting.reports.withdraw')}
