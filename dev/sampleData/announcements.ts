@@ -72,9 +72,9 @@ const BUSINESS_ANNOUNCEMENTS: SampleAnnouncement[] = [
 ];
 
 export async function seedAnnouncements(context: SampleContext): Promise<void> {
-  const { community, business, members, neighbors, server, rewindClock } = context;
+  const { community, business, members, neighbors, server, rewindToDaytime } = context;
   for (const { ageHours, roleKeys, ...content } of ANNOUNCEMENTS) {
-    rewindClock(ageHours * HOUR_MS);
+    rewindToDaytime(ageHours * HOUR_MS);
     const { id: announcementId } = await members.admin.call('createAnnouncement', {
       body: { ...content, audienceRoleIds: roleKeys?.map(key => community.roleIds[key]) },
     });
@@ -91,7 +91,7 @@ export async function seedAnnouncements(context: SampleContext): Promise<void> {
   }
 
   for (const { ageHours, ...body } of BUSINESS_ANNOUNCEMENTS) {
-    rewindClock(ageHours * HOUR_MS);
+    rewindToDaytime(ageHours * HOUR_MS);
     await business.admin.call('createAnnouncement', { body });
   }
 }

@@ -112,6 +112,8 @@ async function seedOpenAssembly(context: SampleContext): Promise<void> {
   rewindClock(25 * MINUTE_MS);
   await community.admin.call('updateAssembly', { params, body: { status: 'open' } });
   await collectVotes(context, motionId, ['yes', 'yes', 'no', 'yes']);
+  for (const neighbor of context.neighbors.slice(4, 6))
+    await neighbor.call('setAssemblyAttendance', { params, body: { isAttending: true } });
 }
 
 async function seedScheduledAssembly(context: SampleContext): Promise<void> {

@@ -58,7 +58,7 @@ export async function seedDeliveries({
   unitIds,
   business,
   businessStaff: { designer, salesperson, analyst },
-  rewindClock,
+  rewindToDaytime,
 }: SampleContext): Promise<void> {
   for (const {
     ageHours,
@@ -68,14 +68,14 @@ export async function seedDeliveries({
     isReturned,
     ...details
   } of DELIVERIES) {
-    rewindClock(ageHours * HOUR_MS);
+    rewindToDaytime(ageHours * HOUR_MS);
     const photoIds = illustration && [await uploadTestPhoto(guard, illustration)];
     const { id } = await guard.call('createDelivery', {
       body: { ...details, unitId: unitIds[unitLabel], photoIds },
     });
     if (!collectedByName && !isReturned) continue;
 
-    rewindClock((ageHours - COLLECTION_DELAY_HOURS) * HOUR_MS);
+    rewindToDaytime((ageHours - COLLECTION_DELAY_HOURS) * HOUR_MS);
     await guard.call('updateDelivery', {
       params: { id },
       body: collectedByName ? { status: 'collected', collectedByName } : { status: 'returned' },
@@ -91,12 +91,12 @@ export async function seedDeliveries({
       unitId,
       user: { fullName },
     } = recipient;
-    rewindClock(ageHours * HOUR_MS);
+    rewindToDaytime(ageHours * HOUR_MS);
     const { id } = await business.admin.call('createDelivery', {
       body: { unitId, carrier, recipientName: fullName, storageLocation: 'Reception' },
     });
     if (ageHours < COLLECTION_DELAY_HOURS) continue;
-    rewindClock((ageHours - COLLECTION_DELAY_HOURS) * HOUR_MS);
+    rewindToDaytime((ageHours - COLLECTION_DELAY_HOURS) * HOUR_MS);
     await business.admin.call('updateDelivery', {
       params: { id },
       body: { status: 'collected', collectedByName: fullName },

@@ -168,7 +168,7 @@ async function listSampleTickets({
 export async function seedMaintenance(context: SampleContext): Promise<void> {
   /** Sets the clock, and resolves to the ids of the step's photos. */
   function prepareStep({ ageHours, author, illustrations = [] }: SampleStep): Promise<string[]> {
-    context.rewindClock(ageHours * HOUR_MS);
+    context.rewindToDaytime(ageHours * HOUR_MS);
     return Promise.all(illustrations.map(name => uploadTestPhoto(author, name)));
   }
 

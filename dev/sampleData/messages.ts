@@ -7,7 +7,7 @@ type SampleMessage = [ageMinutes: number, side: MessageSide, body: string];
 export async function seedMessages({
   members,
   neighbors,
-  rewindClock,
+  rewindToDaytime,
 }: SampleContext): Promise<void> {
   async function seedThread(
     member: MemberCaller,
@@ -16,7 +16,7 @@ export async function seedMessages({
   ): Promise<string> {
     let id = '';
     for (const [ageMinutes, side, body] of messages) {
-      rewindClock(ageMinutes * MINUTE_MS);
+      rewindToDaytime(ageMinutes * MINUTE_MS);
       const author = side === 'member' ? member : members.admin;
       const thread = { subject, body, memberId: member.memberId };
       if (id) await author.call('createMessage', { params: { id }, body: { body } });

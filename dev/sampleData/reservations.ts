@@ -14,7 +14,8 @@ async function createArea(
 }
 
 export async function seedReservations(context: SampleContext): Promise<void> {
-  const { members, neighbors, business, businessStaff, getDate, getInstant, rewindClock } = context;
+  const { members, neighbors, business, businessStaff, getDate, getInstant, rewindToDaytime } =
+    context;
   const { admin, owner, resident } = members;
 
   async function bookArea(
@@ -28,7 +29,7 @@ export async function seedReservations(context: SampleContext): Promise<void> {
     return { id };
   }
 
-  rewindClock(25 * DAY_MS);
+  rewindToDaytime(25 * DAY_MS);
   const hallId = await createArea(admin, {
     name: 'Clubhouse hall',
     kind: 'hall',
@@ -70,7 +71,7 @@ export async function seedReservations(context: SampleContext): Promise<void> {
     body: { status: 'rejected', note: 'The floor is being polished that week.' },
   });
 
-  rewindClock(2 * DAY_MS);
+  rewindToDaytime(2 * DAY_MS);
   await bookArea(owner, courtId, [1, '18:00', '20:00'], 4);
   await bookArea(resident, grillId, [2, '13:00', '16:00'], 6);
   const partyParams = await bookArea(owner, hallId, [9, '16:00', '22:00'], 35);
@@ -79,12 +80,12 @@ export async function seedReservations(context: SampleContext): Promise<void> {
     await bookArea(neighbor, courtId, [index % 3, `${hour}:00`, `${hour + 1}:00`], 2 + (index % 3));
   }
 
-  rewindClock(5 * HOUR_MS);
+  rewindToDaytime(5 * HOUR_MS);
   await admin.call('updateReservation', { params: partyParams, body: { status: 'confirmed' } });
   for (const [index, member] of [resident, ...neighbors.slice(3, 4)].entries())
     await bookArea(member, hallId, [5 + 7 * index, '18:00', '22:00'], 25 + 20 * index);
 
-  rewindClock(4 * DAY_MS);
+  rewindToDaytime(4 * DAY_MS);
   const roomId = await createArea(business.admin, {
     name: 'Boardroom',
     kind: 'room',

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@gatefold/contract';
 import { addDays, getLocalDate, getZonedInstant } from '@gatefold/server/utils/calendar';
 import type { LocalServer } from '../startLocalServer';
 import { createSampleOrganizations, type SampleOrganizations } from './sampleOrganizations';
@@ -14,6 +15,8 @@ export type SampleContext = SampleOrganizations & {
   getInstant(dayOffset: number, timeOfDay: string): string;
   /** Sets the server's clock to `durationMs` before the real time. */
   rewindClock(durationMs: number): void;
+  /** As `rewindClock`, but maps each day before today onto 08:00 to 20:00, preserving the order. */
+  rewindToDaytime(durationMs: number): void;
 };
 
 export async function createSampleContext(server: LocalServer): Promise<SampleContext> {
@@ -29,12 +32,22 @@ export async function createSampleContext(server: LocalServer): Promise<SampleCo
   // The sessions were created in the past, and would expire as the clock moves forward.
   await server.database.updateTable('sessions').set({ lastActiveAt: new Date() }).execute();
 
+  function rewindToDaytime(durationMs: number): void {
+    const time = new Date(Date.now() - durationMs);
+    const date = getLocalDate(time, timeZone);
+    const midnightMs = getZonedInstant(date, '00:00', timeZone).getTime();
+    server.clock.setTime(
+      date < today ? new Date(midnightMs + 8 * HOUR_MS + (time.getTime() - midnightMs) / 2) : time,
+    );
+  }
+
   return {
     ...organizations,
     server,
     timeZone,
     getDate,
     getInstant,
+    rewindToDaytime,
     rewindClock: durationMs => server.clock.setTime(new Date(Date.now() - durationMs)),
   };
 }
