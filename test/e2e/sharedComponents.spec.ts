@@ -92,3 +92,30 @@ test('an edit form starts from the stored record, not from a cached copy', async
   await page.getByRole('button', { name: /^Clubhouse/ }).click();
   await expect(nameField).toHaveValue('Clubhouse');
 });
+
+test('a long list keeps its position and still scrolls after a detail screen', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createTestOrganization(server);
+  for (let index = 1; index <= 120; index++)
+    await admin.call('createUnit', { body: { label: `A-${index}` } });
+  const page = await openApp(admin, { path: '/units' });
+  const getRow = label => page.getByRole('button', { name: new RegExp(`^${label}\\b`) });
+  async function scrollToRow(label) {
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(getRow(label)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [50], timeout: 60_000 });
+  }
+
+  await expect(getRow('A-1')).toBeVisible();
+  await scrollToRow('A-120');
+  await getRow('A-120').click();
+  await expect(page.getByRole('heading', { name: 'A-120' })).toBeVisible();
+  await page.goBack();
+  await expect(getRow('A-120')).toBeInViewport();
+  await page.mouse.wheel(0, -20_000);
+  await expect(getRow('A-1')).toBeInViewport();
+});

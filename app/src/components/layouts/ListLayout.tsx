@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '@hooks/useDisclosure';
@@ -9,7 +10,6 @@ import { IconButton } from '../buttons/IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from '../headers/ScreenHeader';
 import { SearchField } from '../inputs/SearchField';
 import { PagedList, type PagedListProps } from './PagedList';
-import { ScreenActivity } from './ScreenActivity';
 import { ScreenFrame } from './ScreenFrame';
 
 const FLOATING_BUTTON_CLEARANCE = 92;
@@ -40,6 +40,7 @@ export function ListLayout<Item>({
   ...list
 }: ListLayoutProps<Item>): ReactElement {
   const { t } = useLocalization();
+  const isFocused = useIsFocused();
   const searchBar = useDisclosure();
   const refreshControl = useRefresh(list.query.refetch);
   const isNarrowed = isFiltered || Boolean(search?.term);
@@ -71,21 +72,21 @@ export function ListLayout<Item>({
           <SearchField search={search} autoFocus />
         </View>
       )}
-      <ScreenActivity>
-        <PagedList
-          {...list}
-          empty={
-            isNarrowed
-              ? {
-                  icon: 'magnify',
-                  message: t(search?.term ? 'common.noMatches' : 'common.noFilterMatches'),
-                }
-              : { action: createAction || undefined, ...empty }
-          }
-          refreshControl={refreshControl}
-          bottomPadding={createAction ? FLOATING_BUTTON_CLEARANCE : undefined}
-        />
-      </ScreenActivity>
+      <PagedList
+        {...list}
+        // In a browser, a hidden list measures zero pixels and so is always at its end.
+        query={isFocused ? list.query : { ...list.query, fetchNextPage: () => undefined }}
+        empty={
+          isNarrowed
+            ? {
+                icon: 'magnify',
+                message: t(search?.term ? 'common.noMatches' : 'common.noFilterMatches'),
+              }
+            : { action: createAction || undefined, ...empty }
+        }
+        refreshControl={refreshControl}
+        bottomPadding={createAction ? FLOATING_BUTTON_CLEARANCE : undefined}
+      />
       {createAction && hasFloatingButton && (
         <View style={styles.floatingArea}>
           <IconButton variant="gold" icon="plus" {...createAction} style={styles.floatingButton} />
