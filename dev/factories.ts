@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  foldText,
   MODULE_KEYS,
   type BuiltInRoleKey,
   type RolePermissions,
@@ -30,13 +31,19 @@ type MemberOptions = Pick<RouteInput<'inviteMember'>['body'], 'units' | 'locatio
   unitId?: string;
 };
 
+/** Unique, and readable where sample data shows it. */
+function createEmailAddress(fullName: string): string {
+  const firstName = /[a-z]+/.exec(foldText(fullName))?.[0] ?? 'user';
+  return `${firstName}.${randomUUID().slice(0, 8)}@${TEST_EMAIL_DOMAIN}`;
+}
+
 export async function signUpUser(
   { url }: { url: string },
   details: UserDetails = {},
 ): Promise<UserCaller> {
   const { token, user } = await new ApiCaller(url).call('signUp', {
     body: {
-      email: `${randomUUID()}@${TEST_EMAIL_DOMAIN}`,
+      email: createEmailAddress(details.fullName ?? 'user'),
       password: TEST_PASSWORD,
       ...details,
       fullName: details.fullName ?? 'Test User',

@@ -47,3 +47,12 @@ button:focus-visible,
   outline: 3px solid #3b82f6;
   outline-offset: -2px;
 }
+
+/*
+ * The stack navigator hides a covered screen with `display: none`. A list there would measure its
+ * rows as zero pixels, render and fetch all of them, and lose its scroll position.
+ */
+main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

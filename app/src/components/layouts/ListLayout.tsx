@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '@hooks/useDisclosure';
@@ -40,7 +39,6 @@ export function ListLayout<Item>({
   ...list
 }: ListLayoutProps<Item>): ReactElement {
   const { t } = useLocalization();
-  const isFocused = useIsFocused();
   const searchBar = useDisclosure();
   const refreshControl = useRefresh(list.query.refetch);
   const isNarrowed = isFiltered || Boolean(search?.term);
@@ -74,8 +72,6 @@ export function ListLayout<Item>({
       )}
       <PagedList
         {...list}
-        // In a browser, a hidden list measures zero pixels and so is always at its end.
-        query={isFocused ? list.query : { ...list.query, fetchNextPage: () => undefined }}
         empty={
           isNarrowed
             ? {
