@@ -46,7 +46,7 @@ function registerRoute(
           query: route.query && parseInput(route.query, request.query),
           body: parseBody(route, request.body),
           headers: request.headers,
-          clientAddress: request.ip,
+          getClientAddress: () => request.ip,
           setStatus: (status: number) => reply.code(status),
         },
         request.getDecorator<ServerContext>('handlerContext'),

@@ -52,7 +52,7 @@ type Handler<Name extends RouteName> = (
     query: RequestQuery<Name>;
     body: RequestBody<Name>;
     headers: IncomingHttpHeaders;
-    clientAddress: string;
+    getClientAddress(): string;
     setStatus(status: number): void;
   },
   context: ContextByAuth[Routes[Name]['auth']],

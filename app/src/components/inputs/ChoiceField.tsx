@@ -21,7 +21,7 @@ export function ChoiceField<const Value>({
       <Row role="radiogroup" aria-label={field.label} gap={spacing.small} wrap>
         {options.map(option => (
           <Chip
-            key={String(option.value)}
+            key={JSON.stringify([option.value])}
             role="radio"
             option={option}
             isSelected={option.value === value}
@@ -47,7 +47,7 @@ export function MultipleChoiceField<Value>({
       <Row role="group" aria-label={field.label} gap={spacing.small} wrap>
         {options.map(option => (
           <Chip
-            key={String(option.value)}
+            key={JSON.stringify([option.value])}
             role="checkbox"
             option={option}
             isSelected={selectedValues.includes(option.value)}

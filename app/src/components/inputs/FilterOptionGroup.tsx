@@ -31,7 +31,7 @@ export function FilterOptionGroup<const Value>({
     >
       {options.map(option => (
         <Chip
-          key={String(option.value)}
+          key={JSON.stringify([option.value])}
           role="radio"
           option={option}
           isSelected={option.value === value}

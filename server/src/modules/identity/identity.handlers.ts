@@ -8,8 +8,8 @@ import { getUser } from './users.repository';
 export const identityHandlers: Handlers<'identity'> = {
   signUp: ({ body }, context) => signUp(context, body),
 
-  signIn: ({ body, clientAddress }, context) =>
-    limitFailedAttempts(context.rateLimiters, `password:${body.email}:${clientAddress}`, () =>
+  signIn: ({ body, getClientAddress }, context) =>
+    limitFailedAttempts(context.rateLimiters, `password:${body.email}:${getClientAddress()}`, () =>
       signIn(context, body),
     ),
 
@@ -18,8 +18,8 @@ export const identityHandlers: Handlers<'identity'> = {
 
   requestPasswordReset: ({ body }, context) => requestPasswordReset(context, body.email),
 
-  resetPassword: ({ body, clientAddress }, context) =>
-    limitFailedAttempts(context.rateLimiters, `reset:${body.email}:${clientAddress}`, () =>
+  resetPassword: ({ body, getClientAddress }, context) =>
+    limitFailedAttempts(context.rateLimiters, `reset:${body.email}:${getClientAddress()}`, () =>
       resetPassword(context, body),
     ),
 

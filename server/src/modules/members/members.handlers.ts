@@ -56,7 +56,7 @@ export const membersHandlers: Handlers<'members'> = {
   joinOrganization: (request, context) =>
     limitFailedAttempts(
       context.rateLimiters,
-      `invite:${context.userId}:${request.clientAddress}`,
+      `invite:${context.userId}:${request.getClientAddress()}`,
       () =>
         createIdempotently(request, {
           create: () => joinOrganization(context, request.body),

@@ -15,10 +15,11 @@ import {
 export const profileHandlers: Handlers<'profile'> = {
   updateProfile: ({ body }, context) => updateProfile(context, body),
 
-  changeEmail: ({ body, clientAddress }, context) => changeEmail(context, body, clientAddress),
+  changeEmail: ({ body, getClientAddress }, context) =>
+    changeEmail(context, body, getClientAddress()),
 
-  changePassword: ({ body, clientAddress }, context) =>
-    changePassword(context, body, clientAddress),
+  changePassword: ({ body, getClientAddress }, context) =>
+    changePassword(context, body, getClientAddress()),
 
   listSessions: ({ query }, context) => listSessions(context, query),
 

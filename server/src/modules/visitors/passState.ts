@@ -23,7 +23,7 @@ export function derivePassStatus(
   { status, validTo }: Pick<PassRecord, 'status' | 'validTo'>,
   now: Date,
 ): PassStatus {
-  return status === 'active' && validTo < now ? 'expired' : status;
+  return status === 'active' && validTo.getTime() < now.getTime() ? 'expired' : status;
 }
 
 export function buildPass(
@@ -31,12 +31,11 @@ export function buildPass(
   row: Omit<PassRecord, 'schedule' | 'url'> & { schedule: string | null; linkToken: string },
 ): PassRecord {
   const now = clock.now();
-  return {
-    // A key that is added after the spread would give each pass its own hidden class in V8.
+  // The row is reused, because copying it is a measurable part of a list request.
+  return Object.assign(row as Omit<typeof row, 'schedule'>, {
     url: publicUrl + PASS_PATH_PREFIX + row.linkToken,
-    ...row,
     status: derivePassStatus(row, now),
     schedule: parseSchedule(row.schedule),
-    isOnSite: row.isOnSite && row.lastEntryAt !== null && row.lastEntryAt >= getOnSiteCutoff(now),
-  };
+    isOnSite: row.isOnSite && Number(row.lastEntryAt) >= getOnSiteCutoff(now).getTime(),
+  });
 }
