@@ -4,10 +4,12 @@ import type { ServerContext } from '../context';
 import { batchCalls } from '../utils/batchCalls';
 import type { JobQueue } from './defineJob';
 import { executeJob } from './executeJob';
-import { claimJobs, updateJobs } from './jobs.repository';
+import { claimJobs, listDueJobIds, updateJobs } from './jobs.repository';
 
 /** A job of a killed process runs again after at most this long. */
 const LEASE_DURATION_MS = 8000;
+
+const CLAIM_RETRY_DELAY_MS = 20;
 
 /** While push jobs arrive faster than they are claimed, this delay makes the claims larger. */
 const PUSH_BATCH_DELAY_MS = 50;
@@ -52,12 +54,10 @@ export function createQueueWorker(
   async function startJobs(limit: number): Promise<void> {
     // A job whose lease expired is claimed again, and can finish before the claim does.
     const runningIds = new Set(runningJobs.keys());
-    const jobs = await claimJobs(context.database, {
-      queue,
-      limit,
-      now: context.clock.now(),
-      leaseEnd: getLeaseEnd(),
-    });
+    const now = context.clock.now();
+    const dueIds = await listDueJobIds(context.database, { queue, limit, now });
+    if (dueIds.length === 0) return;
+    const jobs = await claimJobs(context.database, dueIds, { now, leaseEnd: getLeaseEnd() });
     for (const job of jobs.filter(({ id }) => !runningIds.has(id))) {
       const execution = executeJob(context, queue, job, markJobDone)
         .catch(logFailure)
@@ -66,6 +66,11 @@ export function createQueueWorker(
           claimDueJobs();
         });
       runningJobs.set(job.id, execution);
+    }
+    if (jobs.length < dueIds.length) {
+      // Whoever holds the skipped rows may not run them, and more jobs may be due behind them.
+      await setTimeout(CLAIM_RETRY_DELAY_MS);
+      isClaimRequested = true;
     }
     if (queue === 'push' && jobs.length > 1 && jobs.length < limit)
       await setTimeout(PUSH_BATCH_DELAY_MS);

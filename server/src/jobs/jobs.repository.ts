@@ -28,23 +28,38 @@ export async function insertJobs(
   }
 }
 
-/** Leases due jobs by moving `runAt` forward. The jobs of a killed process fall due again. */
+/** Takes no locks: a locking range scan also locks rows of other queues, whose claims would skip them. */
+export async function listDueJobIds(
+  database: Database,
+  { queue, limit, now }: { queue: JobQueue; limit: number; now: Date },
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('jobs')
+    .select('id')
+    .where('status', '=', 'pending')
+    .where('queue', '=', queue)
+    .where('runAt', '<=', now)
+    .orderBy('runAt')
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Leases those of `ids` that are still due by moving `runAt` forward. The jobs of a killed process fall due again. */
 export function claimJobs(
   database: Database,
-  { queue, limit, now, leaseEnd }: { queue: JobQueue; limit: number; now: Date; leaseEnd: Date },
+  ids: readonly string[],
+  { now, leaseEnd }: { now: Date; leaseEnd: Date },
 ): Promise<ClaimedJob[]> {
   return database.transaction().execute(async transaction => {
-    const jobs = await transaction
+    const rows = await transaction
       .selectFrom('jobs')
-      .select(['id', 'type', 'payload', 'attemptCount'])
-      .where('status', '=', 'pending')
-      .where('queue', '=', queue)
-      .where('runAt', '<=', now)
-      .orderBy('runAt')
-      .limit(limit)
+      .select(['id', 'type', 'payload', 'attemptCount', 'status', 'runAt'])
+      .where('id', 'in', ids)
       .forUpdate()
       .skipLocked()
       .execute();
+    const jobs = rows.filter(row => row.status === 'pending' && row.runAt <= now);
     await updateJobs(
       transaction,
       jobs.map(job => job.id),

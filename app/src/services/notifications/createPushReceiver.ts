@@ -37,6 +37,8 @@ export function createPushReceiver({
     minimumCreatedAtMs: 0,
     receivedIds: [],
   };
+  // A catch-up can skip a notification as old just before its push arrives.
+  const skippedIds = new Set<string>();
   let registeredToken: string | undefined;
 
   function updateLog(changes: Partial<typeof log>): void {
@@ -44,10 +46,12 @@ export function createPushReceiver({
     storedLog.save(log).catch(reportError);
   }
 
-  function receiveNotification(notification: Notification, minimumCreatedAtMs = 0): void {
-    if (log.receivedIds.includes(notification.id)) return;
+  function receiveNotification(notification: Notification, minimumCreatedAtMs?: number): void {
+    const isLiveAfterSkip = minimumCreatedAtMs === undefined && skippedIds.delete(notification.id);
+    if (log.receivedIds.includes(notification.id) && !isLiveAfterSkip) return;
     updateLog({ receivedIds: [...log.receivedIds, notification.id].slice(-RECEIVED_ID_LIMIT) });
-    if (Date.parse(notification.createdAt) < minimumCreatedAtMs) return;
+    if (Date.parse(notification.createdAt) < (minimumCreatedAtMs ?? 0))
+      return void skippedIds.add(notification.id);
     for (const handler of handlers) handler(notification);
   }
 
