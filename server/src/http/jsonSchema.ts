@@ -10,6 +10,10 @@ export function convertToJsonSchema(schema: z.ZodType): JsonSchema {
     unrepresentable: 'any',
     override({ jsonSchema: node }) {
       if (node.format) delete node.pattern;
+      // Zod lists the keys of a record over an enum as required, without defining them.
+      const { required, properties, additionalProperties: valueSchema } = node;
+      if (required && !properties && valueSchema)
+        node.properties = Object.fromEntries(required.map(key => [key, valueSchema]));
     },
   });
   delete jsonSchema.$schema;
