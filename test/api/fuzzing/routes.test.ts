@@ -29,8 +29,15 @@ async function readOrganizationRows(organizationId) {
   const tables = (await database.introspection.getTables()).filter(table =>
     table.columns.some(column => column.name === 'organization_id'),
   );
-  const readRows = name =>
-    database.selectFrom(name).selectAll().where('organization_id', '=', organizationId).execute();
+  async function readRows(name) {
+    const rows = await database
+      .selectFrom(name)
+      .selectAll()
+      .where('organization_id', '=', organizationId)
+      .execute();
+    // The database's order follows whichever index it chooses.
+    return rows.sort((first, second) => (JSON.stringify(first) < JSON.stringify(second) ? -1 : 1));
+  }
   return Object.fromEntries(
     await Promise.all(tables.map(async ({ name }) => [name, await readRows(name)])),
   );
