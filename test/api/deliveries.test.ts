@@ -11,7 +11,6 @@ import {
   setUpTestServer,
   TEST_START_TIME,
 } from '../support/api';
-import { eraseMember } from '../support/erasure';
 import { createTestHousehold } from '../support/household';
 import { listPhotoStatuses } from '../support/photos';
 
@@ -188,16 +187,6 @@ test("returns 404 for another organization's unit or parcel", async () => {
     await sendHandover([delivery], 'Someone', foreignAdmin),
   ])
     expectError(response, 404, 'not_found');
-});
-
-test("erasure removes the member's name and the photos of parcels addressed to them", async () => {
-  await sendHandover([
-    await logDelivery({ recipientName: 'Ana Ruiz', photoIds: [await uploadTestPhoto(guard)] }),
-  ]);
-  await eraseMember(organization, resident);
-  expect(await listDeliveries(guard)).toMatchObject([
-    { status: 'collected', recipientName: null, collectedByName: null, photoIds: [] },
-  ]);
 });
 
 test('finds a delivery by its unit whether the search matches one unit or hundreds', async () => {

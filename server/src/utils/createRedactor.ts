@@ -1,5 +1,5 @@
 /** One character, so that a redacted text never outgrows its column. */
-const REDACTION_MARK = '…';
+export const REDACTION_MARK = '…';
 /** A shorter number is an extension, which is indistinguishable from a quantity. */
 const PHONE_MINIMUM_DIGIT_COUNT = 7;
 const NATIONAL_DIGIT_COUNT = 9;
@@ -7,7 +7,7 @@ const PHONE_SEPARATORS = '[ ().-]{0,3}';
 /** Omits the letters of uncased scripts, several of which have no spaces between words. */
 const WORD_CHARACTER = '[\\p{Ll}\\p{Lu}\\p{M}\\p{N}]';
 
-type Identifiers = Record<'email' | 'fullName' | 'phone', string | null>;
+export type Identifiers = Record<'email' | 'fullName' | 'phone', string | null>;
 
 /** Matches `text` in decomposed form, with or without diacritics. */
 function buildTextPattern(text: string): string {

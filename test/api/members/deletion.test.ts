@@ -12,13 +12,7 @@ import {
 } from '../../support/api';
 import { listRowsContaining, readAllRows } from '../../support/databaseScan';
 import { eraseMember } from '../../support/erasure';
-import {
-  createManager,
-  inviteResident,
-  sendJoinRequest,
-  sendMemberUpdate,
-  setUpOrganization,
-} from './fixtures';
+import { createManager, sendJoinRequest, sendMemberUpdate, setUpOrganization } from './fixtures';
 
 const server = setUpTestServer();
 const organization = setUpOrganization(server);
@@ -83,7 +77,7 @@ test('an administrator completes it for their own organization, and the account 
   await expect.poll(() => socket.connected).toBe(false);
 });
 
-test('it covers earlier memberships, invitations to the address and pending jobs', async () => {
+test('it covers earlier memberships and unsent reset mail', async () => {
   const resident = await createResident();
   const { email } = resident.user;
   const former = await createTestOrganization(server);
@@ -91,7 +85,6 @@ test('it covers earlier memberships, invitations to the address and pending jobs
   await former.admin.call('removeMember', { params: { id: memberId } });
   server.mailer.isFailing = true;
   onTestFinished(() => void (server.mailer.isFailing = false));
-  const { inviteCode } = await inviteResident(former, { email });
   await resident.call('requestPasswordReset', { body: { email } });
   await server.runDueJobs();
 
@@ -99,7 +92,6 @@ test('it covers earlier memberships, invitations to the address and pending jobs
   expect(await listRequests(former)).toMatchObject([{ id: resident.user.id, memberId: null }]);
   await sendCompletion(organization.admin, resident);
   await expectAccountErased(resident);
-  expectError(await sendJoinRequest(server, inviteCode, { email }), 404, 'invite_code_invalid');
 });
 
 test('the server completes what remains on day 30', async () => {
@@ -149,22 +141,4 @@ test("the only member can be deleted, which ends the organization's codes and re
   expect((await sendCompletion(admin, admin)).status).toBe(204);
   expect((await user.call('getProfile')).memberships).toEqual([]);
   expectError(await sendJoinRequest(server, code), 404, 'invite_code_invalid');
-});
-
-test('it leaves an invitation of an organization that the user never joined usable', async () => {
-  const resident = await createResident();
-  const other = await createTestOrganization(server);
-  const details = { fullName: 'Eva Marín', phone: '5512345678' };
-  const { id, inviteCode } = await inviteResident(other, {
-    ...details,
-    email: resident.user.email,
-  });
-
-  await eraseMember(organization, resident);
-  await expectAccountErased(resident);
-  expect(await other.admin.call('getMember', { params: { id } })).toMatchObject({
-    ...details,
-    inviteCode,
-    email: null,
-  });
 });

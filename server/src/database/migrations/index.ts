@@ -22,6 +22,7 @@ import * as assemblies from './020-assemblies';
 import * as rounds from './021-rounds';
 import * as incidents from './022-incidents';
 import * as attendance from './023-attendance';
+import * as erasure from './024-erasure';
 
 /** Forward-only, in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '021-rounds': rounds,
   '022-incidents': incidents,
   '023-attendance': attendance,
+  '024-erasure': erasure,
 };

@@ -23,17 +23,15 @@ export async function wasMemberAdmitted(
   return event !== undefined;
 }
 
-/** The records of the `action` events that concern the member. */
-export async function listSubjectRecordIds(
+/** The `action` events that concern the member. */
+export function listSubjectEvents(
   { database, organizationId }: OrganizationScope,
   subjectMemberId: string,
   action: AuditAction,
-): Promise<string[]> {
-  const events = await database
+): Promise<{ recordId: string | null; createdAt: Date }[]> {
+  return database
     .selectFrom('auditEvents')
-    .select('recordId')
-    .distinct()
+    .select(['recordId', 'createdAt'])
     .where(({ and }) => and({ organizationId, subjectMemberId, action }))
     .execute();
-  return events.flatMap(event => event.recordId ?? []);
 }

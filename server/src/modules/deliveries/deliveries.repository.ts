@@ -51,34 +51,3 @@ export async function deleteDeliveryRow(
     .where('id', '=', id)
     .execute();
 }
-
-/**
- * The deliveries whose `nameColumn`, which is free text, equals the member's name. In a unit where
- * another member has that name, it refers to the other member.
- */
-export async function listDeliveryIdsByMemberName(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-  nameColumn: 'recipientName' | 'collectedByName',
-): Promise<string[]> {
-  const fullName = database
-    .selectFrom('members')
-    .select('fullName')
-    .where('members.id', '=', memberId);
-  const sameNameUnitIds = database
-    .selectFrom('memberUnits')
-    .innerJoin('members as others', 'others.id', 'memberUnits.memberId')
-    .select('memberUnits.unitId')
-    .where('memberUnits.organizationId', '=', organizationId)
-    .where('others.id', '!=', memberId)
-    .where('others.userId', 'is not', null)
-    .where('others.fullName', '=', fullName);
-  const deliveries = await database
-    .selectFrom('deliveries')
-    .select('id')
-    .where('organizationId', '=', organizationId)
-    .where(nameColumn, '=', fullName)
-    .where('unitId', 'not in', sameNameUnitIds)
-    .execute();
-  return deliveries.map(delivery => delivery.id);
-}

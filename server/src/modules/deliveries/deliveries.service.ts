@@ -1,11 +1,10 @@
 import { addMilliseconds, DAY_MS, type DeliveryRecord } from '@gatefold/contract';
-import type { MemberContext, OrganizationContext } from '../../context';
+import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { groupBy } from '../../utils/collections';
 import { recordAuditEvent } from '../audit/audit.service';
-import { wasMemberAdmitted } from '../audit/memberHistory.repository';
 import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import { requireActiveUnit } from '../organization/units.service';
 import { attachPhotos, deleteEntryPhotos } from '../photos/photos.service';
@@ -18,12 +17,12 @@ import {
 import {
   deleteDeliveryRow,
   insertDelivery,
-  listDeliveryIdsByMemberName,
   lockDeliveries,
   updateDeliveries,
   type DeliveryRow,
 } from './deliveries.repository';
 import { findDelivery } from './deliveryQueries.repository';
+import { linkDeliveryName } from './nameLinks.service';
 
 const REMINDER_DELAY_MS = 3 * DAY_MS;
 
@@ -47,6 +46,7 @@ export function createDelivery(
       status: 'waiting',
       loggedByMemberId: member.id,
     });
+    await linkDeliveryName(context, body.unitId, [{ id }], 'recipientName', body.recipientName);
     await attachPhotos(context, photoIds, { module: 'deliveries', recordId: id });
     await notifyOccupants(context, 'deliveries.logged', body.unitId, [{ ...body, id }]);
     await enqueueJob(
@@ -100,6 +100,7 @@ export function closeDeliveries(
     });
     const deliveriesByUnitId = groupBy(deliveries, delivery => delivery.unitId);
     for (const [unitId, unitDeliveries] of deliveriesByUnitId) {
+      await linkDeliveryName(context, unitId, unitDeliveries, 'collectedByName', collectedByName);
       await notifyOccupants(context, `deliveries.${status}`, unitId, unitDeliveries);
     }
     await publishDeliveryChange(context, [...deliveriesByUnitId.keys()]);
@@ -120,19 +121,4 @@ export function deleteDelivery(context: MemberContext, id: string): Promise<void
     });
     await publishDeliveryChange(context, [unitId]);
   });
-}
-
-export async function eraseDeliveryNames(
-  context: OrganizationContext,
-  memberId: string,
-): Promise<void> {
-  // A user chooses their own name, so an applicant's name proves no link to a delivery.
-  if (!(await wasMemberAdmitted(context, memberId))) return;
-  const addressedIds = await listDeliveryIdsByMemberName(context, memberId, 'recipientName');
-  await updateDeliveries(context, addressedIds, { recipientName: null });
-  // The photo of a parcel shows its address label.
-  await deleteEntryPhotos(context, addressedIds);
-
-  const collectedIds = await listDeliveryIdsByMemberName(context, memberId, 'collectedByName');
-  await updateDeliveries(context, collectedIds, { collectedByName: null });
 }

@@ -17,4 +17,13 @@ export type DeliveriesTables = {
     collectedAt: Date | null;
     returnedAt: Date | null;
   };
+  /** The members of its unit who had a delivery's free-text name when it was entered. */
+  deliveryNameLinks: {
+    organizationId: string;
+    deliveryId: string;
+    nameField: 'recipientName' | 'collectedByName';
+    memberId: string;
+    /** The member was not approved yet, so another person can still take over the row. */
+    isProvisional: boolean;
+  };
 };

@@ -1,8 +1,8 @@
 import type { ServerModule } from '../serverModule';
 import { deliveriesHandlers } from './deliveries.handlers';
 import { deliveryReminderJob } from './deliveries.notifications';
-import { eraseDeliveryNames } from './deliveries.service';
 import { findDelivery, summarizeDeliveries } from './deliveryQueries.repository';
+import { eraseDeliveryNames } from './nameLinks.service';
 
 export const deliveriesModule: ServerModule<'deliveries'> = {
   key: 'deliveries',

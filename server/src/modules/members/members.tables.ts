@@ -1,5 +1,6 @@
 import type { MemberStatus, UnitRelation } from '@gatefold/contract';
 import type { GeneratedAlways, Selectable } from 'kysely';
+import type { Identifiers } from '../../utils/createRedactor';
 
 export type MembersTables = {
   /** A row outlives its membership, because records refer to it. */
@@ -28,6 +29,13 @@ export type MembersTables = {
     /** `fullName`, else `email`, else empty. */
     sortName: GeneratedAlways<string>;
     createdAt: Date;
+  };
+  /** What an approved member's copies held before each change, until their data is erased. */
+  formerIdentifiers: Identifiers & {
+    id: string;
+    organizationId: string;
+    memberId: string;
+    replacedAt: Date;
   };
   memberSettings: { organizationId: string; joinCode: string | null };
   /** Current links only: a move-out deletes the row. */

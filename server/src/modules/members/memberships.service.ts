@@ -44,6 +44,8 @@ export async function endMembership(
     inviteExpiresAt: null,
     importKey: null,
     joinNote: null,
+    // No account is tied to an invitation, so no deletion request would reach its contact details.
+    ...(member.status === 'invited' && { email: null, phone: null }),
   });
   await runDeactivationHooks(context, id, 'removed');
   await deleteMemberLinks(context, 'memberUnits', id);

@@ -9,6 +9,8 @@ import { deleteResetCode } from '../identity/passwordReset.repository';
 import { hashPassword, verifyPassword } from '../identity/passwords';
 import { findUserSession, listUserSessions } from '../identity/sessions.repository';
 import { getUser, lockUser, updateUser } from '../identity/users.repository';
+import { insertFormerIdentifiers } from '../members/deletion/formerIdentifiers.repository';
+import { IDENTIFIER_FIELDS } from '../members/deletion/identifierHistory';
 import { publishDirectoryChange } from '../members/memberChanges';
 import { listUserMemberRows, updateUserCopies } from '../members/members.repository';
 import type { RequestBody, ResponseBody } from '../serverModule';
@@ -23,6 +25,11 @@ export function updateProfile(
     const user = { ...previousUser, ...changes };
     const { fullName, email, phone, language } = user;
     await updateUser(database, userId, { fullName, email, phone, language });
+    const members = await listUserMemberRows(database, userId);
+    if (IDENTIFIER_FIELDS.some(field => user[field] !== previousUser[field])) {
+      const approvedMembers = members.filter(member => member.status !== 'pending');
+      await insertFormerIdentifiers(database, approvedMembers, context.clock.now());
+    }
     // A phone number from an invitation stays until the user changes their own.
     await updateUserCopies(database, userId, {
       fullName,
@@ -31,7 +38,7 @@ export function updateProfile(
     });
 
     publishProfileChange(context, { userIds: [userId] });
-    for (const { organizationId } of await listUserMemberRows(database, userId))
+    for (const { organizationId } of members)
       publishDirectoryChange({ ...context, organizationId });
     return user;
   });

@@ -6,11 +6,12 @@ import { createIdempotently } from '../../http/idempotency';
 import { splitIntoChunks } from '../../utils/collections';
 import { createExcerpt } from '../../utils/createExcerpt';
 import { createId } from '../../utils/ids';
-import { redactFreeText } from '../members/deletion/redaction.repository';
+import { getIdentifierHistory } from '../members/deletion/formerIdentifiers.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import { listRecipients } from '../notifications/recipients.repository';
 import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import { attachPhotos, deleteMemberPhotos } from '../photos/photos.service';
+import { redactFreeText } from './redaction.repository';
 import {
   deleteMemberComments,
   getNextSortIndex,
@@ -156,9 +157,10 @@ export async function eraseReportData(
     ...(await listParticipantReportIds(context, module, memberId)),
   ]);
   await deleteMemberComments(context, module, memberId);
+  const history = await getIdentifierHistory(context, memberId);
   for (const chunk of splitIntoChunks([...reportIds], REDACTION_CHUNK_SIZE)) {
-    const redactedIds = await redactFreeText(context, memberId, REPORT_TABLES[module], chunk);
-    await redactFreeText(context, memberId, 'timelineEntries', chunk);
+    const redactedIds = await redactFreeText(context, history, REPORT_TABLES[module], chunk);
+    await redactFreeText(context, history, 'timelineEntries', chunk);
     // A notification quotes the description.
     await deleteRecordNotifications(context, redactedIds);
   }

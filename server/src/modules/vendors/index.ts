@@ -1,9 +1,7 @@
-import { listSubjectRecordIds } from '../audit/memberHistory.repository';
-import { redactFreeText } from '../members/deletion/redaction.repository';
 import type { ServerModule } from '../serverModule';
+import { eraseVendorContacts } from './vendorErasure.service';
 import { deleteVendorMember } from './vendorMembers.repository';
 import { vendorsHandlers } from './vendors.handlers';
-import { eraseVendorContact } from './vendors.repository';
 
 export const vendorsModule: ServerModule<'vendors'> = {
   key: 'vendors',
@@ -11,10 +9,5 @@ export const vendorsModule: ServerModule<'vendors'> = {
   async handleMemberDeactivation(context, memberId, status) {
     if (status === 'removed') await deleteVendorMember(context, memberId);
   },
-  async erasePersonalData(context, memberId) {
-    const vendorIds = await listSubjectRecordIds(context, memberId, 'vendors.member_linked');
-    if (vendorIds.length === 0) return;
-    await eraseVendorContact(context, memberId, vendorIds);
-    await redactFreeText(context, memberId, 'vendors', vendorIds);
-  },
+  erasePersonalData: eraseVendorContacts,
 };

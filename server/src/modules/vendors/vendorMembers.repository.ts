@@ -1,4 +1,5 @@
 import type { OrganizationScope } from '../../context';
+import type { Identifiers } from '../../utils/createRedactor';
 import type { VendorRow } from './vendors.repository';
 
 function selectLinks({ database, organizationId }: OrganizationScope) {
@@ -10,10 +11,10 @@ function selectLinks({ database, organizationId }: OrganizationScope) {
 export function listVendorMembers(
   scope: OrganizationScope,
   vendorId: string,
-): Promise<{ id: string; fullName: string | null }[]> {
+): Promise<(Identifiers & { id: string })[]> {
   return selectLinks(scope)
     .innerJoin('members', 'members.id', 'vendorMembers.memberId')
-    .select(['members.id', 'fullName'])
+    .select(['members.id', 'fullName', 'email', 'phone'])
     .where('vendorId', '=', vendorId)
     .orderBy('fullName')
     .execute();

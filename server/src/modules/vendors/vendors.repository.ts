@@ -106,22 +106,3 @@ export async function deleteVendorRow(
     .where('id', '=', id)
     .execute();
 }
-
-/** Clears each contact field that equals the member's own. */
-export async function eraseVendorContact(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-  vendorIds: readonly string[],
-): Promise<void> {
-  const member = database.selectFrom('members').where('members.id', '=', memberId);
-  await database
-    .updateTable('vendors')
-    .set(({ fn }) => ({
-      contactName: fn('nullif', ['contactName', member.select('fullName')]),
-      contactPhone: fn('nullif', ['contactPhone', member.select('phone')]),
-      contactEmail: fn('nullif', ['contactEmail', member.select('email')]),
-    }))
-    .where('organizationId', '=', organizationId)
-    .where('id', 'in', vendorIds)
-    .execute();
-}

@@ -66,21 +66,15 @@ export function listMembershipHistory(
     .execute();
 }
 
-/** Open and cancelled invitations in every organization. */
-export function listInvitationsByEmail(database: Database, email: string): Promise<MemberRow[]> {
-  return database
-    .selectFrom('members')
-    .selectAll()
-    .where('email', '=', email)
-    .where('userId', 'is', null)
-    .where('formerUserId', 'is', null)
-    .execute();
-}
-
-/** Deletes the jobs whose payload has `email` as a whole value. A finished job has no payload. */
-export async function deletePendingJobsByEmail(database: Database, email: string): Promise<void> {
+/** Deletes the `type` jobs whose payload has `email` as a whole value. A finished job has no payload. */
+export async function deletePendingJobsByEmail(
+  database: Database,
+  type: string,
+  email: string,
+): Promise<void> {
   await database
     .deleteFrom('jobs')
+    .where('type', '=', type)
     .where('status', '=', 'pending')
     .where(containsText(['payload'], JSON.stringify(email)))
     .execute();

@@ -2,7 +2,6 @@ import {
   addMilliseconds,
   DAY_MS,
   DELETION_PERIOD_DAYS,
-  foldText,
   HOUR_MS,
   type UserRecord,
 } from '@gatefold/contract';
@@ -12,30 +11,20 @@ import { ApiError } from '../../../http/ApiError';
 import type { RecurringJobDefinition } from '../../../jobs/defineJob';
 import { publishProfileChange } from '../../../realtime/publish';
 import { recordAuditEvent } from '../../audit/audit.service';
+import { resetMailJob } from '../../identity/passwordReset.service';
 import { deleteUser, lockUser } from '../../identity/users.repository';
 import { countMembers } from '../directory.repository';
 import { changeMembers } from '../memberChanges';
 import { requireManageableMember } from '../memberRules';
 import { listMemberRows, listUserMemberRows, updateMemberRow } from '../members.repository';
-import type { MemberRow } from '../members.tables';
 import { updateJoinCode } from '../memberSettings.repository';
 import { endMembership } from '../memberships.service';
 import {
   deletePendingJobsByEmail,
-  listInvitationsByEmail,
   listMembershipHistory,
   listOverdueUsers,
 } from './deletion.repository';
-
-async function listPersonalRows(
-  { database }: ServerContext,
-  user: UserRecord,
-): Promise<MemberRow[]> {
-  return [
-    ...(await listMembershipHistory(database, [user.id])),
-    ...(await listInvitationsByEmail(database, user.email)),
-  ];
-}
+import { deleteFormerIdentifiers } from './formerIdentifiers.repository';
 
 /** With no active member left, nobody could approve a request. */
 async function closeAbandonedOrganization(context: OrganizationContext): Promise<void> {
@@ -50,10 +39,11 @@ function eraseFromOrganization(
   user: UserRecord,
 ): Promise<void> {
   return changeMembers(organizationContext, async context => {
-    for (const member of await listPersonalRows(context, user)) {
+    for (const member of await listMembershipHistory(context.database, [user.id])) {
       if (member.organizationId !== context.organizationId) continue;
       if (member.status !== 'removed') await endMembership(context, member);
       for (const module of context.modules) await module.erasePersonalData?.(context, member.id);
+      await deleteFormerIdentifiers(context, member.id);
       await updateMemberRow(context, member.id, {
         formerUserId: null,
         fullName: null,
@@ -66,26 +56,6 @@ function eraseFromOrganization(
   });
 }
 
-/**
- * An account's address is not verified, so an invitation of an organization that the user never
- * joined can be for someone else. It keeps its code, role and units.
- */
-function redactInvitation(
-  context: OrganizationContext,
-  invitation: MemberRow,
-  user: UserRecord,
-): Promise<void> {
-  return changeMembers(context, async context => {
-    await updateMemberRow(context, invitation.id, {
-      email: null,
-      importKey: null,
-      ...(foldText(invitation.fullName ?? '') === foldText(user.fullName) && { fullName: null }),
-      ...(invitation.phone === user.phone && { phone: null }),
-    });
-    await recordAuditEvent(context, { action: 'members.deletion_completed' });
-  });
-}
-
 /** Sessions, reset codes and notifications go with the `users` row. */
 async function eraseAccount(context: ServerContext, user: UserRecord): Promise<void> {
   // The caller is not a member of the other organizations, so their audit events have no actor.
@@ -93,13 +63,7 @@ async function eraseAccount(context: ServerContext, user: UserRecord): Promise<v
   const rows = await listMembershipHistory(context.database, [user.id]);
   for (const organizationId of new Set(rows.map(row => row.organizationId)))
     await eraseFromOrganization({ ...serverContext, organizationId }, user);
-  for (const invitation of await listInvitationsByEmail(context.database, user.email))
-    await redactInvitation(
-      { ...serverContext, organizationId: invitation.organizationId },
-      invitation,
-      user,
-    );
-  await deletePendingJobsByEmail(context.database, user.email);
+  await deletePendingJobsByEmail(context.database, resetMailJob.type, user.email);
   await deleteUser(context.database, user.id);
   publishProfileChange(context, { userIds: [user.id] });
 }
