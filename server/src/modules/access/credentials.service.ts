@@ -9,7 +9,7 @@ import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
 import { recordAuditEvent } from '../audit/audit.service';
-import { lockMember } from '../members/members.repository';
+import { lockMember } from '../members/memberLocks.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import type { RequestBody } from '../serverModule';
 import {
@@ -53,7 +53,9 @@ export function createCredential(
 
   return runInTransaction(context, async context => {
     // The lock serializes the insert with the removal of the holder, which revokes their credentials.
-    requireFound(await lockMember(context, fields.memberId), `memberId (${fields.memberId})`);
+    const holder = await lockMember(context, fields.memberId);
+    if (!holder || holder.status === 'removed')
+      throw new ApiError('not_found', `memberId (${fields.memberId}) was not found`);
     try {
       await insertCredential(context, {
         ...fields,

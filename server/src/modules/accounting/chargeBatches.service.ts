@@ -26,7 +26,7 @@ import {
   setBatchTimestamp,
   type ChargeUnit,
 } from './chargeBatches.repository';
-import { listBatchCharges, listUnitLinks } from './ledger.repository';
+import { listBatchCharges, listLedgerReaders } from './ledger.repository';
 import { postEntries, type PostingContext } from './posting.service';
 import { lockLedger } from './summaries.repository';
 
@@ -74,7 +74,7 @@ export const batchNotificationJob = defineOrganizationJob({
     if (!(await setBatchTimestamp(context, batchId, 'notifiedAt'))) return;
     const { date, description } = requireFound(await findBatch(context, batchId), 'charge batch');
     const charges = await listBatchCharges(context, batchId);
-    const links = await listUnitLinks(
+    const links = await listLedgerReaders(
       context,
       charges.map(charge => charge.unitId),
       date,

@@ -26,14 +26,14 @@ export function buildCentsSum(amount: RawBuilder<unknown>): RawBuilder<string | 
   return sql`cast(sum(cast(round(${amount} * 100) as signed)) as char)`;
 }
 
-function selectEntries({ database, organizationId }: OrganizationScope) {
+function selectLedgerEntries({ database, organizationId }: OrganizationScope) {
   return database
     .selectFrom('ledgerEntries as entries')
     .where('entries.organizationId', '=', organizationId);
 }
 
 function selectEntriesWithReversals(scope: OrganizationScope) {
-  return selectEntries(scope).leftJoin(
+  return selectLedgerEntries(scope).leftJoin(
     'ledgerEntries as reversals',
     'reversals.reversalOfId',
     'entries.id',
@@ -83,7 +83,7 @@ export function listUnitEntries(
 }
 
 function selectBalanceChange(scope: OrganizationScope, snapshot: LedgerSnapshot) {
-  return selectEntries(scope)
+  return selectLedgerEntries(scope)
     .select(buildCentsSum(sql`(case kind when 'charge' then -amount else amount end)`).as('cents'))
     .where('unitId', '=', snapshot.unitId)
     .where('entryNumber', '<=', snapshot.lastEntryNumber);
@@ -153,7 +153,7 @@ export function listExportedEntries(
   pageQuery: PageQuery,
 ): Promise<Page<ExportedEntry>> {
   // The outer join keeps `entries` first in the join order, so its index supplies the sort order.
-  let query = selectEntries(scope)
+  let query = selectLedgerEntries(scope)
     .leftJoin('units', 'units.id', 'entries.unitId')
     .select([
       'date',
@@ -171,7 +171,7 @@ export function listExportedEntries(
 }
 
 /** The links of `unitIds`, optionally only those of members who may read an entry of `entryDate`. */
-export async function listUnitLinks(
+export async function listLedgerReaders(
   { database, organizationId }: OrganizationScope,
   unitIds: readonly string[],
   entryDate?: string,

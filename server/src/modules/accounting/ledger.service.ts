@@ -20,8 +20,8 @@ import type { FileResponse, RequestBody, RequestQuery, ResponseBody } from '../s
 import {
   findEntry,
   listExportedEntries,
+  listLedgerReaders,
   listUnitEntries,
-  listUnitLinks,
   sumEntriesAfter,
   sumEntriesBefore,
   type ExportedEntry,
@@ -45,7 +45,7 @@ async function publishEntry(
   exceptMemberId = context.member.id,
 ): Promise<LedgerEntryRecord> {
   const entry = requireFound(await findEntry(context, id), 'ledger entry');
-  const links = await listUnitLinks(context, [entry.unitId], entry.date);
+  const links = await listLedgerReaders(context, [entry.unitId], entry.date);
   const memberIds = links.map(link => link.memberId);
   await notifyMembers(
     context,

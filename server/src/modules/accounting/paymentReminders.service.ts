@@ -7,7 +7,7 @@ import { notifyMembers } from '../notifications/notifications.service';
 import { findUnit } from '../organization/units.repository';
 import type { RequestBody } from '../serverModule';
 import { listUnitIdsToRemind, markUnitsReminded } from './arrears.repository';
-import { listUnitLinks } from './ledger.repository';
+import { listLedgerReaders } from './ledger.repository';
 import { publishAccountingChange } from './posting.service';
 import { lockLedger } from './summaries.repository';
 
@@ -21,7 +21,7 @@ export function sendPaymentReminders(
     if (unitId) requireFound(await findUnit(context, unitId), `unitId (${unitId})`);
     await lockLedger(context);
     const now = context.clock.now();
-    const links = await listUnitLinks(
+    const links = await listLedgerReaders(
       context,
       await listUnitIdsToRemind(context, filter, addMilliseconds(now, -DAY_MS)),
     );

@@ -34,7 +34,7 @@ async function lockRecurringCharge(
 }
 
 /** Audits and publishes a change, and resolves to the stored charge. */
-async function recordChange(
+async function recordRecurringChargeChange(
   context: MemberContext,
   id: string,
   event: 'created' | 'changed' | 'deleted',
@@ -72,7 +72,7 @@ export function createRecurringCharge(
     ]);
     if (unitIds) await replaceRecurringChargeUnits(context, id, unitIds);
     await postDueBatches(context, id, today);
-    return recordChange(context, id, 'created');
+    return recordRecurringChargeChange(context, id, 'created');
   });
 }
 
@@ -96,13 +96,13 @@ export function updateRecurringCharge(
     await updateRecurringChargeRow(context, id, { ...changes, nextDate });
     if (unitIds !== undefined) await replaceRecurringChargeUnits(context, id, unitIds ?? []);
     await postDueBatches(context, id, today);
-    return recordChange(context, id, 'changed');
+    return recordRecurringChargeChange(context, id, 'changed');
   });
 }
 
 export function deleteRecurringCharge(context: MemberContext, id: string): Promise<void> {
   return runInTransaction(context, async context => {
-    await recordChange(context, id, 'deleted');
+    await recordRecurringChargeChange(context, id, 'deleted');
     await deleteRecordNotifications(context, [id]);
     await deleteRecurringChargeRow(context, id);
   });

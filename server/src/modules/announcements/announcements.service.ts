@@ -108,7 +108,7 @@ async function lockEditableAnnouncement(context: MemberContext, id: string): Pro
   );
 }
 
-async function recordChange(
+async function recordAnnouncementChange(
   context: MemberContext,
   event: 'updated' | 'deleted',
   { id, title }: Pick<FeedItem, 'id' | 'title'>,
@@ -139,7 +139,7 @@ export function updateAnnouncement(
     });
     if (changesText)
       await updateRecordNotifications(context, id, buildNotificationParams({ title, body }));
-    await recordChange(context, 'updated', { id, title });
+    await recordAnnouncementChange(context, 'updated', { id, title });
     return getAnnouncement(context, id);
   });
 }
@@ -149,7 +149,7 @@ export function deleteAnnouncement(context: MemberContext, id: string): Promise<
     const announcement = await lockEditableAnnouncement(context, id);
     await deleteRecordNotifications(context, [id]);
     await deleteAnnouncementRow(context, id);
-    await recordChange(context, 'deleted', announcement);
+    await recordAnnouncementChange(context, 'deleted', announcement);
   });
 }
 

@@ -54,7 +54,7 @@ function buildUnopenedCondition(context: MemberContext) {
   ]);
 }
 
-function buildUnreadCondition(context: MemberContext) {
+function buildUnreadAnnouncementCondition(context: MemberContext) {
   const windowStart = addMilliseconds(context.clock.now(), -UNREAD_WINDOW_MS);
   return where.and([
     // Naming both ranks turns the feed index into two short ranges of `publishedAt`.
@@ -76,7 +76,10 @@ function selectFeed(context: MemberContext) {
   const query = selectAnnouncements(context)
     .leftJoin('members', 'members.id', 'announcements.authorMemberId')
     .selectAll('announcements')
-    .select(['members.fullName as authorName', buildUnreadCondition(context).as('isUnread')]);
+    .select([
+      'members.fullName as authorName',
+      buildUnreadAnnouncementCondition(context).as('isUnread'),
+    ]);
   if (hasPermission(member, 'announcements:admin')) return query;
   return query.where(
     where.or([
@@ -95,7 +98,7 @@ export async function listAnnouncements(
   filter: RequestQuery<'listAnnouncements'>,
 ): Promise<Page<FeedItem> & { unreadCount: number }> {
   let query = selectFeed(context);
-  if (filter.unreadOnly) query = query.where(buildUnreadCondition(context));
+  if (filter.unreadOnly) query = query.where(buildUnreadAnnouncementCondition(context));
   if (filter.search)
     query = query.where(containsText(['announcements.title', 'announcements.body'], filter.search));
 
@@ -107,7 +110,7 @@ export async function listAnnouncements(
     }),
     countRowsUpToLimit(
       context.database,
-      selectAnnouncements(context).where(buildUnreadCondition(context)),
+      selectAnnouncements(context).where(buildUnreadAnnouncementCondition(context)),
     ),
   ]);
   return { ...page, unreadCount, items: page.items.map(parseFeedRow) };
@@ -129,7 +132,7 @@ export async function insertReads(context: MemberContext, id: string | undefined
     .where(
       id
         ? where.and([where('announcements.id', '=', id), buildUnopenedCondition(context)])
-        : buildUnreadCondition(context),
+        : buildUnreadAnnouncementCondition(context),
     )
     .execute();
   if (announcements.length === 0) return;

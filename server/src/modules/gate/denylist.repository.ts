@@ -11,7 +11,7 @@ import type { QueryScope } from '../../database/prepareQuery';
 import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
 import type { RequestQuery } from '../serverModule';
 
-function selectEntries({ database, organizationId }: OrganizationScope) {
+function selectDenylistEntries({ database, organizationId }: OrganizationScope) {
   return database
     .selectFrom('denylistEntries')
     .select(['id', 'kind', 'value', 'note'])
@@ -35,7 +35,7 @@ export async function isDenylisted(
   if (!value) return false;
   const matchKey = normalizeDenylistValue(kind, value);
   return Boolean(
-    await selectEntries(scope)
+    await selectDenylistEntries(scope)
       .where(({ and }) => and({ kind, matchKey }))
       .executeTakeFirst(),
   );
@@ -45,7 +45,7 @@ export function listDenylistEntries(
   scope: OrganizationScope,
   filter: RequestQuery<'listDenylistEntries'>,
 ): Promise<Page<DenylistEntry>> {
-  let query = selectEntries(scope);
+  let query = selectDenylistEntries(scope);
   const { search } = filter;
   if (search)
     query = query.where(({ or }) =>
@@ -55,14 +55,14 @@ export function listDenylistEntries(
 }
 
 export function listAllDenylistEntries(scope: OrganizationScope): Promise<DenylistEntry[]> {
-  return selectEntries(scope).execute();
+  return selectDenylistEntries(scope).execute();
 }
 
 export function findDenylistEntry(
   scope: OrganizationScope,
   id: string,
 ): Promise<DenylistEntry | undefined> {
-  return selectEntries(scope).where('id', '=', id).executeTakeFirst();
+  return selectDenylistEntries(scope).where('id', '=', id).executeTakeFirst();
 }
 
 export function insertDenylistEntry(

@@ -32,7 +32,7 @@ function getIncidentKey(recordId: string): TimelineKey {
 }
 
 /** Notifies the reporter and the supervisors, and refreshes their open screens. */
-async function notifyParticipants(
+async function notifyIncidentParticipants(
   context: MemberContext,
   type: Extract<NotificationType, `incidents.${string}`>,
   incident: Omit<IncidentRow, 'organizationId'>,
@@ -89,7 +89,7 @@ export function createIncident(
 
     const incident = requireFound(await findIncident(context, id), 'incident');
     const isSevere = body.severity === 'high' || body.severity === 'critical';
-    await notifyParticipants(
+    await notifyIncidentParticipants(
       context,
       isSevere ? 'incidents.reported_severe' : 'incidents.reported',
       incident,
@@ -117,7 +117,7 @@ export function changeIncidentStatus(
         recordId: id,
         subjectMemberId: incident.reporterId,
       });
-      await notifyParticipants(context, event, incident);
+      await notifyIncidentParticipants(context, event, incident);
     }
     return getIncidentDetail(context, id);
   });
@@ -126,5 +126,5 @@ export function changeIncidentStatus(
 export async function prepareIncidentComment(context: MemberContext, id: string): Promise<void> {
   const incident = requireFound(await lockReadableIncident(context, id), 'incident');
   await updateIncidentRow(context, id, { updatedAt: context.clock.now() });
-  await notifyParticipants(context, 'incidents.commented', incident);
+  await notifyIncidentParticipants(context, 'incidents.commented', incident);
 }

@@ -14,7 +14,7 @@ import {
   notifyReportMembers,
 } from '../timeline/timeline.service';
 import { lockVendor } from '../vendors/vendors.repository';
-import { notifyParticipants, publishTicketChange } from './maintenance.notifications';
+import { notifyTicketParticipants, publishTicketChange } from './maintenance.notifications';
 import {
   lockAssignedTickets,
   lockReadableTicket,
@@ -78,9 +78,9 @@ async function replaceAssignment(
   const assignedTicket = { ...ticket, ...changes };
   await updateTicket(context, recordId, changes);
   await appendMemberEntry(context, getTicketKey(recordId), { ...changes, comment });
-  await notifyParticipants(context, 'maintenance.assigned', assignedTicket, ['assignees']);
+  await notifyTicketParticipants(context, 'maintenance.assigned', assignedTicket, ['assignees']);
   if (assigneeMemberId !== ticket.reporterId)
-    await notifyParticipants(context, 'maintenance.accepted', assignedTicket, ['reporter']);
+    await notifyTicketParticipants(context, 'maintenance.accepted', assignedTicket, ['reporter']);
   await publishTicketChange(context, assignedTicket);
 }
 
@@ -93,7 +93,7 @@ async function appendAssignmentComment(
   const key = getTicketKey(ticket.id);
   if ((await listTimelineEntries(context, key)).at(-1)?.comment === comment) return;
   await appendMemberEntry(context, key, { comment });
-  await notifyParticipants(context, 'maintenance.commented', ticket);
+  await notifyTicketParticipants(context, 'maintenance.commented', ticket);
 }
 
 /** Naming the current assignee again keeps the status, and so serves to change the priority. */

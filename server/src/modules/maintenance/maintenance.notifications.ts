@@ -19,7 +19,7 @@ async function listAssigneeIds(
   return (await listVendorMembers(context, vendorId)).map(member => member.id);
 }
 
-export async function notifyParticipants(
+export async function notifyTicketParticipants(
   context: TicketContext,
   type: TicketNotificationType,
   ticket: Ticket,

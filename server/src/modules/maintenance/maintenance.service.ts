@@ -15,7 +15,7 @@ import { listTimelineEntries } from '../timeline/timeline.repository';
 import { appendMemberEntry, isRepeatedChange } from '../timeline/timeline.service';
 import type { TimelineKey } from '../timeline/timeline.tables';
 import {
-  notifyParticipants,
+  notifyTicketParticipants,
   publishTicketChange,
   type TicketNotificationType,
 } from './maintenance.notifications';
@@ -88,7 +88,7 @@ export function createTicket(
     const ticket = requireFound(await findTicket(context, id), 'ticket');
     const type =
       body.priority === 'urgent' ? 'maintenance.reported_urgent' : 'maintenance.reported';
-    await notifyParticipants(context, type, ticket, ['managers']);
+    await notifyTicketParticipants(context, type, ticket, ['managers']);
     await publishTicketChange(context, ticket);
     return ticket;
   });
@@ -124,7 +124,10 @@ export function changeTicketStatus(
       const changes = status === 'open' ? UNASSIGNED_STATE : { status };
       await updateTicket(context, id, changes);
       await appendMemberEntry(context, getTicketKey(id), change);
-      await notifyParticipants(context, STATUS_NOTIFICATIONS[status], { ...ticket, ...changes });
+      await notifyTicketParticipants(context, STATUS_NOTIFICATIONS[status], {
+        ...ticket,
+        ...changes,
+      });
       await publishTicketChange(context, ticket);
     }
     return getTicketDetail(context, id);
@@ -134,6 +137,6 @@ export function changeTicketStatus(
 export async function prepareTicketComment(context: TicketContext, id: string): Promise<void> {
   const ticket = requireFound(await lockReadableTicket(context, id), 'ticket');
   await updateTicket(context, id, {});
-  await notifyParticipants(context, 'maintenance.commented', ticket);
+  await notifyTicketParticipants(context, 'maintenance.commented', ticket);
   await publishTicketChange(context, ticket);
 }

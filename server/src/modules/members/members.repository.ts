@@ -37,17 +37,6 @@ export function findMember(
     .executeTakeFirst();
 }
 
-export function lockMember(
-  { database, organizationId }: OrganizationScope,
-  id: string,
-): Promise<CurrentMemberRow | undefined> {
-  return selectCurrentMembers(database)
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirst();
-}
-
 export function listMemberRows({
   database,
   organizationId,

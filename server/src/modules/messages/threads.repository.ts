@@ -48,7 +48,7 @@ function selectThreadsWithMember(context: MemberContext) {
     ]);
 }
 
-function buildUnreadCondition({ member }: MemberContext) {
+function buildUnreadThreadCondition({ member }: MemberContext) {
   const where = expressionBuilder<Tables, 'messageThreads'>();
   return where.and([
     where('unreadCount', '>', 0),
@@ -78,7 +78,7 @@ export async function listThreads(
   filter: RequestQuery<'listMessageThreads'>,
 ): Promise<Page<MessageThreadRecord>> {
   let query = selectThreadsWithMember(context);
-  if (filter.unreadOnly) query = query.where(buildUnreadCondition(context));
+  if (filter.unreadOnly) query = query.where(buildUnreadThreadCondition(context));
   if (filter.search)
     query = query.where(containsText(['subject', 'members.fullName'], filter.search));
   const page = await paginate(query, filter, 'desc', {
@@ -91,7 +91,7 @@ export async function listThreads(
 export function countUnreadThreads(context: MemberContext): Promise<number> {
   return countRowsUpToLimit(
     context.database,
-    selectReadableThreads(context).where(buildUnreadCondition(context)),
+    selectReadableThreads(context).where(buildUnreadThreadCondition(context)),
   );
 }
 

@@ -34,7 +34,7 @@ function buildEndsAfterCondition(instant: Date) {
   ]);
 }
 
-function deriveStatus(reservation: ReservationRecord, now: Date): ReservationRecord {
+function applyApprovalExpiry(reservation: ReservationRecord, now: Date): ReservationRecord {
   if (reservation.status !== 'pending' || reservation.start > now) return reservation;
   return {
     ...reservation,
@@ -85,7 +85,7 @@ export async function listReservations(
     query.period === 'upcoming' ? 'asc' : 'desc',
     { 'reservations.start': 'instant', 'reservations.id': 'id' },
   );
-  return { ...page, items: page.items.map(item => deriveStatus(item, context.clock.now())) };
+  return { ...page, items: page.items.map(item => applyApprovalExpiry(item, context.clock.now())) };
 }
 
 export async function findReservation(
@@ -96,7 +96,7 @@ export async function findReservation(
   const reservation = await selectReadableReservations(context, filter)
     .where('reservations.id', '=', id)
     .executeTakeFirst();
-  return reservation && deriveStatus(reservation, context.clock.now());
+  return reservation && applyApprovalExpiry(reservation, context.clock.now());
 }
 
 export function listOverlappingReservations(

@@ -2,7 +2,7 @@ import { isActiveSosStatus, SECOND_MS } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { listMemberUnits } from '../members/memberLinks.repository';
-import { lockMember } from '../members/members.repository';
+import { lockMember } from '../members/memberLocks.repository';
 import type { RequestBody } from '../serverModule';
 import type { StoredSosAlert } from './sos.tables';
 import { lockOwnAlert } from './sosAccess';

@@ -7,7 +7,7 @@ import type { TimelineKey } from './timeline.tables';
 
 export type TimelineEntryRow = Tables['timelineEntries'];
 
-function selectEntries(
+function selectTimelineEntries(
   { database, organizationId }: OrganizationScope,
   { module, recordId }: TimelineKey,
 ) {
@@ -22,7 +22,7 @@ export async function listTimelineEntries(
   scope: OrganizationScope,
   key: TimelineKey,
 ): Promise<TimelineEntryRecord[]> {
-  const entries = await selectEntries(scope, key)
+  const entries = await selectTimelineEntries(scope, key)
     .leftJoin('members as authors', 'authors.id', 'entries.authorMemberId')
     .leftJoin('members as assignees', 'assignees.id', 'entries.assigneeMemberId')
     .leftJoin('vendors', 'vendors.id', 'entries.vendorId')
@@ -41,7 +41,7 @@ export async function getNextSortIndex(
   scope: OrganizationScope,
   key: TimelineKey,
 ): Promise<number> {
-  const lastEntry = await selectEntries(scope, key)
+  const lastEntry = await selectTimelineEntries(scope, key)
     .select('sortIndex')
     .orderBy('sortIndex', 'desc')
     .limit(1)

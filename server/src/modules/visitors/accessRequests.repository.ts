@@ -47,7 +47,7 @@ function selectOpenAccessRequests(context: OrganizationContext, occupantMemberId
     );
 }
 
-function deriveStatus(
+function applyRequestTimeout(
   { clock }: OrganizationContext,
   request: StoredAccessRequest,
 ): StoredAccessRequest {
@@ -65,7 +65,7 @@ export async function listOpenAccessRequests(
     'accessRequests.createdAt': 'instant',
     'accessRequests.id': 'id',
   });
-  return { ...page, items: page.items.map(row => deriveStatus(context, row)) };
+  return { ...page, items: page.items.map(row => applyRequestTimeout(context, row)) };
 }
 
 /** The requests that await an answer from the units that the caller occupies. */
@@ -76,7 +76,7 @@ export async function listIncomingAccessRequests(
     .where('accessRequests.status', '=', 'pending')
     .orderBy('accessRequests.createdAt')
     .execute();
-  return rows.map(row => deriveStatus(context, row));
+  return rows.map(row => applyRequestTimeout(context, row));
 }
 
 export async function findAccessRequest(
@@ -87,7 +87,7 @@ export async function findAccessRequest(
   const row = await selectAccessRequests(context, occupantMemberId)
     .where('accessRequests.id', '=', id)
     .executeTakeFirst();
-  return row && deriveStatus(context, row);
+  return row && applyRequestTimeout(context, row);
 }
 
 export async function listOccupantContacts(
