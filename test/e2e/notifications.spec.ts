@@ -27,6 +27,19 @@ test('a live banner opens its record, and the inbox tracks what is unread', asyn
   await expect(findText(page, /You are up to date/)).toBeVisible();
 });
 
+test('a live banner leaves the Back button usable', async ({ server, openApp }) => {
+  const { guard, raiseAlert } = await createSosScenario(server);
+  const page = await openApp(guard);
+  await pressButton(page, 'Notifications, 1');
+  await raiseAlert({ isTest: true });
+  const closeButton = page.getByRole('button', { name: 'Hide notification' });
+  await expect(closeButton).toBeVisible();
+
+  // `force` presses the topmost element at once, instead of waiting for the banner to expire.
+  await page.getByRole('button', { name: 'Back' }).click({ force: true });
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
 test('a pressed system notification switches to its organization and opens the record', async ({
   server,
   openApp,

@@ -21,11 +21,11 @@ export function InAppNotification({ notification, onClose }: InAppNotificationPr
   }
 
   return (
-    <TopOverlay zIndex={1}>
+    <TopOverlay zIndex={1} avoidsBackButton>
       <Card isElevated edgeTone={row.tone} style={styles.card}>
         <Column fill aria-live="polite">
           <Touchable onPress={handlePress}>
-            <ListRow {...row} />
+            <ListRow {...row} icon={undefined} />
           </Touchable>
         </Column>
         <IconButton icon="close" label={t('notifications.closeBanner')} onPress={onClose} />
