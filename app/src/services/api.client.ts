@@ -47,6 +47,8 @@ export function createApiClient(store: AppStore, environment: DeviceEnvironment)
   const http = axios.create({
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
+    // The API uses no cookies, and a browser would delay each request to read one asynchronously.
+    withXSRFToken: false,
     transitional: { clarifyTimeoutError: true },
   });
   const getToken = (): string | null => store.getState().session.token;
