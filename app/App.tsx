@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, ToastHost } from '@components/common';
+import { LocalizationContext, useLocalizationSubscription } from '@hooks/useLocalization';
 import { RootNavigator } from '@navigation/RootNavigator';
 import type { AppRuntime } from '@services/createAppRuntime';
 import { RuntimeContext, useRuntime } from '@services/RuntimeContext';
@@ -19,6 +20,7 @@ import { ThemeContext } from '@theme/useTheme';
 
 function ThemedApp(): ReactElement {
   const { crashReporter } = useRuntime().device;
+  const localization = useLocalizationSubscription();
   const systemScheme = useColorScheme();
   const preference = useAppSelector(state => state.preferences.theme);
   const theme =
@@ -33,16 +35,18 @@ function ThemedApp(): ReactElement {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar barStyle="light-content" />
-      <SafeAreaView
-        edges={['left', 'right']}
-        style={[styles.root, { backgroundColor: theme.colors.background }]}
-      >
-        <ErrorBoundary onError={crashReporter.reportError}>
-          <RootNavigator />
-        </ErrorBoundary>
-        <ToastHost />
-      </SafeAreaView>
+      <LocalizationContext value={localization}>
+        <StatusBar barStyle="light-content" />
+        <SafeAreaView
+          edges={['left', 'right']}
+          style={[styles.root, { backgroundColor: theme.colors.background }]}
+        >
+          <ErrorBoundary onError={crashReporter.reportError}>
+            <RootNavigator />
+          </ErrorBoundary>
+          <ToastHost />
+        </SafeAreaView>
+      </LocalizationContext>
     </ThemeContext>
   );
 }

@@ -54,5 +54,15 @@ button:focus-visible,
  */
 main [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+
+  /* `visibility` is inherited, so it restyles every element of the screen. */
+  @supports not (content-visibility: hidden) {
+    visibility: hidden;
+  }
+}
+
+/* The tab navigator leaves an inactive tab under the active one, painted and focusable. */
+main [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
 }

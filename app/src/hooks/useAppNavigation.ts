@@ -17,11 +17,14 @@ export function useAppNavigation(): AppNavigation {
 
   return useMemo(() => {
     function openScreen([screen, params]: ScreenTarget, replacesCurrent: boolean): void {
-      if (tabs.some(tab => tab.screen === screen))
+      const isTab = tabs.some(tab => tab.screen === screen);
+      // An action that goes through the stack renders both navigators a second time.
+      const isFromFocusedTab = navigation.isFocused() && navigation.getState()?.type === 'tab';
+      if (isTab && !isFromFocusedTab)
         navigation.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
       else
         navigation.dispatch(
-          replacesCurrent
+          replacesCurrent && !isTab
             ? StackActions.replace(screen, params)
             : CommonActions.navigate(screen, params),
         );

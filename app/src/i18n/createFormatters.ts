@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Language } from '@gatefold/contract';
-import { convertToLocalDateTime, getDateTimeFormat, shiftDate } from '@utils/dates';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { convertToLocalDateTime, getDateTimeFormat } from '@utils/dates';
 import type { Translate } from './types';
 
 /** An instant is an ISO 8601 string and is shown in the organization's time zone. A date is `YYYY-MM-DD`. */
@@ -37,9 +38,14 @@ export function createFormatters(t: Translate, language: Language, timeZone: str
     getDateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' })
       .format(new Date(date))
       .replace(',', '');
+  // One row converts the current minute and each of its instants several times.
+  const convertInstant = lruMemoize(
+    (instant: string | number) => convertToLocalDateTime(instant, timeZone),
+    { maxSize: 4 },
+  );
   const getLocalDate = (instant?: string): string =>
-    convertToLocalDateTime(instant ?? Date.now(), timeZone).date;
-  const formatTime = (instant: string): string => convertToLocalDateTime(instant, timeZone).time;
+    convertInstant(instant ?? Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS).date;
+  const formatTime = (instant: string): string => convertInstant(instant).time;
   const formatDateWeekday = (date: string): string =>
     formatCalendarDate(date, { weekday: 'short' });
   const formatDateTime = (instant: string): string =>
@@ -55,10 +61,10 @@ export function createFormatters(t: Translate, language: Language, timeZone: str
   }
 
   function formatDay(date: string): string {
-    const today = getLocalDate();
-    if (date === today) return t('common.today');
-    if (date === shiftDate(today, 1)) return t('common.tomorrow');
-    if (date === shiftDate(today, -1)) return t('common.yesterday');
+    const dayOffset = (Date.parse(date) - Date.parse(getLocalDate())) / DAY_MS;
+    if (dayOffset === 0) return t('common.today');
+    if (dayOffset === 1) return t('common.tomorrow');
+    if (dayOffset === -1) return t('common.yesterday');
     return `${formatDateWeekday(date)} ${formatDate(date)}`;
   }
 

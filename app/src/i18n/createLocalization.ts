@@ -5,6 +5,7 @@ import type {
   OrganizationType,
   Role,
 } from '@gatefold/contract';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
 import { NetworkError, RequestError } from '@services/api.errors';
 import { getDeviceTimeZone } from '@utils/dates';
@@ -34,12 +35,14 @@ export function createLocalization(
 ): Localization {
   const term = instance.getResource(language, 'translation', `common.terms.${organizationType}`);
   // `replace` keeps the parameters from being read as i18next options.
-  const t: Translate = (key, params = {}) =>
+  const translate: Translate = (key, params = {}) =>
     instance.t(key, {
       lng: language,
       replace: { ...params, term },
       count: params.count === undefined ? undefined : parseFloat(String(params.count)),
     });
+  const getCachedText = weakMapMemoize((key: TranslationKey) => translate(key));
+  const t: Translate = (key, params) => (params ? translate(key, params) : getCachedText(key));
   const formatters = createFormatters(t, language, timeZone);
 
   function formatParameter(name: string, value: string | number): string | number {

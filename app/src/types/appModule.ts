@@ -60,6 +60,8 @@ export type AppModule<Params = Record<never, never>> = {
   HomeHeaderAction?: ComponentType<Partial<HomeSlotProps>>;
   /** First on Home, also offline and with an expired session. */
   HomeHero?: ComponentType;
+  /** Under the hero. It does not wait for the summary. */
+  HomeNotice?: ComponentType;
   /** Above the tiles. */
   HomeTopSection?: ComponentType<HomeSlotProps>;
   /** Under the tiles and figures. */

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '@theme/colors';
+import { getTextColorStyle } from '@theme/staticStyles';
 import { textVariants, type TextVariant } from '@theme/typography';
 import { useTheme } from '@theme/useTheme';
 
@@ -12,7 +13,7 @@ type AppTextProps = TextProps & {
   align?: 'center' | 'right';
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'navy',
   color,
@@ -28,9 +29,17 @@ export function AppText({
       {...props}
       style={[
         textVariants[variant],
-        { color: color ?? toneColor, textAlign: align, flexShrink: 1 },
+        styles.text,
+        getTextColorStyle(color ?? toneColor),
+        align && styles[align],
         style,
       ]}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { brandColors } from '@theme/colors';
 import { radii } from '@theme/layout';
@@ -9,7 +9,11 @@ import { AppText } from './AppText';
 /** `hasRing` is the form for a navy background. */
 type AvatarProps = { name: string; size?: number; hasRing?: boolean };
 
-export function Avatar({ name, size = 42, hasRing = false }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  size = 42,
+  hasRing = false,
+}: AvatarProps): ReactElement {
   const { tint } = useTheme().tones.navy;
   return (
     <View
@@ -29,7 +33,7 @@ export function Avatar({ name, size = 42, hasRing = false }: AvatarProps): React
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@theme/colors';
 import { radii, shadows, spacing } from '@theme/layout';
+import { getBackgroundStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { Touchable } from '../buttons/Touchable';
 
@@ -19,7 +20,7 @@ export function Card({ children, onPress, isElevated, edgeTone, style }: CardPro
   const { colors, tones } = useTheme();
   const cardStyle = [
     styles.card,
-    { backgroundColor: colors.surface },
+    getBackgroundStyle(colors.surface),
     isElevated && styles.elevated,
     edgeTone && { borderLeftWidth: 3, borderLeftColor: tones[edgeTone].solid },
     style,

@@ -1,18 +1,19 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IconName } from '@theme/icons';
+import { getTextColorStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 
 type IconProps = { name: IconName; size?: number; color?: string };
 
-export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
-      color={color ?? colors.secondaryText}
+      style={getTextColorStyle(color ?? colors.secondaryText)}
     />
   );
-}
+});

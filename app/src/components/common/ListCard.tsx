@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useHasLargeText } from '@hooks/useHasLargeText';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
@@ -25,7 +26,18 @@ export type ListRowProps = {
   trailing?: ReactNode;
 };
 
-export function ListRow({
+/** `status` is compared by value, because a screen builds it at each render. */
+function areRowPropsEqual(previous: ListRowProps, next: ListRowProps): boolean {
+  return (
+    shallowEqual(previous.status, next.status) &&
+    shallowEqual({ ...previous, status: null }, { ...next, status: null })
+  );
+}
+
+/** One element for all rows, which keeps their props equal between renders. */
+export const rowChevron = <Icon name="chevron-right" />;
+
+export const ListRow = memo(function ListRow({
   title,
   isProminent,
   subtitle,
@@ -68,12 +80,12 @@ export function ListRow({
       {trailing}
     </Row>
   );
-}
+}, areRowPropsEqual);
 
 type ListCardProps = ListRowProps & { onPress?: () => void; edgeTone?: Tone; children?: ReactNode };
 
 export function ListCard({ onPress, edgeTone, children, ...row }: ListCardProps): ReactElement {
-  const chevron = onPress && !row.status && <Icon name="chevron-right" />;
+  const chevron = onPress && !row.status && rowChevron;
   return (
     <Card onPress={onPress} edgeTone={edgeTone}>
       <ListRow {...row} trailing={row.trailing ?? chevron} />

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@theme/useTheme';
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
-import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
-import { ListRow, type ListRowProps } from './ListCard';
+import { ListRow, rowChevron, type ListRowProps } from './ListCard';
 
 export type MenuRow = ListRowProps & { onPress: () => void };
 
@@ -22,7 +21,7 @@ export function MenuGroup({ rows }: { rows: readonly MenuRow[] }): ReactElement 
         >
           <ListRow
             leading={icon ? <IconBadge icon={icon} tone={tone} size={36} /> : null}
-            trailing={<Icon name="chevron-right" />}
+            trailing={rowChevron}
             {...row}
           />
         </Touchable>

@@ -1,16 +1,30 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { spacing } from '@theme/layout';
+import { createStyleLookup } from '@theme/staticStyles';
 
 /** `fill` takes the remaining space of the parent. */
 type StackProps = ViewProps & { gap?: number; fill?: boolean };
 
+const getGapStyle = createStyleLookup([0, 1, 2, 4, 6, ...Object.values(spacing)], gap => ({ gap }));
+
 export function Column({ gap = spacing.gap, fill, style, ...props }: StackProps): ReactElement {
-  return <View {...props} style={[{ gap }, fill && styles.fill, style]} />;
+  return <View {...props} style={[getGapStyle(gap), fill && styles.fill, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
-  return <Column {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({
+  gap = spacing.gap,
+  fill,
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <View
+      {...props}
+      style={[getGapStyle(gap), fill && styles.fill, styles.row, wrap && styles.wrap, style]}
+    />
+  );
 }
 
 /** Buttons or fields side by side in equal widths. They wrap when each would get less than `minimumWidth`. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@theme/colors';
 import { radii } from '@theme/layout';
+import { getBackgroundStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { AppText } from './AppText';
 
@@ -10,7 +11,7 @@ export type Status = { label: string; tone: Tone };
 export function StatusPill({ label, tone }: Status): ReactElement {
   const { tint } = useTheme().tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tint }]}>
+    <View style={[styles.pill, getBackgroundStyle(tint)]}>
       <AppText variant="fieldLabel" tone={tone} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>

@@ -5,6 +5,7 @@ import { useIsTabScreen } from '@hooks/useIsTabScreen';
 import { useLocalization } from '@hooks/useLocalization';
 import { useAppSelector } from '@store/useAppSelector';
 import { readableWidth, spacing } from '@theme/layout';
+import { getBackgroundStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Stack';
@@ -23,7 +24,7 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, { backgroundColor: colors.background }]}
+      style={[styles.screen, getBackgroundStyle(colors.background)]}
     >
       {header}
       {!isOnline && (

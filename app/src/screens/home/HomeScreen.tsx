@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@gatefold/contract';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { HomeSlotProps } from '@apptypes/appModule';
 import { FigureCard, Notice, SectionHeading } from '@components/common';
 import { ScreenFrame, ScrollContent } from '@components/layouts';
@@ -9,7 +9,7 @@ import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useLocalization } from '@hooks/useLocalization';
 import { useHomeSummary } from '@services/home.service';
 import { AccountHeader } from './AccountHeader';
-import { HomeHighlights } from './HomeHighlights';
+import { FirstHighlight, OtherHighlights } from './HomeHighlights';
 import { ModuleTiles } from './ModuleTiles';
 
 function getDayPeriod(timeMs: number): 'morning' | 'afternoon' | 'evening' {
@@ -34,11 +34,37 @@ function HomeFigures({ summary }: HomeSlotProps): ReactElement | null {
   );
 }
 
+const StaticSections = memo(function StaticSections(): ReactElement {
+  const { modules } = useAppModules();
+  return (
+    <>
+      {modules.map(({ key, HomeHero }) => HomeHero && <HomeHero key={key} />)}
+      {modules.map(({ key, HomeNotice }) => HomeNotice && <HomeNotice key={key} />)}
+    </>
+  );
+});
+
+const BottomSections = memo(function BottomSections({ summary }: HomeSlotProps): ReactElement {
+  const { modules } = useAppModules();
+  return (
+    <>
+      <OtherHighlights summary={summary} />
+      <HomeFigures summary={summary} />
+      {modules.map(
+        ({ key, HomeBottomSection }) =>
+          HomeBottomSection && <HomeBottomSection key={key} summary={summary} />,
+      )}
+    </>
+  );
+});
+
 /** The SOS button and the tiles need no request, so they show at once and offline. */
 export function HomeScreen(): ReactElement {
   const { t, describeError } = useLocalization();
   const { modules } = useAppModules();
   const { data: summary, error, refetch } = useHomeSummary();
+  // The sections under the tiles are mostly outside the viewport, so they render after the others.
+  const deferredSummary = useDeferredValue(summary);
   const dayPeriod = getDayPeriod(useCurrentTime(MINUTE_MS));
 
   const header = (
@@ -53,7 +79,7 @@ export function HomeScreen(): ReactElement {
   return (
     <ScreenFrame header={header}>
       <ScrollContent refetch={refetch}>
-        {modules.map(({ key, HomeHero }) => HomeHero && <HomeHero key={key} />)}
+        <StaticSections />
         {error && (
           <Notice
             tone="gold"
@@ -66,15 +92,9 @@ export function HomeScreen(): ReactElement {
             ({ key, HomeTopSection }) =>
               HomeTopSection && <HomeTopSection key={key} summary={summary} />,
           )}
-        <HomeHighlights summary={summary}>
-          <ModuleTiles summary={summary} />
-        </HomeHighlights>
-        {summary && <HomeFigures summary={summary} />}
-        {summary &&
-          modules.map(
-            ({ key, HomeBottomSection }) =>
-              HomeBottomSection && <HomeBottomSection key={key} summary={summary} />,
-          )}
+        {summary && <FirstHighlight summary={summary} />}
+        <ModuleTiles summary={summary} />
+        {deferredSummary && <BottomSections summary={deferredSummary} />}
       </ScrollContent>
     </ScreenFrame>
   );

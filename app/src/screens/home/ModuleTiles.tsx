@@ -1,13 +1,49 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import type { HomeSlotProps } from '@apptypes/appModule';
 import { AppText, Card, CountBadge, IconBadge, SectionHeading } from '@components/common';
-import { useAppModules } from '@hooks/useAppModules';
+import { useAppModules, type NavigationEntry } from '@hooks/useAppModules';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
+import type { Tone } from '@theme/colors';
+import { createStyleLookup } from '@theme/staticStyles';
 
 const MINIMUM_TILE_WIDTH = 118;
 const MAXIMUM_COLUMN_COUNT = 5;
+
+const getCellWidthStyle = createStyleLookup<number, ViewStyle>(
+  [2, 3, 4, MAXIMUM_COLUMN_COUNT],
+  columnCount => ({ width: `${Math.floor(10_000 / columnCount) / 100}%` }),
+);
+
+type ModuleTileProps = {
+  tile: NavigationEntry;
+  tone: Tone;
+  columnCount: number;
+  badgeCount: number | undefined;
+  navigate(screen: NavigationEntry['screen']): void;
+};
+
+const ModuleTile = memo(function ModuleTile({
+  tile,
+  tone,
+  columnCount,
+  badgeCount,
+  navigate,
+}: ModuleTileProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <View style={[styles.cell, getCellWidthStyle(columnCount)]}>
+      <Card onPress={() => navigate(tile.screen)} style={styles.tile}>
+        <IconBadge icon={tile.icon} tone={tone} />
+        <AppText variant="strongCaption" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          {t(tile.titleKey)}
+        </AppText>
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </Card>
+    </View>
+  );
+});
 
 export function ModuleTiles({ summary }: Partial<HomeSlotProps>): ReactElement | null {
   const { t } = useLocalization();
@@ -24,27 +60,15 @@ export function ModuleTiles({ summary }: Partial<HomeSlotProps>): ReactElement |
     <>
       <SectionHeading title={t('home.menuGroups.services')} />
       <View role="group" aria-label={t('home.menuGroups.services')} style={styles.grid}>
-        {tiles.map(({ screen, titleKey, icon, module }, index) => (
-          <View
-            key={screen}
-            style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
-          >
-            <Card onPress={() => navigate(screen)} style={styles.tile}>
-              <IconBadge icon={icon} tone={index % 2 === 0 ? 'navy' : 'gold'} />
-              <AppText
-                variant="strongCaption"
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {t(titleKey)}
-              </AppText>
-              <CountBadge
-                count={summary && module?.getBadgeCount?.(summary)}
-                style={styles.badge}
-              />
-            </Card>
-          </View>
+        {tiles.map((tile, index) => (
+          <ModuleTile
+            key={tile.screen}
+            tile={tile}
+            tone={index % 2 === 0 ? 'navy' : 'gold'}
+            columnCount={columnCount}
+            navigate={navigate}
+            badgeCount={summary && tile.module?.getBadgeCount?.(summary)}
+          />
         ))}
       </View>
     </>

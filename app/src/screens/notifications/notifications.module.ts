@@ -25,6 +25,6 @@ export const notificationsModule: AppModule<NotificationsParams> = {
     },
   ],
   HomeHeaderAction: NotificationBell,
-  HomeTopSection: NotificationPermissionNotice,
+  HomeNotice: NotificationPermissionNotice,
   Overlay: NotificationsOverlay,
 };
