@@ -76,6 +76,24 @@ for (const key of ['Space', 'Enter']) {
   });
 }
 
+test('the Tab key reaches no control of an inactive tab or a covered screen', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await createTestOrganization(server)).admin);
+  async function expectFocusOnActiveScreen() {
+    for (let pressCount = 0; pressCount < 20; pressCount++) {
+      await page.keyboard.press('Shift+Tab');
+      expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
+    }
+  }
+
+  await pressButton(page, 'Visitors', 'tab');
+  await expectFocusOnActiveScreen();
+  await page.getByRole('button', { name: 'New pass' }).last().click();
+  await expectFocusOnActiveScreen();
+});
+
 test('an edit form starts from the stored record, not from a cached copy', async ({
   server,
   openApp,
