@@ -1,6 +1,16 @@
+/** SQLite lacks `regexp_replace`. This replaces each run of separators in `$1` with `$2`. */
+const SEPARATOR_REPLACEMENT = `(with recursive steps(position, output) as (
+  select 1, ''
+  union all
+  select position + 1, iif(substr($1, position, 1) glob '[0-9A-Za-zªºÀ-ÖØ-öø-\u1fff\u3040-\ud7ff]',
+    output || substr($1, position, 1), rtrim(output) || $2)
+  from steps where position <= length($1)
+) select output from steps order by position desc limit 1)`;
+
 /** Rewrites the MySQL syntax that the server uses. Values are bound, so they are never rewritten. */
 const SQL_REWRITES: [RegExp, string][] = [
-  [/ for update( skip locked)?/g, ''],
+  [/ for update( skip locked)?| lock in share mode/g, ''],
+  [/regexp_replace\(([\w`.]+), '[^']*', ('.?')\)/g, SEPARATOR_REPLACEMENT],
   [/ (force|use) index \([^)]*\)/g, ''],
   [/^select straight_join /, 'select '],
   [

@@ -50,6 +50,8 @@ export async function seedSampleData(server: LocalServer): Promise<SampleContext
     await seedModule(context);
   }
   server.clock.setTime(null);
+  // The steps moved the clock back into time that the search index already covered.
+  await server.database.deleteFrom('searchCoverage').execute();
   await server.runDueJobs();
   return context;
 }

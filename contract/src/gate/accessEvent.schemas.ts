@@ -13,7 +13,7 @@ import {
   searchSchema,
 } from '../core/schemas';
 
-/** A search of the access log without `from` covers this many days, because no index serves it. */
+/** A search of the access log without `from` covers this many days, which the search index holds. */
 export const ACCESS_LOG_SEARCH_DAYS = 30;
 
 export const ACCESS_DIRECTIONS = ['in', 'out'] as const;

@@ -52,14 +52,14 @@ function buildKeysetCondition(
 }
 
 /** One row more than `limit` shows whether another page follows. */
-function resolvePageBounds({ limit, cursor }: PageQuery, sortColumns: object): PageBounds {
+export function resolvePageBounds({ limit, cursor }: PageQuery, sortColumns: object): PageBounds {
   return {
     rowLimit: limit + 1,
     cursorValues: cursor ? decodeCursor(cursor, Object.values(sortColumns)) : undefined,
   };
 }
 
-function selectPage<Tables, Table extends keyof Tables, Row>(
+export function selectPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
   { rowLimit, cursorValues }: { rowLimit: number | Expression<number>; cursorValues?: unknown[] },
   direction: SortDirection,
@@ -73,7 +73,7 @@ function selectPage<Tables, Table extends keyof Tables, Row>(
     : pageQuery;
 }
 
-function buildPage<Row>(rows: Row[], { limit }: PageQuery, sortColumns: object): Page<Row> {
+export function buildPage<Row>(rows: Row[], { limit }: PageQuery, sortColumns: object): Page<Row> {
   if (rows.length <= limit) return { items: rows, nextCursor: null };
   const lastRow = rows[limit - 1] as Record<string, unknown>;
   const values = Object.keys(sortColumns).map(
@@ -130,10 +130,11 @@ export function preparePagination<Values, Tables, Table extends keyof Tables, Ro
 /** Yields every page of a list. It holds no connection between pages. */
 export async function* iteratePages<Item>(
   loadPage: (page: PageQuery) => Promise<Page<Item>>,
+  limit = 2000,
 ): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {
-    const page = await loadPage({ limit: 2000, cursor });
+    const page = await loadPage({ limit, cursor });
     yield page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -1,5 +1,7 @@
 import {
   sql,
+  type DeleteQueryBuilder,
+  type DeleteResult,
   type Insertable,
   type RawBuilder,
   type SelectQueryBuilder,
@@ -11,25 +13,20 @@ import type { Database, Tables } from './tables';
 
 const INSERT_CHUNK_SIZE = 1000;
 
+/** Small batches keep locks and the undo log short. */
+const DELETE_BATCH_SIZE = 1000;
+
 /** Counts stop here, so that they take constant time as history grows. The app shows "99+". */
 const COUNT_LIMIT = 100;
 
-function buildContainsCondition(value: RawBuilder<unknown>, search: string): RawBuilder<SqlBool> {
-  return sql`${value} like ${`%${search.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+/** Matches rows whose `column` contains `text`, with wildcards taken literally. */
+export function containsText(column: string, text: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
 
-/** Matches rows where any of `columns` contains `search`, with wildcards taken literally. */
-export function containsText(columns: readonly string[], search: string): RawBuilder<SqlBool> {
-  const conditions = columns.map(column => buildContainsCondition(sql.ref(column), search));
-  return sql`(${sql.join(conditions, sql` or `)})`;
-}
-
-/** Ignores hyphens and spaces, so that "a3" finds "A-3". */
-export function containsUnitLabel(column: string, search: string): RawBuilder<SqlBool> {
-  return buildContainsCondition(
-    sql`replace(replace(${sql.ref(column)}, '-', ''), ' ', '')`,
-    search.replace(/[- ]/g, ''),
-  );
+/** `in` for any number of `values`, including none. */
+export function isOneOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
+  return values.length > 0 ? sql`${sql.ref(column)} in (${sql.join(values)})` : sql`false`;
 }
 
 /** Counts the rows of `query` up to `COUNT_LIMIT`. */
@@ -48,6 +45,14 @@ export async function countRowsUpToLimit<QueryTables, Table extends keyof QueryT
     .select(sql<number>`count(*)`.as('rowCount'))
     .executeTakeFirstOrThrow();
   return rowCount;
+}
+
+export async function deleteInBatches<Table extends keyof Tables>(
+  query: DeleteQueryBuilder<Tables, Table, DeleteResult>,
+): Promise<void> {
+  let result: DeleteResult;
+  do result = await query.limit(DELETE_BATCH_SIZE).executeTakeFirstOrThrow();
+  while (result.numDeletedRows >= DELETE_BATCH_SIZE);
 }
 
 const prepareInsert = (table: keyof Tables) =>

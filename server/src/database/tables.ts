@@ -22,6 +22,7 @@ import type { RoundsTables } from '../modules/rounds/rounds.tables';
 import type { SosTables } from '../modules/sos/sos.tables';
 import type { VendorsTables } from '../modules/vendors/vendors.tables';
 import type { VisitorsTables } from '../modules/visitors/visitors.tables';
+import type { SearchTables } from './search/search.tables';
 
 export type Tables = JobsTables &
   AccessTables &
@@ -43,6 +44,7 @@ export type Tables = JobsTables &
   PhotosTables &
   ReservationsTables &
   RoundsTables &
+  SearchTables &
   SosTables &
   VendorsTables &
   VisitorsTables;

@@ -18,3 +18,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     chunks.push(items.slice(index, index + chunkSize));
   return chunks;
 }
+
+export function listIds(records: readonly { id: string }[]): string[] {
+  return records.map(record => record.id);
+}

@@ -23,6 +23,7 @@ import * as rounds from './021-rounds';
 import * as incidents from './022-incidents';
 import * as attendance from './023-attendance';
 import * as erasure from './024-erasure';
+import * as search from './025-search';
 
 /** Forward-only, in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -50,4 +51,5 @@ export const migrations: Record<string, Migration> = {
   '022-incidents': incidents,
   '023-attendance': attendance,
   '024-erasure': erasure,
+  '025-search': search,
 };

@@ -1,6 +1,5 @@
 import {
   hasPermission,
-  normalizeCredentialValue,
   type CredentialKind,
   type CredentialRecord,
   type Page,
@@ -8,9 +7,11 @@ import {
 } from '@gatefold/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
-import { buildRangeCondition, buildReferenceSearch } from '../../database/indexedSearch';
 import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import { deleteIndexedRows, indexTableRows } from '../../database/search/indexRecords';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import { groupBy } from '../../utils/collections';
 import { selectDenylistNote } from '../gate/denylist.repository';
@@ -66,26 +67,10 @@ export async function listCredentials(
   context: MemberContext,
   filter: RequestQuery<'listCredentials'>,
 ): Promise<Page<CredentialRecord>> {
-  const { status, search } = filter;
+  const { status } = filter;
   let query = selectReadableCredentials(context);
   if (status) query = query.where('credentials.status', '=', status);
-  if (search) {
-    const holderCondition = await buildReferenceSearch(context, 'memberId', 'members', search);
-    query = query
-      .where(buildRangeCondition('credentials.createdAt'))
-      .where(({ eb, or }) =>
-        or([
-          holderCondition,
-          containsText(['label'], search),
-          containsUnitLabel('value', search),
-          eb('matchKey', '=', normalizeCredentialValue('card', search)),
-        ]),
-      );
-  }
-  const page = await paginate(query, filter, 'desc', {
-    'credentials.createdAt': 'instant',
-    'credentials.id': 'id',
-  });
+  const page = await paginateHistory(context, SEARCH_SOURCES.credentials, query, filter);
   return { ...page, items: await buildCredentials(context, page.items) };
 }
 
@@ -171,6 +156,8 @@ export async function updateActiveCredentials(
     .set(changes.status ? { ...changes, activeKey: null } : { ...changes, status: 'active' })
     .where(({ and }) => and({ ...filter, organizationId, status: 'active' }))
     .executeTakeFirstOrThrow();
+  if ('id' in filter)
+    await indexTableRows({ database, organizationId }, 'credentials', [filter.id]);
   return numUpdatedRows > 0;
 }
 
@@ -194,12 +181,6 @@ export async function replaceCredentialAccessPoints(
   );
 }
 
-export async function deleteMemberCredentials(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('credentials')
-    .where(({ and }) => and({ organizationId, memberId }))
-    .execute();
+export function deleteMemberCredentials(scope: OrganizationScope, memberId: string): Promise<void> {
+  return deleteIndexedRows(scope, 'credentials', 'memberId', memberId);
 }

@@ -2,7 +2,8 @@ import { ARREARS_AGES, type ArrearsAge, type ArrearsFilter } from '@gatefold/con
 import { sql, type NotNull, type RawBuilder, type SqlBool } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsUnitLabel } from '../../database/queries';
+import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { addDays, getLocalDate } from '../../utils/calendar';
 import type { RequestBody, RequestQuery, ResponseBody } from '../serverModule';
 import { buildCentsSum } from './ledger.repository';
@@ -86,12 +87,14 @@ export function listOwnDebts({
     .execute();
 }
 
-export function listUnitBalances(
+export async function listUnitBalances(
   context: MemberContext,
   { arrears, search, ...pageQuery }: RequestQuery<'listUnitBalances'>,
 ): Promise<ResponseBody<'listUnitBalances'>> {
   const columns = ['units.label as unitLabel', 'oldestUnpaidDate', 'remindedAt'] as const;
-  const searchCondition = search ? containsUnitLabel('units.label', search) : sql<SqlBool>`true`;
+  const searchCondition = search
+    ? await buildIndexedSearch(context, SEARCH_SOURCES.units, search)
+    : sql<SqlBool>`true`;
 
   if (arrears) {
     // The outer join keeps `unitBalances` first in the join order, for its index's sort order.

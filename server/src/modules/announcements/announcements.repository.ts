@@ -1,6 +1,11 @@
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
+import {
+  deleteIndexedRows,
+  indexTableRows,
+  updateIndexedRows,
+} from '../../database/search/indexRecords';
 import type { Tables } from '../../database/tables';
 
 type AnnouncementRow = Tables['announcements'];
@@ -11,6 +16,7 @@ export async function insertAnnouncement(
   roleIds: readonly string[],
 ): Promise<void> {
   await insertRows(database, 'announcements', [{ ...announcement, organizationId }]);
+  await indexTableRows({ database, organizationId }, 'announcements', [announcement.id]);
   await insertRows(
     database,
     'announcementRoles',
@@ -30,26 +36,16 @@ export function lockAnnouncement(
     .executeTakeFirst();
 }
 
-export async function updateAnnouncementRow(
-  { database, organizationId }: OrganizationScope,
+export function updateAnnouncementRow(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<AnnouncementRow>,
 ): Promise<void> {
-  await database
-    .updateTable('announcements')
-    .set(changes)
-    .where(expression => expression.and({ organizationId, id }))
-    .execute();
+  return updateIndexedRows(scope, 'announcements', [id], changes);
 }
 
-export async function deleteAnnouncementRow(
-  { database, organizationId }: OrganizationScope,
-  id: string,
-): Promise<void> {
-  await database
-    .deleteFrom('announcements')
-    .where(expression => expression.and({ organizationId, id }))
-    .execute();
+export function deleteAnnouncementRow(scope: OrganizationScope, id: string): Promise<void> {
+  return deleteIndexedRows(scope, 'announcements', 'id', id);
 }
 
 /** Null when the announcement is for everyone. */

@@ -8,7 +8,9 @@ import {
 import { expressionBuilder, type SqlBool } from 'kysely';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit } from '../../database/queries';
+import { countRowsUpToLimit } from '../../database/queries';
+import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 
@@ -100,7 +102,9 @@ export async function listAnnouncements(
   let query = selectFeed(context);
   if (filter.unreadOnly) query = query.where(buildUnreadAnnouncementCondition(context));
   if (filter.search)
-    query = query.where(containsText(['announcements.title', 'announcements.body'], filter.search));
+    query = query.where(
+      await buildIndexedSearch(context, SEARCH_SOURCES.announcements, filter.search),
+    );
 
   const [page, unreadCount] = await Promise.all([
     paginate(query, filter, 'desc', {

@@ -1,7 +1,8 @@
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { RequestQuery, ResponseBody } from '../serverModule';
 import type { AssemblyRow } from './assemblies.tables';
 
@@ -22,7 +23,7 @@ export function listAssemblies(
   let query = selectAssemblies(scope).select(SUMMARY_COLUMNS);
   if (isClosed !== undefined)
     query = query.where('status', 'in', isClosed ? ['closed'] : UNCLOSED_STATUSES);
-  if (search) query = query.where(containsText(['title'], search));
+  if (search) query = query.where(matchesSearch({ texts: ['title'] }, search));
   return paginate(query, filter, isClosed === false ? 'asc' : 'desc', {
     scheduledAt: 'instant',
     id: 'id',

@@ -1,7 +1,8 @@
 import type { Page, UnitPresence } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsUnitLabel, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 import type { AssemblyRow } from './assemblies.tables';
@@ -83,7 +84,7 @@ export function listRoster(
     .leftJoin('members', 'members.id', 'attendance.memberId')
     .selectAll('roster')
     .select(['presence', 'memberId', 'fullName']);
-  if (filter.search) query = query.where(containsUnitLabel('label', filter.search));
+  if (filter.search) query = query.where(matchesSearch({ identifiers: ['label'] }, filter.search));
   if (filter.isPresent !== undefined)
     query = query.where('presence', filter.isPresent ? 'is not' : 'is', null);
   return paginate(query, filter, 'asc', { 'roster.sortKey': 'text', 'roster.unitId': 'id' });

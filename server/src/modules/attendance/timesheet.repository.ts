@@ -1,7 +1,7 @@
 import type { Page, ShiftTotals } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { RequestQuery, ResponseBody } from '../serverModule';
 import { selectPeriodShifts, type ShiftFilter } from './shifts.repository';
 
@@ -43,7 +43,7 @@ export async function listMemberTotals(
     ]);
 
   let query = database.selectFrom(namedTotals.as('timesheet')).selectAll();
-  if (filter.search) query = query.where(containsText(['memberName'], filter.search));
+  if (filter.search) query = query.where(matchesSearch({ texts: ['memberName'] }, filter.search));
   if (filter.needsReview) query = query.where('reviewCount', '>', 0);
   const page = await paginate(query, filter, 'asc', { sortName: 'text', memberId: 'id' });
   return { ...page, items: page.items.map(row => ({ ...row, ...parseTotals(row) })) };

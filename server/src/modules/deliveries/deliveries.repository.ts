@@ -1,5 +1,6 @@
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { deleteIndexedRows, updateIndexedRows } from '../../database/search/indexRecords';
 import type { Tables } from '../../database/tables';
 
 export type DeliveryRow = Tables['deliveries'];
@@ -27,27 +28,14 @@ export function lockDeliveries(
     .execute();
 }
 
-export async function updateDeliveries(
-  { database, organizationId }: OrganizationScope,
+export function updateDeliveries(
+  scope: OrganizationScope,
   ids: readonly string[],
   changes: Updateable<DeliveryRow>,
 ): Promise<void> {
-  if (ids.length === 0) return;
-  await database
-    .updateTable('deliveries')
-    .set(changes)
-    .where('organizationId', '=', organizationId)
-    .where('id', 'in', ids)
-    .execute();
+  return updateIndexedRows(scope, 'deliveries', ids, changes);
 }
 
-export async function deleteDeliveryRow(
-  { database, organizationId }: OrganizationScope,
-  id: string,
-): Promise<void> {
-  await database
-    .deleteFrom('deliveries')
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+export function deleteDeliveryRow(scope: OrganizationScope, id: string): Promise<void> {
+  return deleteIndexedRows(scope, 'deliveries', 'id', id);
 }

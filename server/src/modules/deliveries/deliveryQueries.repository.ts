@@ -7,9 +7,9 @@ import {
 } from '@gatefold/contract';
 import type { NotNull } from 'kysely';
 import type { MemberContext } from '../../context';
-import { buildRangeCondition, buildReferenceSearch } from '../../database/indexedSearch';
-import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit } from '../../database/queries';
+import { countRowsUpToLimit } from '../../database/queries';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { getZonedInstant } from '../../utils/calendar';
 import { listMemberUnits } from '../members/memberLinks.repository';
 import { includePhotoIds } from '../photos/photos.service';
@@ -71,22 +71,11 @@ export async function listDeliveries(
   context: MemberContext,
   filter: RequestQuery<'listDeliveries'>,
 ): Promise<Page<DeliveryRecord>> {
-  const { status, unitId, search } = filter;
+  const { status, unitId } = filter;
   let query = selectDeliveryRecords(context, await getReadableUnits(context));
   if (status) query = query.where('deliveries.status', '=', status);
   if (unitId) query = query.where('deliveries.unitId', '=', unitId);
-  if (search) {
-    const unitCondition = await buildReferenceSearch(context, 'unitId', 'units', search);
-    query = query
-      .where(buildRangeCondition('loggedAt'))
-      .where(({ or }) =>
-        or([unitCondition, containsText(['carrier', 'recipientName', 'collectedByName'], search)]),
-      );
-  }
-  const page = await paginate(query, filter, 'desc', {
-    'deliveries.loggedAt': 'instant',
-    'deliveries.id': 'id',
-  });
+  const page = await paginateHistory(context, SEARCH_SOURCES.deliveries, query, filter);
   return { ...page, items: await includePhotoIds(context, page.items) };
 }
 

@@ -1,17 +1,13 @@
 import { ACCESS_LOG_SEARCH_DAYS, type AccessEventRecord, type Page } from '@gatefold/contract';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
-import { buildReferenceSearch } from '../../database/indexedSearch';
-import { paginate } from '../../database/paginate';
-import {
-  containsText,
-  containsUnitLabel,
-  countRowsUpToLimit,
-  insertRows,
-} from '../../database/queries';
+import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import { addDays, getDayBounds, getLocalDate } from '../../utils/calendar';
 import type { RequestQuery } from '../serverModule';
+import { buildAccessEventSearch } from './accessEventSearch.repository';
 
 type AccessEventRow = Tables['accessEvents'];
 export type NewAccessEvent = Omit<Insertable<AccessEventRow>, 'organizationId'>;
@@ -50,20 +46,15 @@ export async function listAccessEvents(
   let query = selectAccessEvents(context).where(({ and }) =>
     and({ result, direction, conflictStatus, unitId }),
   );
-  if (from) query = query.where('at', '>=', getDayBounds(from, timeZone).start);
-  if (to) query = query.where('at', '<', getDayBounds(to, timeZone).end);
-  if (search) {
-    const memberCondition = await buildReferenceSearch(context, 'memberId', 'members', search);
-    query = query.where(({ or }) =>
-      or([
-        memberCondition,
-        containsText(['visitorName'], search),
-        containsUnitLabel('plate', search),
-        containsUnitLabel('code', search),
-      ]),
-    );
-  }
-  return paginate(query, filter, 'desc', { 'accessEvents.at': 'instant', 'accessEvents.id': 'id' });
+  const start = from ? getDayBounds(from, timeZone).start : undefined;
+  const end = to ? getDayBounds(to, timeZone).end : undefined;
+  if (start) query = query.where('at', '>=', start);
+  if (end) query = query.where('at', '<', end);
+  return paginateHistory(context, SEARCH_SOURCES.accessEvents, query, filter, {
+    start,
+    end,
+    searchCondition: search ? await buildAccessEventSearch(context, search) : undefined,
+  });
 }
 
 export function findAccessEvent(

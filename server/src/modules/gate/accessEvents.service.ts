@@ -1,5 +1,7 @@
 import type { AccessEventRecord, DenialReason } from '@gatefold/contract';
 import type { MemberContext, OrganizationContext } from '../../context';
+import { indexBackdatedRecord } from '../../database/search/indexBacklog';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { runInTransaction } from '../../database/transaction';
 import { requireFound } from '../../http/ApiError';
 import { publishChange } from '../../realtime/publish';
@@ -74,6 +76,8 @@ export async function storeAccessEvent(
 ): Promise<void> {
   if (event.conflictReason) await reportConflict(context, event);
   await insertAccessEvent(context, event);
+  if (event.uploaderMemberId)
+    await indexBackdatedRecord(context, SEARCH_SOURCES.accessEvents, event.id, event.at);
   publishGateChange(context);
 }
 

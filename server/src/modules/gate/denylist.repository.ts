@@ -8,7 +8,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import type { QueryScope } from '../../database/prepareQuery';
-import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { RequestQuery } from '../serverModule';
 
 function selectDenylistEntries({ database, organizationId }: OrganizationScope) {
@@ -48,9 +49,7 @@ export function listDenylistEntries(
   let query = selectDenylistEntries(scope);
   const { search } = filter;
   if (search)
-    query = query.where(({ or }) =>
-      or([containsUnitLabel('value', search), containsText(['note'], search)]),
-    );
+    query = query.where(matchesSearch({ texts: ['note'], identifiers: ['value'] }, search));
   return paginate(query, filter, 'asc', { value: 'text', id: 'id' });
 }
 

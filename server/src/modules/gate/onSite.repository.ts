@@ -7,7 +7,7 @@ import {
 import { sql } from 'kysely';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import { listScheduleIntervals, parseSchedule } from '../access/validity';
 import type { RequestQuery } from '../serverModule';
 import { getOnSiteCutoff } from '../visitors/passState';
@@ -49,13 +49,11 @@ export async function listOnSiteVisitors(
       'schedule',
     ]);
   if (search) {
-    query = query.where(({ or }) =>
-      or([
-        containsText(['accessEvents.visitorName'], search),
-        containsUnitLabel('accessEvents.plate', search),
-        containsUnitLabel('units.label', search),
-      ]),
-    );
+    const columns = {
+      texts: ['accessEvents.visitorName'],
+      identifiers: ['accessEvents.plate', 'units.label'],
+    };
+    query = query.where(matchesSearch(columns, search));
   }
   const page = await paginate(query, filter, 'desc', { at: 'instant', 'accessEvents.id': 'id' });
   return {

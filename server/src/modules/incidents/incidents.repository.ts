@@ -1,8 +1,10 @@
 import { hasPermission, type IncidentRecord, type Page } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
-import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit } from '../../database/queries';
+import { countRowsUpToLimit } from '../../database/queries';
+import { updateIndexedRows } from '../../database/search/indexRecords';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import { includePhotoIds } from '../photos/photos.service';
 import type { RequestQuery } from '../serverModule';
@@ -31,17 +33,10 @@ export async function listIncidents(
   context: MemberContext,
   filter: RequestQuery<'listIncidents'>,
 ): Promise<Page<IncidentRecord>> {
-  const { status, search } = filter;
+  const { status } = filter;
   let query = selectIncidentRecords(context);
   if (status) query = query.where('incidents.status', '=', status);
-  if (search)
-    query = query.where(
-      containsText(['incidents.description', 'locations.name', 'members.fullName'], search),
-    );
-  const page = await paginate(query, filter, 'desc', {
-    'incidents.createdAt': 'instant',
-    'incidents.id': 'id',
-  });
+  const page = await paginateHistory(context, SEARCH_SOURCES.incidents, query, filter);
   return { ...page, items: await includePhotoIds(context, page.items) };
 }
 
@@ -81,17 +76,12 @@ export async function insertIncident(
     .execute();
 }
 
-export async function updateIncidentRow(
-  { database, organizationId }: OrganizationScope,
+export function updateIncidentRow(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<IncidentRow>,
 ): Promise<void> {
-  await database
-    .updateTable('incidents')
-    .set(changes)
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  return updateIndexedRows(scope, 'incidents', [id], changes);
 }
 
 /** The incidents that the member reported, and those opened from their SOS alerts. */

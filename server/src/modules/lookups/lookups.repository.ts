@@ -2,8 +2,11 @@ import type { LocationOption, MemberOption, Page, UnitOption } from '@gatefold/c
 import type { NotNull } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel } from '../../database/queries';
+import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { matchesSearch } from '../../database/search/searchCondition';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { groupBy } from '../../utils/collections';
+import { buildUnitSearch } from '../members/directorySearch.repository';
 import { listRoleIdsWithPermission } from '../notifications/recipients.repository';
 import type { RequestQuery } from '../serverModule';
 
@@ -26,16 +29,7 @@ export async function listUnitOptions(
     .select(['id', 'label', 'sortKey'])
     .where('organizationId', '=', scope.organizationId);
   query = id ? query.where('id', '=', id) : query.where('archivedAt', 'is', null);
-  if (search) {
-    // The organization condition lets the join start at the index of member names.
-    const unitIds = occupants
-      .select('unitId')
-      .where('members.organizationId', '=', scope.organizationId)
-      .where(containsText(['fullName'], search));
-    query = query.where(expression =>
-      expression.or([containsUnitLabel('label', search), expression('units.id', 'in', unitIds)]),
-    );
-  }
+  if (search) query = query.where(await buildUnitSearch(scope, search, 'occupants'));
 
   const { items, nextCursor } = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
   if (items.length === 0) return { items: [], nextCursor };
@@ -72,7 +66,8 @@ export async function listMemberOptions(
     .where('members.status', '=', 'active')
     .$narrowType<{ fullName: NotNull }>();
   if (id) query = query.where('members.id', '=', id);
-  if (search) query = query.where(containsText(['members.fullName'], search));
+  if (search)
+    query = query.where(await buildIndexedSearch(scope, SEARCH_SOURCES.memberNames, search));
   if (unitId)
     query = query.where(
       'members.id',
@@ -116,6 +111,6 @@ export function listLocationOptions(
     .selectAll()
     .where('organizationId', '=', organizationId);
   query = filter.id ? query.where('id', '=', filter.id) : query.where('archivedAt', 'is', null);
-  if (filter.search) query = query.where(containsText(['name'], filter.search));
+  if (filter.search) query = query.where(matchesSearch({ texts: ['name'] }, filter.search));
   return paginate(query, filter, 'asc', { name: 'text', id: 'id' });
 }

@@ -6,8 +6,10 @@ import {
 } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
-import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel, countRowsUpToLimit } from '../../database/queries';
+import { countRowsUpToLimit } from '../../database/queries';
+import { updateIndexedRows } from '../../database/search/indexRecords';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import { includePhotoIds } from '../photos/photos.service';
 import type { RequestQuery } from '../serverModule';
@@ -62,13 +64,13 @@ function selectReadableTickets(
 ) {
   const links = getCallerLinks(context, assignedToMe);
   let query = context.database
-    .selectFrom('maintenanceTickets as tickets')
-    .where('tickets.organizationId', '=', context.organizationId);
+    .selectFrom('maintenanceTickets')
+    .where('maintenanceTickets.organizationId', '=', context.organizationId);
   if (links) query = query.where(({ or }) => or(links));
   if (vendorId) query = query.where('vendorId', '=', vendorId);
   if (status)
     query = query.where(
-      'tickets.status',
+      'maintenanceTickets.status',
       'in',
       status === 'active' ? ACTIVE_TICKET_STATUSES : [status],
     );
@@ -77,12 +79,12 @@ function selectReadableTickets(
 
 function selectTicketRecords(context: TicketContext, filter: TicketFilter) {
   return selectReadableTickets(context, filter)
-    .leftJoin('members as reporters', 'reporters.id', 'tickets.reporterId')
-    .leftJoin('members as assignees', 'assignees.id', 'tickets.assigneeMemberId')
-    .leftJoin('vendors', 'vendors.id', 'tickets.vendorId')
-    .leftJoin('units', 'units.id', 'tickets.unitId')
-    .leftJoin('locations', 'locations.id', 'tickets.locationId')
-    .selectAll('tickets')
+    .leftJoin('members as reporters', 'reporters.id', 'maintenanceTickets.reporterId')
+    .leftJoin('members as assignees', 'assignees.id', 'maintenanceTickets.assigneeMemberId')
+    .leftJoin('vendors', 'vendors.id', 'maintenanceTickets.vendorId')
+    .leftJoin('units', 'units.id', 'maintenanceTickets.unitId')
+    .leftJoin('locations', 'locations.id', 'maintenanceTickets.locationId')
+    .selectAll('maintenanceTickets')
     .select([
       'reporters.fullName as reporterName',
       'assignees.fullName as assigneeName',
@@ -96,22 +98,10 @@ export async function listTickets(
   context: TicketContext,
   filter: RequestQuery<'listMaintenanceTickets'>,
 ): Promise<Page<MaintenanceTicketRecord>> {
-  const { search } = filter;
   const links = getCallerLinks(context, filter.assignedToMe);
   let query = selectTicketRecords(context, filter);
-  if (links) query = query.where('tickets.id', 'in', selectLinkedIds(context, links));
-  if (search) {
-    query = query.where(({ or }) =>
-      or([
-        containsUnitLabel('units.label', search),
-        containsText(['tickets.description', 'locations.name'], search),
-      ]),
-    );
-  }
-  const page = await paginate(query, filter, 'desc', {
-    'tickets.createdAt': 'instant',
-    'tickets.id': 'id',
-  });
+  if (links) query = query.where('maintenanceTickets.id', 'in', selectLinkedIds(context, links));
+  const page = await paginateHistory(context, SEARCH_SOURCES.maintenanceTickets, query, filter);
   return { ...page, items: await includePhotoIds(context, page.items) };
 }
 
@@ -124,7 +114,7 @@ export async function findTicket(
   id: string,
   reporterId?: string,
 ): Promise<MaintenanceTicketRecord | undefined> {
-  let query = selectTicketRecords(context, {}).where('tickets.id', '=', id);
+  let query = selectTicketRecords(context, {}).where('maintenanceTickets.id', '=', id);
   if (reporterId) query = query.where('reporterId', '=', reporterId);
   return (await includePhotoIds(context, await query.execute()))[0];
 }
@@ -177,15 +167,11 @@ export async function insertTicket(
     .execute();
 }
 
-export async function updateTicket(
-  { database, organizationId, clock }: OrganizationContext,
+export function updateTicket(
+  context: OrganizationContext,
   id: string,
   changes: Updateable<TicketRow>,
 ): Promise<void> {
-  await database
-    .updateTable('maintenanceTickets')
-    .set({ ...changes, updatedAt: clock.now() })
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  const updatedAt = context.clock.now();
+  return updateIndexedRows(context, 'maintenanceTickets', [id], { ...changes, updatedAt });
 }

@@ -2,20 +2,23 @@ import type { MemberStatus } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
+import { indexTableRows, updateIndexedRows } from '../../database/search/indexRecords';
 import type { Database, Tables } from '../../database/tables';
+import { listIds } from '../../utils/collections';
 import type { CurrentMemberRow } from './members.tables';
 
 export type NewMemberRow = Omit<Insertable<Tables['members']>, 'organizationId'>;
 
-export function insertMembers(
+export async function insertMembers(
   { database, organizationId }: OrganizationScope,
   members: readonly NewMemberRow[],
 ): Promise<void> {
-  return insertRows(
+  await insertRows(
     database,
     'members',
     members.map(member => ({ ...member, organizationId })),
   );
+  await indexTableRows({ database, organizationId }, 'members', listIds(members));
 }
 
 function selectCurrentMembers(database: Database) {
@@ -62,17 +65,12 @@ export function findInvitedMember(
     .executeTakeFirst();
 }
 
-export async function updateMemberRow(
-  { database, organizationId }: OrganizationScope,
+export function updateMemberRow(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<Tables['members']>,
 ): Promise<void> {
-  await database
-    .updateTable('members')
-    .set(changes)
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  return updateIndexedRows(scope, 'members', [id], changes);
 }
 
 /** An organization that the user has left does not receive their new details. */
@@ -81,7 +79,8 @@ export async function updateUserCopies(
   userId: string,
   changes: Pick<Updateable<Tables['members']>, 'fullName' | 'email' | 'phone'>,
 ): Promise<void> {
-  await database.updateTable('members').set(changes).where('userId', '=', userId).execute();
+  for (const { id, organizationId } of await listUserMemberRows(database, userId))
+    await updateMemberRow({ database, organizationId }, id, changes);
 }
 
 /** An administrator who has asked for deletion does not count. */

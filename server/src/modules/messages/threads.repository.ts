@@ -6,8 +6,10 @@ import {
 } from '@gatefold/contract';
 import { expressionBuilder, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
-import { paginate } from '../../database/paginate';
-import { containsText, countRowsUpToLimit, insertRows } from '../../database/queries';
+import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import { deleteIndexedRows, updateIndexedRows } from '../../database/search/indexRecords';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import { requireFound } from '../../http/ApiError';
 import type { RequestQuery } from '../serverModule';
@@ -79,12 +81,7 @@ export async function listThreads(
 ): Promise<Page<MessageThreadRecord>> {
   let query = selectThreadsWithMember(context);
   if (filter.unreadOnly) query = query.where(buildUnreadThreadCondition(context));
-  if (filter.search)
-    query = query.where(containsText(['subject', 'members.fullName'], filter.search));
-  const page = await paginate(query, filter, 'desc', {
-    'messageThreads.lastMessageAt': 'instant',
-    'messageThreads.id': 'id',
-  });
+  const page = await paginateHistory(context, SEARCH_SOURCES.messageThreads, query, filter);
   return { ...page, items: page.items.map(row => buildThreadRecord(context, row)) };
 }
 
@@ -112,27 +109,15 @@ export function insertThread({ database }: OrganizationScope, thread: ThreadRow)
   return insertRows(database, 'messageThreads', [thread]);
 }
 
-export async function updateThread(
-  { database, organizationId }: OrganizationScope,
+export function updateThread(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<ThreadRow>,
 ): Promise<void> {
-  await database
-    .updateTable('messageThreads')
-    .set(changes)
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  return updateIndexedRows(scope, 'messageThreads', [id], changes);
 }
 
 /** The foreign key deletes their messages. */
-export async function deleteMemberThreads(
-  { database, organizationId }: OrganizationScope,
-  memberId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('messageThreads')
-    .where('organizationId', '=', organizationId)
-    .where('memberId', '=', memberId)
-    .execute();
+export function deleteMemberThreads(scope: OrganizationScope, memberId: string): Promise<void> {
+  return deleteIndexedRows(scope, 'messageThreads', 'memberId', memberId);
 }

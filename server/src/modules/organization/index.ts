@@ -1,3 +1,4 @@
+import { searchIndexJob } from '../../database/search/indexBacklog';
 import type { ServerModule } from '../serverModule';
 import { organizationHandlers } from './organization.handlers';
 import { getSetupChecklist } from './organization.service';
@@ -5,5 +6,6 @@ import { getSetupChecklist } from './organization.service';
 export const organizationModule: ServerModule<'organization'> = {
   key: 'organization',
   handlers: organizationHandlers,
+  recurringJobs: [searchIndexJob],
   getHomeSummary: getSetupChecklist,
 };

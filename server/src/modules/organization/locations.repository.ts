@@ -2,7 +2,9 @@ import type { LocationRecord, Page } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import { updateIndexedRows } from '../../database/search/indexRecords';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 
@@ -22,7 +24,7 @@ export async function listLocations(
   filter: RequestQuery<'listLocations'>,
 ): Promise<Page<LocationRecord>> {
   let query = selectLocations(scope).where('archivedAt', filter.isArchived ? 'is not' : 'is', null);
-  if (filter.search) query = query.where(containsText(['name'], filter.search));
+  if (filter.search) query = query.where(matchesSearch({ texts: ['name'] }, filter.search));
   const page = await paginate(query, filter, 'asc', { name: 'text', id: 'id' });
   return { ...page, items: page.items.map(parseLocation) };
 }
@@ -42,15 +44,10 @@ export function insertLocation(
   return insertRows(database, 'locations', [{ ...location, organizationId }]);
 }
 
-export async function updateLocationRow(
-  { database, organizationId }: OrganizationScope,
+export function updateLocationRow(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<LocationRow>,
 ): Promise<void> {
-  await database
-    .updateTable('locations')
-    .set(expression => ({ ...changes, name: changes.name ?? expression.ref('name') }))
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  return updateIndexedRows(scope, 'locations', [id], changes);
 }

@@ -11,10 +11,17 @@ import {
 } from '@gatefold/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
-import { buildIndexHint } from '../../database/indexedSearch';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
-import { containsText, containsUnitLabel, insertRows } from '../../database/queries';
+import { insertRows } from '../../database/queries';
+import {
+  deleteIndexedRows,
+  indexTableRows,
+  updateIndexedRows,
+} from '../../database/search/indexRecords';
 import type { Tables } from '../../database/tables';
+import { listIds } from '../../utils/collections';
+import { buildUnitSearch } from '../members/directorySearch.repository';
 import type { RequestQuery, ResponseBody } from '../serverModule';
 
 const SORT_KEY_LENGTH = 191;
@@ -38,11 +45,12 @@ function buildUnitRows(organizationId: string, units: readonly NewUnit[]): Inser
   return units.map(unit => ({ ...unit, organizationId, sortKey: createSortKey(unit.label) }));
 }
 
-export function insertUnits(
-  { database, organizationId }: OrganizationScope,
+export async function insertUnits(
+  scope: OrganizationScope,
   units: readonly NewUnit[],
 ): Promise<void> {
-  return insertRows(database, 'units', buildUnitRows(organizationId, units));
+  await insertRows(scope.database, 'units', buildUnitRows(scope.organizationId, units));
+  await indexTableRows(scope, 'units', listIds(units));
 }
 
 /** Skips the labels that are taken, and resolves to the number of inserted rows. */
@@ -55,6 +63,7 @@ export async function insertMissingUnits(
     .ignore()
     .values(buildUnitRows(organizationId, units))
     .executeTakeFirstOrThrow();
+  await indexTableRows({ database, organizationId }, 'units', listIds(units));
   return Number(result.numInsertedOrUpdatedRows);
 }
 
@@ -134,13 +143,8 @@ export async function listUnits(
   const { search, isArchived } = filter;
   let query = selectReadableUnits(context).where('archivedAt', isArchived ? 'is not' : 'is', null);
   if (search) {
-    const matchingUnitIds = selectReadableLinkedMembers(context)
-      .select('unitId')
-      .where('members.organizationId', '=', context.organizationId)
-      .where(containsText(['fullName'], search));
-    query = query.where(expression =>
-      expression('units.id', 'in', matchingUnitIds).or(containsUnitLabel('label', search)),
-    );
+    const members = hasPermission(context.member, 'organization:read') ? 'all' : 'occupants';
+    query = query.where(await buildUnitSearch(context, search, members));
   }
   const page = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
   return { ...page, items: page.items.map(parseUnit) };
@@ -198,29 +202,15 @@ export async function listUnitUserIds(scope: OrganizationScope, unitId: string):
   return rows.flatMap(row => row.userId ?? []);
 }
 
-export async function updateUnitRow(
-  { database, organizationId }: OrganizationScope,
+export function updateUnitRow(
+  scope: OrganizationScope,
   id: string,
   changes: Updateable<UnitRow>,
 ): Promise<void> {
-  await database
-    .updateTable('units')
-    .set(expression => ({
-      ...changes,
-      sortKey: changes.label ? createSortKey(changes.label) : expression.ref('sortKey'),
-    }))
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+  const sortKey = changes.label && createSortKey(changes.label);
+  return updateIndexedRows(scope, 'units', [id], { ...changes, sortKey });
 }
 
-export async function deleteUnitRow(
-  { database, organizationId }: OrganizationScope,
-  id: string,
-): Promise<void> {
-  await database
-    .deleteFrom('units')
-    .where('organizationId', '=', organizationId)
-    .where('id', '=', id)
-    .execute();
+export function deleteUnitRow(scope: OrganizationScope, id: string): Promise<void> {
+  return deleteIndexedRows(scope, 'units', 'id', id);
 }

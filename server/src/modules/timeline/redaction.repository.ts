@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { indexTableRows } from '../../database/search/indexRecords';
 import { createRedactor } from '../../utils/createRedactor';
 import {
   getIdentifiersAt,
@@ -59,5 +60,7 @@ export async function redactFreeText(
       .execute();
     changedIds.push(id);
   }
+  if (table !== 'timelineEntries')
+    await indexTableRows({ database, organizationId }, table, changedIds);
   return changedIds;
 }

@@ -2,7 +2,7 @@ import { ACTIVE_TICKET_STATUSES, type Page, type VendorRecord } from '@gatefold/
 import { sql, type Insertable, type NotNull, type Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { containsText } from '../../database/queries';
+import { matchesSearch } from '../../database/search/searchCondition';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 
@@ -41,7 +41,8 @@ export async function listVendors(
   query = id
     ? query.where('id', '=', id)
     : query.where('archivedAt', isArchived ? 'is not' : 'is', null);
-  if (search) query = query.where(containsText(['name', 'serviceType', 'contactName'], search));
+  if (search)
+    query = query.where(matchesSearch({ texts: ['name', 'serviceType', 'contactName'] }, search));
   const page = await paginate(query, filter, 'asc', { name: 'text', id: 'id' });
   return { ...page, items: page.items.map(parseVendor) };
 }

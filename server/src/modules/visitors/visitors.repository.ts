@@ -1,27 +1,17 @@
-import {
-  hasPermission,
-  normalizeCode,
-  type Page,
-  type PassRecord,
-  type PassStatus,
-} from '@gatefold/contract';
+import { hasPermission, type Page, type PassRecord, type PassStatus } from '@gatefold/contract';
 import type { Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
-import { buildIndexHint, buildRangeCondition } from '../../database/indexedSearch';
-import { paginate, preparePagination } from '../../database/paginate';
+import { preparePagination } from '../../database/paginate';
 import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
-import {
-  containsText,
-  containsUnitLabel,
-  countRowsUpToLimit,
-  insertRows,
-} from '../../database/queries';
+import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import { paginateHistory } from '../../database/search/paginateHistory';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Database, Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 import { buildPass } from './passState';
 
 type PassRow = Tables['passes'];
-type PassFilter = { status?: PassStatus; search?: string; hostMemberId?: string };
+type PassFilter = { status?: PassStatus; hostMemberId?: string };
 type PassConditions = {
   organizationId: string;
   hostMemberId?: string;
@@ -97,22 +87,7 @@ function buildReadConditions(
 }
 
 function selectReadablePasses(context: MemberContext, filter: PassFilter) {
-  const { search, status } = filter;
-  const conditions = buildReadConditions(context, filter);
-  let query = selectMatchingPasses(context.database, conditions);
-  if (!search) return query;
-  // The index that gives the sort order would also test every expired pass.
-  if (status === 'active' && !conditions.hostMemberId)
-    query = query.modifyFront(buildIndexHint('passes', 'validity'));
-  return query
-    .where(buildRangeCondition('passes.createdAt'))
-    .where(({ eb, or }) =>
-      or([
-        containsText(['passes.visitorName'], search),
-        containsUnitLabel('passes.plate', search),
-        eb('passes.code', '=', normalizeCode(search)),
-      ]),
-    );
+  return selectMatchingPasses(context.database, buildReadConditions(context, filter));
 }
 
 const SORT_COLUMNS = { 'passes.createdAt': 'instant', 'passes.id': 'id' } as const;
@@ -129,7 +104,12 @@ export async function listPasses(
   filter: RequestQuery<'listPasses'>,
 ): Promise<Page<PassRecord>> {
   const page = filter.search
-    ? await paginate(selectReadablePasses(context, filter), filter, 'desc', SORT_COLUMNS)
+    ? await paginateHistory(
+        context,
+        SEARCH_SOURCES.passes,
+        selectReadablePasses(context, filter),
+        filter,
+      )
     : await queryPassPage(context.database, buildReadConditions(context, filter), filter);
   return { ...page, items: page.items.map(row => buildPass(context, row)) };
 }

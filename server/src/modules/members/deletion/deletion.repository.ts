@@ -76,6 +76,6 @@ export async function deletePendingJobsByEmail(
     .deleteFrom('jobs')
     .where('type', '=', type)
     .where('status', '=', 'pending')
-    .where(containsText(['payload'], JSON.stringify(email)))
+    .where(containsText('payload', JSON.stringify(email)))
     .execute();
 }

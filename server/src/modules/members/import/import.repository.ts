@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { OrganizationScope } from '../../../context';
-import { splitIntoChunks } from '../../../utils/collections';
+import { indexTableRows } from '../../../database/search/indexRecords';
+import { listIds, splitIntoChunks } from '../../../utils/collections';
 import type { NewMemberRow } from '../members.repository';
 import type { ImportUnit } from './matchUnits';
 
@@ -32,5 +33,6 @@ export async function updateInvitationAddresses(
         inviteExpiresAt: sql`values(invite_expires_at)`,
       })
       .execute();
+    await indexTableRows({ database, organizationId }, 'members', listIds(chunk));
   }
 }

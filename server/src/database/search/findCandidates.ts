@@ -1,0 +1,108 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { OrganizationScope } from '../../context';
+import { isOneOf } from '../queries';
+import type { Tables } from '../tables';
+import { matchesSearch } from './searchCondition';
+import type { SearchSource } from './searchSources';
+import { compactText, listPrefixGroups, parseSearch } from './searchTerms';
+
+/** With more matches than this, a scan in the list's order soon fills a page. */
+export const CANDIDATE_LIMIT = 300;
+
+const COMPARED_TOKEN_LIMIT = 3;
+
+type Candidate = Pick<Tables['searchTerms'], 'recordId' | 'period'>;
+type TermQuery = { source: SearchSource; search: string; periods: readonly number[] };
+
+export function findCoverage(
+  { database, organizationId }: OrganizationScope,
+  source: SearchSource,
+): Promise<Tables['searchCoverage'] | undefined> {
+  return database
+    .selectFrom('searchCoverage')
+    .selectAll()
+    .where(({ and }) => and({ organizationId, source: source.name }))
+    .executeTakeFirst();
+}
+
+function selectTerms(
+  { database, organizationId }: OrganizationScope,
+  { source, periods }: TermQuery,
+  prefixes: readonly string[],
+) {
+  return database
+    .selectFrom('searchTerms')
+    .where(({ and }) => and({ organizationId, source: source.name }))
+    .where('period', 'in', periods)
+    .where(({ eb, or }) => or(prefixes.map(prefix => eb('term', 'like', `${prefix}%`))))
+    .orderBy('period', 'desc');
+}
+
+/** The group whose latest `CANDIDATE_LIMIT` terms reach furthest back. A count would not be bounded. */
+async function findRarestPrefixes(
+  scope: OrganizationScope,
+  termQuery: TermQuery,
+): Promise<string[] | undefined> {
+  const groups = listPrefixGroups(termQuery.search)
+    .sort(([left = ''], [right = '']) => right.length - left.length)
+    .slice(0, COMPARED_TOKEN_LIMIT);
+  if (groups.length <= 1) return groups[0];
+  const reachedPeriods = await scope.database
+    .selectNoFrom(
+      groups.map((prefixes, index) =>
+        selectTerms(scope, termQuery, prefixes)
+          .select('period')
+          .limit(1)
+          .offset(CANDIDATE_LIMIT)
+          .as(`group${index}`),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  const ranks = Object.values(reachedPeriods).map(period => Number(period ?? -1));
+  return groups[ranks.indexOf(Math.min(...ranks))];
+}
+
+/**
+ * Up to `CANDIDATE_LIMIT` terms of the records that can match, from the latest period back.
+ * Undefined if the search has no letter or digit.
+ */
+export async function findCandidates(
+  scope: OrganizationScope,
+  termQuery: TermQuery,
+): Promise<Candidate[] | undefined> {
+  const prefixes = await findRarestPrefixes(scope, termQuery);
+  if (!prefixes) return undefined;
+  const patterns = parseSearch(termQuery.search).map(word => `%${compactText(word.text)}%`);
+  return selectTerms(scope, termQuery, prefixes)
+    .select(['recordId', 'period'])
+    .where(({ eb, and }) =>
+      eb('recordText', 'is', null).or(
+        and(patterns.map(pattern => eb('recordText', 'like', pattern))),
+      ),
+    )
+    .limit(CANDIDATE_LIMIT)
+    .execute();
+}
+
+/** Every record that can match, for a source without `history`. Undefined if a scan is cheaper. */
+export async function findCandidateIds(
+  scope: OrganizationScope,
+  source: SearchSource,
+  search: string,
+): Promise<string[] | undefined> {
+  const candidates = await findCandidates(scope, { source, search, periods: [0] });
+  return candidates && candidates.length < CANDIDATE_LIMIT
+    ? candidates.map(candidate => candidate.recordId)
+    : undefined;
+}
+
+/** `matchesSearch` for a source without `history`, limited to its candidates if they are few. */
+export async function buildIndexedSearch(
+  scope: OrganizationScope,
+  source: SearchSource,
+  search: string,
+): Promise<RawBuilder<SqlBool>> {
+  const ids = await findCandidateIds(scope, source, search);
+  const condition = matchesSearch(source, search);
+  return ids ? sql`(${isOneOf(`${source.table}.id`, ids)} and ${condition})` : condition;
+}
