@@ -22,6 +22,7 @@ export type LocalServer = Pick<GatefoldServer, 'context' | 'close'> & {
   mailer: FakeMailer;
   pushGateway: FakePushGateway;
   runDueJobs(): Promise<void>;
+  stopJobWorker(): Promise<void>;
 };
 
 type LocalServerOptions = Partial<Omit<ServerOptions, 'clock'>> &
@@ -64,6 +65,7 @@ export async function startLocalServer({
     mailer,
     pushGateway,
     runDueJobs: jobWorker.runDueJobs,
+    stopJobWorker: jobWorker.stop,
     close,
   };
 }

@@ -3,7 +3,9 @@ import type { Logger } from 'pino';
 import type { Database } from './database/tables';
 import type { FileStorage, Mailer, SmsGateway } from './gateways/types';
 import type { RateLimiters } from './http/rateLimits';
+import type { QueueWorker } from './jobs/createQueueWorker';
 import type { JobQueue } from './jobs/defineJob';
+import type { SessionLoader } from './modules/identity/sessionLoader';
 import type { AnyServerModule } from './modules/serverModule';
 import type { Realtime } from './realtime/createRealtime';
 
@@ -24,7 +26,8 @@ export type ServerContext = {
   /** Base of links in mail and shared passes, without a trailing slash. */
   publicUrl: string;
   modules: readonly AnyServerModule[];
-  wakeJobQueue(queue: JobQueue): void;
+  loadSession: SessionLoader;
+  getQueueWorker(queue: JobQueue): QueueWorker;
   /** Present inside a transaction. */
   commitCallbacks?: (() => unknown)[];
 };

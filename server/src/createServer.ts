@@ -5,11 +5,12 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { createHttpServer } from './http/createHttpServer';
 import { createRateLimiters, type RateLimiterFactory } from './http/rateLimits';
 import { createJobWorker, type JobWorker } from './jobs/createJobWorker';
+import { createSessionLoader } from './modules/identity/sessionLoader';
 import { serverModules } from './modules/registry';
 
 export type ServerOptions = Omit<
   ServerContext,
-  'rateLimiters' | 'modules' | 'wakeJobQueue' | 'commitCallbacks'
+  'rateLimiters' | 'modules' | 'loadSession' | 'getQueueWorker' | 'commitCallbacks'
 > & {
   /** Default: counters in the memory of this process. */
   createRateLimiter?: RateLimiterFactory;
@@ -37,7 +38,8 @@ export async function createServer(options: ServerOptions): Promise<GatefoldServ
     ...dependencies,
     rateLimiters: createRateLimiters(createRateLimiter),
     modules: serverModules,
-    wakeJobQueue: queue => jobWorker.wakeQueue(queue),
+    loadSession: createSessionLoader(dependencies.database),
+    getQueueWorker: queue => jobWorker.queueWorkers[queue],
   };
   const jobWorker = createJobWorker(context);
   const httpServer: FastifyInstance = await createHttpServer(context, {

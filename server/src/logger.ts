@@ -1,5 +1,8 @@
 import { destination, pino, type Logger } from 'pino';
 
+const BUFFER_SIZE_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 100;
+
 /** Omits the message: database, mail and SMS errors quote addresses and row values in it. */
 function serializeError(error: Error & { code?: unknown }): object {
   const stackFrames = error.stack?.split('\n').filter(line => line.startsWith('    at '));
@@ -7,6 +10,9 @@ function serializeError(error: Error & { code?: unknown }): object {
 }
 
 export function createLogger(level: string): Logger {
-  // Asynchronous writes merge the lines of concurrent requests. Pino flushes them at exit.
-  return pino({ level, serializers: { err: serializeError } }, destination({ sync: false }));
+  // Buffering saves a system call for most requests. Pino flushes the buffer at exit.
+  return pino(
+    { level, serializers: { err: serializeError } },
+    destination({ sync: false, minLength: BUFFER_SIZE_BYTES, periodicFlush: FLUSH_INTERVAL_MS }),
+  );
 }

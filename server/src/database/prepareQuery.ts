@@ -3,12 +3,14 @@ import {
   type Compilable,
   type CompiledQuery,
   type Expression,
+  type KyselyPlugin,
   type QueryResult,
 } from 'kysely';
+import { camelCaseAliasPlugin } from './columnNames';
 import type { Database } from './tables';
 
 /** Longer lists are not cached, which bounds the number of shapes of a query. */
-const LIST_LENGTH_LIMIT = 8;
+export const LIST_LENGTH_LIMIT = 8;
 
 type Placeholder<Value> = Value extends null | undefined
   ? Value
@@ -21,6 +23,8 @@ export type Placeholders<Values> = { [Key in keyof Values]: Placeholder<Values[K
 
 /** The scope of a query builder that serves both plain and prepared queries. */
 export type QueryScope = { database: Database; organizationId: string | Expression<string> };
+
+type QueryBuilder<Row> = Compilable<Row> & { withPlugin(plugin: KyselyPlugin): Compilable<Row> };
 
 class ValueReference {
   constructor(readonly index: number) {}
@@ -65,18 +69,21 @@ function replaceScalars(value: unknown, createReplacement: () => unknown): unkno
 /**
  * For queries on a hot path: Kysely compiles `buildQuery` and MySQL parses the result once for each
  * shape of the values, that is, their keys, nulls and list lengths. `buildQuery` can branch on that
- * shape, and must take every variable from its placeholders.
+ * shape, must take every variable from its placeholders, and cannot refer to its own column aliases.
  */
 export function prepareQuery<Values extends object, Row>(
-  buildQuery: (database: Database, placeholders: Placeholders<Values>) => Compilable<Row>,
+  buildQuery: (database: Database, placeholders: Placeholders<Values>) => QueryBuilder<Row>,
 ): (database: Database, values: Values) => Promise<QueryResult<Row>> {
   const queriesByShape = new Map<string, CompiledQuery<Row>>();
 
   function compileShape(database: Database, values: Values, shape: string): CompiledQuery<Row> {
     let scalarCount = 0;
     const placeholders = replaceScalars(values, () => sql.val(new ValueReference(scalarCount++)));
-    const query = buildQuery(database, placeholders as Placeholders<Values>).compile();
-    queriesByShape.set(shape, query);
+    const query = buildQuery(database, placeholders as Placeholders<Values>)
+      .withPlugin(camelCaseAliasPlugin)
+      .compile();
+    // V8 maps a frozen array, which is what Kysely returns, on its slow path.
+    queriesByShape.set(shape, { ...query, parameters: [...query.parameters] });
     preparedSqlTexts.add(query.sql);
     return query;
   }

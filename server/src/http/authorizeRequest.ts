@@ -11,11 +11,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { EquipmentContext, MemberContext, ServerContext, UserContext } from '../context';
 import { isSessionExpired, isSessionTouchDue } from '../modules/identity/sessionExpiry';
-import {
-  findSessionWithMembership,
-  touchSessions,
-  type SessionWithMembership,
-} from '../modules/identity/sessions.repository';
+import { touchSessions, type SessionWithMembership } from '../modules/identity/sessions.repository';
 import {
   findIntegrationByKeyHash,
   updateActiveIntegration,
@@ -26,22 +22,21 @@ import { enforceRateLimit } from './rateLimits';
 
 function authorizeMember(
   context: UserContext,
-  session: SessionWithMembership,
+  membership: SessionWithMembership | undefined,
   requiredPermissions: readonly Permission[],
 ): MemberContext {
-  const { organizationId, timeZone, memberId, roleId } = session;
-  if (!organizationId || !timeZone || !memberId)
+  if (!membership?.organizationId || !membership.timeZone || !membership.memberId)
     throw new ApiError('not_found', 'organization was not found');
-  if (session.memberStatus !== 'active' || !roleId) {
-    throw new ApiError('membership_inactive', `Membership status is ${session.memberStatus}`);
-  }
+  const { organizationId, timeZone, memberId, memberStatus, roleId } = membership;
+  if (memberStatus !== 'active' || !roleId)
+    throw new ApiError('membership_inactive', `Membership status is ${memberStatus}`);
 
   const member = {
     id: memberId,
     roleId,
-    fullName: session.fullName ?? '',
-    permissions: JSON.parse(session.permissions ?? '{}'),
-    modules: (session.modules?.split(',') ?? []) as ModuleKey[],
+    fullName: membership.fullName ?? '',
+    permissions: JSON.parse(membership.permissions ?? '{}'),
+    modules: (membership.modules?.split(',') ?? []) as ModuleKey[],
   };
   if (!hasAnyPermission(member, requiredPermissions)) {
     const requirement = requiredPermissions.join(' or ');
@@ -59,13 +54,12 @@ async function authorizeSession(
 ): Promise<UserContext> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const { organizationId } = request.params as { organizationId?: string };
-  const session =
-    token &&
-    (await findSessionWithMembership(
-      context.database,
-      hashSecret(token),
-      organizationId && idSchema.safeParse(organizationId).data,
-    ));
+  const { session, membership } = token
+    ? await context.loadSession({
+        tokenHash: hashSecret(token),
+        organizationId: (organizationId && idSchema.safeParse(organizationId).data) ?? '',
+      })
+    : {};
   if (!session)
     throw new ApiError('unauthenticated', 'Authorization header has no valid session token');
 
@@ -84,7 +78,7 @@ async function authorizeSession(
     ...context,
   };
   return route.auth === 'member'
-    ? authorizeMember(userContext, session, route.permissions)
+    ? authorizeMember(userContext, membership, route.permissions)
     : userContext;
 }
 

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { createQueueWorker } from './createQueueWorker';
+import { createQueueWorker, type QueueWorker } from './createQueueWorker';
 import { JOB_QUEUES, type JobQueue } from './defineJob';
 import { listRecurringJobs } from './executeJob';
 import { insertJobs } from './jobs.repository';
@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 1000;
 
 export type JobWorker = {
   start(): Promise<void>;
-  wakeQueue(queue: JobQueue): void;
+  queueWorkers: Record<JobQueue, QueueWorker>;
   /** Resolves when no job is due or running. */
   runDueJobs(): Promise<void>;
   /** Waits for the running jobs. */
@@ -17,22 +17,23 @@ export type JobWorker = {
 
 export function createJobWorker(context: ServerContext): JobWorker {
   let pollTimer: NodeJS.Timeout | undefined;
-  const workers = new Map(
+  const queueWorkers = Object.fromEntries(
     JOB_QUEUES.map(queue => [
       queue,
       createQueueWorker(context, queue, () => pollTimer !== undefined),
     ]),
-  );
+  ) as JobWorker['queueWorkers'];
+  const workers = Object.values(queueWorkers);
 
   function pollQueues(): void {
-    for (const worker of workers.values()) {
+    for (const worker of workers) {
       worker.renewLeases();
       worker.claimDueJobs();
     }
   }
 
   async function waitUntilIdle(): Promise<void> {
-    const pendingWork = [...workers.values()].flatMap(worker => worker.listPendingWork());
+    const pendingWork = workers.flatMap(worker => worker.listPendingWork());
     if (pendingWork.length > 0) await Promise.all(pendingWork).then(waitUntilIdle);
   }
 
@@ -50,9 +51,9 @@ export function createJobWorker(context: ServerContext): JobWorker {
       pollTimer = setInterval(pollQueues, POLL_INTERVAL_MS);
       pollQueues();
     },
-    wakeQueue: queue => workers.get(queue)?.claimDueJobs(),
+    queueWorkers,
     runDueJobs() {
-      for (const worker of workers.values()) worker.claimDueJobs();
+      for (const worker of workers) worker.claimDueJobs();
       return waitUntilIdle();
     },
     stop() {

@@ -4,11 +4,16 @@ import { runAfterCommit } from '../database/transaction';
 import type { JobDefinition, JobQueue } from './defineJob';
 import { insertJobs } from './jobs.repository';
 
-type EnqueueOptions = {
+type EnqueueOptions<Payload> = {
   runAt?: Date;
   queue?: JobQueue;
   /** A job whose key is already stored, finished or not, is dropped. */
   deduplicationKey?: string;
+  /**
+   * For jobs with no `runAt` or `deduplicationKey`. If this process has free slots, it stores the
+   * jobs as leased and calls this at commit, which saves claiming them. A retry calls `job.run`.
+   */
+  runAtCommit?(payload: Payload, context: ServerContext): Promise<void>;
 };
 
 /** Call it in the transaction of the change that causes the jobs. */
@@ -16,26 +21,38 @@ export async function enqueueJobs<Schema extends z.ZodType>(
   context: ServerContext,
   job: JobDefinition<Schema>,
   payloads: readonly z.input<Schema>[],
-  { runAt = context.clock.now(), queue = job.queue, deduplicationKey }: EnqueueOptions = {},
+  options: EnqueueOptions<z.input<Schema>> = {},
 ): Promise<void> {
-  await insertJobs(
+  const { runAt = context.clock.now(), queue = job.queue, deduplicationKey, runAtCommit } = options;
+  const worker = context.getQueueWorker(queue);
+  const leaseEnd = runAtCommit && worker.offerLease(payloads.length);
+  const storedJobs = await insertJobs(
     context.database,
     payloads.map(payload => ({
       type: job.type,
       queue,
-      runAt,
+      runAt: leaseEnd ?? runAt,
       deduplicationKey,
       payload: JSON.stringify(payload),
     })),
   );
-  runAfterCommit(context, () => context.wakeJobQueue(queue));
+  runAfterCommit(context, () => {
+    if (leaseEnd) {
+      for (const [index, storedJob] of storedJobs.entries())
+        worker.startLeasedJob(storedJob, context =>
+          runAtCommit(payloads[index] as z.input<Schema>, context),
+        );
+    } else if (runAt <= context.clock.now()) {
+      worker.claimDueJobs();
+    }
+  });
 }
 
 export function enqueueJob<Schema extends z.ZodType>(
   context: ServerContext,
   job: JobDefinition<Schema>,
   payload: z.input<Schema>,
-  options?: EnqueueOptions,
+  options?: EnqueueOptions<z.input<Schema>>,
 ): Promise<void> {
   return enqueueJobs(context, job, [payload], options);
 }

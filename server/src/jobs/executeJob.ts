@@ -14,8 +14,18 @@ const RETRY_POLICIES: Record<JobQueue, { maximumDelayMs: number; attemptLimit: n
   default: { maximumDelayMs: 5 * MINUTE_MS, attemptLimit: 300 },
 };
 
+export type JobAttempt = (context: ServerContext) => Promise<void>;
+
 export function listRecurringJobs({ modules }: ServerContext): RecurringJobDefinition[] {
   return [...pruningJobs, ...modules.flatMap(module => module.recurringJobs ?? [])];
+}
+
+async function runJobDefinition(context: ServerContext, job: ClaimedJob): Promise<void> {
+  const definition = context.modules
+    .flatMap(module => module.jobs ?? [])
+    .find(({ type }) => type === job.type);
+  if (!definition) throw new Error(`No module defines the job type ${job.type}`);
+  await definition.run(definition.payloadSchema.parse(JSON.parse(job.payload ?? 'null')), context);
 }
 
 /** Runs a claimed job and stores the outcome. */
@@ -23,10 +33,14 @@ export async function executeJob(
   context: ServerContext,
   queue: JobQueue,
   job: ClaimedJob,
-  markJobDone: (id: string) => Promise<void>,
+  {
+    markJobDone,
+    runAttempt = () => runJobDefinition(context, job),
+  }: { markJobDone(id: string): Promise<void>; runAttempt?: JobAttempt },
 ): Promise<void> {
-  const { database, clock, modules } = context;
-  const recurringJob = listRecurringJobs(context).find(({ type }) => type === job.type);
+  const { database, clock } = context;
+  const recurringJob =
+    queue === 'default' && listRecurringJobs(context).find(({ type }) => type === job.type);
 
   try {
     if (recurringJob) {
@@ -37,14 +51,7 @@ export async function executeJob(
       });
       return;
     }
-    const definition = modules
-      .flatMap(module => module.jobs ?? [])
-      .find(({ type }) => type === job.type);
-    if (!definition) throw new Error(`No module defines the job type ${job.type}`);
-    await definition.run(
-      definition.payloadSchema.parse(JSON.parse(job.payload ?? 'null')),
-      context,
-    );
+    await runAttempt(context);
     await markJobDone(job.id);
   } catch (error) {
     const attemptCount = job.attemptCount + 1;

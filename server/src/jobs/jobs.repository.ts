@@ -17,15 +17,20 @@ const insertNewJobs = prepareQuery(
       .onDuplicateKeyUpdate({ type: sql.ref('type') }),
 );
 
+/** Resolves to the jobs with their ids, in the order of `jobs`. */
 export async function insertJobs(
   database: Database,
   jobs: readonly Omit<Insertable<JobRow>, 'id' | 'status' | 'attemptCount'>[],
-): Promise<void> {
-  for (const chunk of splitIntoChunks(jobs, 1000)) {
-    await insertNewJobs(database, {
-      rows: chunk.map(job => ({ id: createId(), status: 'pending', attemptCount: 0, ...job })),
-    });
-  }
+): Promise<ClaimedJob[]> {
+  const rows = jobs.map(job => ({
+    id: createId(),
+    status: 'pending' as const,
+    attemptCount: 0,
+    payload: null,
+    ...job,
+  }));
+  for (const chunk of splitIntoChunks(rows, 1000)) await insertNewJobs(database, { rows: chunk });
+  return rows;
 }
 
 /** Takes no locks: a locking range scan also locks rows of other queues, whose claims would skip them. */

@@ -4,17 +4,21 @@ import { paginate } from '../../database/paginate';
 import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
 import type { Database, Tables } from '../../database/tables';
 
-type SessionMembership = Pick<Tables['sessions'], 'id' | 'userId' | 'lastActiveAt'> &
+type SessionMembership = Pick<Tables['sessions'], 'id' | 'userId' | 'tokenHash' | 'lastActiveAt'> &
   Record<'memberId' | 'organizationId' | 'permissions', string | null>;
 
 export type SessionWithMembership = SessionMembership &
   Record<'memberStatus' | 'roleId' | 'fullName' | 'timeZone' | 'modules', string | null>;
+
+/** `organizationId` is empty for a request that names no organization. */
+export type SessionKey = { tokenHash: string; organizationId: string };
 
 export type SessionFilter = { onlyId?: string; exceptId?: string };
 
 const SESSION_MEMBERSHIP_COLUMNS = [
   'sessions.id',
   'sessions.userId',
+  'sessions.tokenHash',
   'sessions.lastActiveAt',
   'members.id as memberId',
   'members.organizationId',
@@ -28,17 +32,16 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-const querySessionWithMembership = prepareQuery(
-  (
-    database,
-    { tokenHash, organizationId }: Placeholders<{ tokenHash: string; organizationId: string }>,
-  ) =>
+const querySessionsWithMemberships = prepareQuery(
+  (database, { keys }: Placeholders<{ keys: readonly SessionKey[] }>) =>
     database
       .selectFrom('sessions')
       .leftJoin('members', join =>
-        join
-          .onRef('members.userId', '=', 'sessions.userId')
-          .on('members.organizationId', '=', organizationId),
+        join.onRef('members.userId', '=', 'sessions.userId').on(
+          'members.organizationId',
+          'in',
+          keys.map(key => key.organizationId),
+        ),
       )
       .leftJoin('roles', 'roles.id', 'members.roleId')
       .leftJoin('organizations', 'organizations.id', 'members.organizationId')
@@ -50,35 +53,38 @@ const querySessionWithMembership = prepareQuery(
         'organizations.timeZone',
         sql<
           string | null
-        >`(select group_concat(module) from organization_modules where organization_id = ${organizationId})`.as(
+        >`(select group_concat(module) from organization_modules where organization_id = members.organization_id)`.as(
           'modules',
         ),
       ])
-      .where('sessions.tokenHash', '=', tokenHash)
+      .where(
+        'sessions.tokenHash',
+        'in',
+        keys.map(key => key.tokenHash),
+      )
       .where('sessions.revokedAt', 'is', null),
 );
 
-/** Everything that authorizes a request, in one query. Nothing is cached, so a change applies at once. */
-export async function findSessionWithMembership(
+/** A row for each session's membership in any organization of `keys`, or one with nulls for none. */
+export async function listSessionsWithMemberships(
   database: Database,
-  tokenHash: string,
-  organizationId = '',
-): Promise<SessionWithMembership | undefined> {
-  return (await querySessionWithMembership(database, { tokenHash, organizationId })).rows[0];
+  keys: readonly SessionKey[],
+): Promise<SessionWithMembership[]> {
+  return (await querySessionsWithMemberships(database, { keys })).rows;
 }
 
 /** One row for each active membership of each session, or one with nulls for a session with none. */
 export function listSessionMemberships(
   database: Database,
   tokenHashes: readonly string[],
-): Promise<(SessionMembership & { tokenHash: string })[]> {
+): Promise<SessionMembership[]> {
   return database
     .selectFrom('sessions')
     .leftJoin('members', join =>
       join.onRef('members.userId', '=', 'sessions.userId').on('members.status', '=', 'active'),
     )
     .leftJoin('roles', 'roles.id', 'members.roleId')
-    .select([...SESSION_MEMBERSHIP_COLUMNS, 'sessions.tokenHash'])
+    .select(SESSION_MEMBERSHIP_COLUMNS)
     .where('sessions.tokenHash', 'in', tokenHashes)
     .where('sessions.revokedAt', 'is', null)
     .execute();

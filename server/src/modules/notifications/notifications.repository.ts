@@ -3,7 +3,6 @@ import type { OrganizationScope, UserContext } from '../../context';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit } from '../../database/queries';
 import type { Database } from '../../database/tables';
-import { batchCalls } from '../../utils/batchCalls';
 import type { RequestQuery } from '../serverModule';
 
 function selectNotifications(database: Database) {
@@ -70,31 +69,12 @@ export async function markNotificationsRead(
     .execute();
 }
 
-const createNotificationLoader = (database: Database) =>
-  batchCalls((ids: string[]) => {
-    const firstCopies = database
-      .selectFrom('notifications')
-      .select(({ fn }) => ['id as copyId', fn.min('userId').as('copyUserId')])
-      .where('id', 'in', ids)
-      .groupBy('id')
-      .as('firstCopies');
-    return selectNotifications(database)
-      .innerJoin(firstCopies, join =>
-        join.onRef('copyId', '=', 'id').onRef('copyUserId', '=', 'userId'),
-      )
-      .execute();
-  });
-
-const notificationLoaders = new WeakMap<Database, ReturnType<typeof createNotificationLoader>>();
-
-/** The copy of any one recipient. Concurrent calls share one query. */
+/** The copy of any one recipient. */
 export async function findNotification(
   database: Database,
   id: string,
 ): Promise<NotificationRecord | undefined> {
-  const loadNotifications = notificationLoaders.get(database) ?? createNotificationLoader(database);
-  notificationLoaders.set(database, loadNotifications);
-  const row = (await loadNotifications(id)).find(notification => notification.id === id);
+  const row = await selectNotifications(database).where('id', '=', id).limit(1).executeTakeFirst();
   return row && parseNotification(row);
 }
 

@@ -1,6 +1,11 @@
-import { getMutingModule, type MessageParams, type NotificationType } from '@gatefold/contract';
+import {
+  getMutingModule,
+  type MessageParams,
+  type NotificationRecord,
+  type NotificationType,
+} from '@gatefold/contract';
 import * as z from 'zod';
-import type { OrganizationContext } from '../../context';
+import type { OrganizationContext, ServerContext } from '../../context';
 import { insertRows } from '../../database/queries';
 import { defineJob } from '../../jobs/defineJob';
 import { enqueueJobs } from '../../jobs/enqueueJob';
@@ -17,6 +22,7 @@ import {
 const PUSH_CHUNK_SIZE = 500;
 
 type NotificationInput = {
+  id?: string;
   type: NotificationType;
   recordId?: string;
   /** Values for the translated title and body. */
@@ -25,18 +31,29 @@ type NotificationInput = {
   subjectMemberId?: string;
 };
 
+function sendPush(
+  { pushGateway }: ServerContext,
+  userIds: string[],
+  { id, type, organizationId, recordId, params, createdAt }: Omit<NotificationRecord, 'readAt'>,
+): Promise<void> {
+  return pushGateway.send(userIds, {
+    id,
+    type,
+    organizationId,
+    recordId,
+    params,
+    readAt: null,
+    createdAt: createdAt.toISOString(),
+  });
+}
+
 export const pushJob = defineJob({
   type: 'notifications.push',
   queue: 'push',
   payloadSchema: z.object({ notificationId: z.string(), userIds: z.array(z.string()) }),
-  async run({ notificationId, userIds }, { database, pushGateway }) {
-    const notification = await findNotification(database, notificationId);
-    if (!notification) return;
-    await pushGateway.send(userIds, {
-      ...notification,
-      readAt: null,
-      createdAt: notification.createdAt.toISOString(),
-    });
+  async run({ notificationId, userIds }, context) {
+    const notification = await findNotification(context.database, notificationId);
+    if (notification) await sendPush(context, userIds, notification);
   },
 });
 
@@ -47,37 +64,40 @@ export async function notifyRecipients(
   input: NotificationInput,
 ): Promise<void> {
   const { organizationId } = context;
-  const { type, recordId, subjectMemberId } = input;
+  const { id = createId(), type, recordId = null, params = {}, subjectMemberId } = input;
+  const createdAt = context.clock.now();
+  const paramsJson = JSON.stringify(params);
   const pushedUserIds = recipients
     .filter(({ mutedModule }) => !mutedModule)
     .map(({ userId }) => userId);
-  const notification = {
-    id: createId(),
-    organizationId,
-    type,
-    recordId,
-    subjectMemberId,
-    params: JSON.stringify(input.params ?? {}),
-    createdAt: context.clock.now(),
-  };
 
   await insertRows(
     context.database,
     'notifications',
     recipients.map(({ userId, mutedModule }) => ({
+      id,
+      organizationId,
       userId,
+      type,
+      recordId,
+      subjectMemberId,
+      createdAt,
+      params: paramsJson,
       isMuted: mutedModule !== null,
-      ...notification,
     })),
   );
   await enqueueJobs(
     context,
     pushJob,
     splitIntoChunks(pushedUserIds, PUSH_CHUNK_SIZE).map(chunk => ({
-      notificationId: notification.id,
+      notificationId: id,
       userIds: chunk,
     })),
-    { queue: type.startsWith('sos.') ? 'urgent' : 'push' },
+    {
+      queue: type.startsWith('sos.') ? 'urgent' : 'push',
+      runAtCommit: ({ userIds }) =>
+        sendPush(context, userIds, { id, type, organizationId, recordId, params, createdAt }),
+    },
   );
 }
 

@@ -6,7 +6,6 @@ import {
   type PassRecord,
   type PassStatus,
 } from '@gatefold/contract';
-import type { ServerContext } from '../../context';
 import { parseSchedule } from '../access/validity';
 
 const ON_SITE_LIMIT_MS = 30 * DAY_MS;
@@ -26,16 +25,16 @@ export function derivePassStatus(
   return status === 'active' && validTo.getTime() < now.getTime() ? 'expired' : status;
 }
 
+/** Converts `row` in place, because copying it is a measurable part of a list request. */
 export function buildPass(
-  { clock, publicUrl }: ServerContext,
   row: Omit<PassRecord, 'schedule' | 'url'> & { schedule: string | null; linkToken: string },
+  publicUrl: string,
+  now: Date,
 ): PassRecord {
-  const now = clock.now();
-  // The row is reused, because copying it is a measurable part of a list request.
-  return Object.assign(row as Omit<typeof row, 'schedule'>, {
-    url: publicUrl + PASS_PATH_PREFIX + row.linkToken,
-    status: derivePassStatus(row, now),
-    schedule: parseSchedule(row.schedule),
-    isOnSite: row.isOnSite && Number(row.lastEntryAt) >= getOnSiteCutoff(now).getTime(),
-  });
+  const pass = row as Omit<typeof row, 'schedule'> as PassRecord & { linkToken: string };
+  pass.url = publicUrl + PASS_PATH_PREFIX + row.linkToken;
+  pass.status = derivePassStatus(row, now);
+  pass.schedule = parseSchedule(row.schedule);
+  pass.isOnSite &&= Number(row.lastEntryAt) >= getOnSiteCutoff(now).getTime();
+  return pass;
 }

@@ -111,7 +111,8 @@ export async function listPasses(
         filter,
       )
     : await queryPassPage(context.database, buildReadConditions(context, filter), filter);
-  return { ...page, items: page.items.map(row => buildPass(context, row)) };
+  const now = context.clock.now();
+  return { ...page, items: page.items.map(row => buildPass(row, context.publicUrl, now)) };
 }
 
 export function countPasses(context: MemberContext, status: PassStatus): Promise<number> {
@@ -126,7 +127,7 @@ export async function findPass(
   const row = await selectReadablePasses(context, filter)
     .where('passes.id', '=', id)
     .executeTakeFirst();
-  return row && buildPass(context, row);
+  return row && buildPass(row, context.publicUrl, context.clock.now());
 }
 
 /** Finds nothing while the organization has the visitors module disabled. */

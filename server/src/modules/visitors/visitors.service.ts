@@ -75,7 +75,8 @@ export async function createPass(
     throw new ApiError('pass_code_taken', 'code belongs to another pass of the organization');
   }
   publishPassChange(context, member.id);
-  return buildPass(context, { hostName: member.fullName, unitLabel: unit?.label ?? null, ...pass });
+  const row = { hostName: member.fullName, unitLabel: unit?.label ?? null, ...pass };
+  return buildPass(row, context.publicUrl, now);
 }
 
 export async function updatePass(

@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@gatefold/contract';
+import { runInTransaction } from '@gatefold/server/database/transaction';
+import { notifyRecipients } from '@gatefold/server/modules/notifications/notifications.service';
+import { expect, test } from 'vitest';
+import { createTestOrganization, setUpTestServer } from '../support/api';
+
+const server = setUpTestServer();
+
+async function createScenario() {
+  const { organizationId, user } = (await createTestOrganization(server)).admin;
+  return {
+    commitNotifications: (notificationCount, runBeforeCommit = async () => {}) =>
+      runInTransaction({ ...server.context, organizationId }, async context => {
+        for (let index = 0; index < notificationCount; index++)
+          await notifyRecipients(context, [{ userId: user.id, mutedModule: null }], {
+            type: 'visitors.arrived',
+            params: { name: 'Marta' },
+          });
+        await runBeforeCommit();
+      }),
+    async listPushes() {
+      await server.runDueJobs();
+      return server.pushGateway.listPushes(user.id);
+    },
+  };
+}
+
+test('sends no push for a transaction that rolls back', async () => {
+  const { commitNotifications, listPushes } = await createScenario();
+  await expect(commitNotifications(1, () => Promise.reject(new Error('Rollback')))).rejects.toThrow(
+    'Rollback',
+  );
+  server.clock.advanceTime(10 * SECOND_MS);
+  expect(await listPushes()).toEqual([]);
+});
+
+test('runs a leased job whose process stopped before starting it, with the same push payload', async () => {
+  const { commitNotifications, listPushes } = await createScenario();
+  await commitNotifications(1);
+  const [immediatePush] = await listPushes();
+
+  await commitNotifications(1, async () => void server.stopJobWorker());
+  await server.restartServer();
+  expect(await listPushes()).toEqual([]);
+  server.clock.advanceTime(10 * SECOND_MS);
+  expect(await listPushes()).toEqual([{ ...immediatePush, id: expect.any(String) }]);
+});
+
+test('runs each job once when a backlog exceeds the concurrency limit of its queue', async () => {
+  const { commitNotifications, listPushes } = await createScenario();
+  await server.stopJobWorker();
+  await commitNotifications(300);
+  await server.restartServer();
+
+  const pushIds = (await listPushes()).map(push => push.id);
+  expect([pushIds.length, new Set(pushIds).size]).toEqual([300, 300]);
+});
