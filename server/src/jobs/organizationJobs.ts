@@ -1,19 +1,20 @@
 import type * as z from 'zod';
 import type { OrganizationContext, ServerContext } from '../context';
 import { runInTransaction } from '../database/transaction';
-import type { JobDefinition } from './defineJob';
+import type { JobDefinition, JobQueue } from './defineJob';
 
-/** A job of the `default` queue that runs in one transaction, for the organization of its payload. */
+/** A job that runs in one transaction, for the organization of its payload. */
 export function defineOrganizationJob<
   Schema extends z.ZodType<{ organizationId: string }>,
 >(definition: {
   type: string;
+  queue?: JobQueue;
   payloadSchema: Schema;
   run(payload: z.output<Schema>, context: OrganizationContext): Promise<void>;
 }): JobDefinition<Schema> {
   return {
-    ...definition,
     queue: 'default',
+    ...definition,
     run: (payload, context) =>
       runInTransaction({ ...context, organizationId: payload.organizationId }, context =>
         definition.run(payload, context),

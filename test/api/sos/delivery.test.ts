@@ -8,6 +8,7 @@ import {
   runConcurrently,
   setUpTestServer,
 } from '../../support/api';
+import { listInboxItems } from '../../support/notifications';
 import { createSosScenario, sendAlertStatus } from '../../support/sosScenario';
 
 const server = setUpTestServer();
@@ -145,6 +146,23 @@ test('the alert stands while the gateways are down, and a restarted server sends
   expect(await listAlerts()).toMatchObject([{ smsStatus: 'sent' }]);
 });
 
+test('notifies once when the server stops before the job runs, and when the job is repeated', async () => {
+  const { guard, raiseAlert, listPushTypes } = await createSosScenario(server);
+  await server.stopJobWorker();
+  await raiseAlert();
+  const job = await server.database
+    .selectFrom('jobs')
+    .selectAll()
+    .where(({ and }) => and({ type: 'sos.notify_members', status: 'pending' }))
+    .executeTakeFirstOrThrow();
+
+  await server.restartServer();
+  expect(await listPushTypes()).toEqual(['sos.raised']);
+  await server.database.updateTable('jobs').set(job).where('id', '=', job.id).execute();
+  expect(await listPushTypes()).toEqual(['sos.raised']);
+  expect(await listInboxItems(guard, 'sos.')).toHaveLength(1);
+});
+
 test('a test alert sends no SMS, does not escalate, never absorbs a real alert and closes itself', async () => {
   const { raiseAlert, listAlerts, listSmsTexts, listPushTypes } = await createSosScenario(server);
   const testAlert = await raiseAlert({ isTest: true });
@@ -171,6 +189,7 @@ test('tells the sender and the administrator when there is no responder or on-du
     hasSecurityStaff: false,
     smsStatus: 'unavailable',
   });
+  await server.runDueJobs();
   const { items } = await organization.admin.call('listNotifications');
   expect(items.map(({ type }) => type)).toEqual(
     expect.arrayContaining(['sos.raised', 'sos.no_responder', 'sos.no_on_duty_phone']),

@@ -5,11 +5,12 @@ import { escalationJob, smsJob, testExpiryJob } from './sos.jobs';
 import { countConsoleAlerts, lockActiveAlerts, updateAlerts } from './sosAlerts.repository';
 import { discardAlert } from './sosChanges';
 import { reopenOrphanedAlerts } from './sosDispatch.service';
+import { notificationJob } from './sosNotificationJob';
 
 export const sosModule: ServerModule<'sos'> = {
   key: 'sos',
   handlers: sosHandlers,
-  jobs: [smsJob, escalationJob, testExpiryJob],
+  jobs: [notificationJob, smsJob, escalationJob, testExpiryJob],
 
   getHomeSummary: async context =>
     hasPermission(context.member, 'sos:read')

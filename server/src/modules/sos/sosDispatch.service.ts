@@ -6,36 +6,32 @@ import { getOrganization } from '../organization/organization.repository';
 import { scheduleEscalation, smsJob, testExpiryJob } from './sos.jobs';
 import type { SosAlertRow, StoredSosAlert } from './sos.tables';
 import { listAssignedResponderIds, lockActiveAlerts } from './sosAlerts.repository';
-import { applyAlertChanges, getAlert } from './sosChanges';
-import { notifyAboutAlert } from './sosMessages';
+import { applyAlertChanges } from './sosChanges';
+import { enqueueNotifications, type DispatchNotificationType } from './sosNotificationJob';
+import { summarizeResponders } from './sosResponders.repository';
 
 const TEST_ALERT_LIFETIME_MS = 10 * MINUTE_MS;
 
-const ADMINISTRATORS: Audience = { permission: 'organization:admin' };
+export type DispatchedAlert = Pick<
+  SosAlertRow,
+  'id' | 'memberId' | 'isTest' | 'dispatchCount' | 'createdAt'
+>;
 
 /** Opens or reopens the alert and queues its push, SMS and escalation. The caller holds its lock. */
 export async function dispatchAlert(
   context: OrganizationContext,
-  alertId: string,
+  alert: DispatchedAlert,
   { changes, smsDelayMs = 0 }: { changes?: Partial<SosAlertRow>; smsDelayMs?: number } = {},
 ): Promise<StoredSosAlert> {
   const now = context.clock.now();
-  const alert = await getAlert(context, alertId);
   const dispatchCount = alert.dispatchCount + 1;
-  const dispatch = { organizationId: context.organizationId, alertId, dispatchCount };
-
-  const type = dispatchCount === 1 ? 'sos.raised' : 'sos.reopened';
-  const responders = await notifyAboutAlert(
-    context,
-    alert,
-    alert.isTest ? 'sos.test_raised' : type,
-  );
-  const administrators = await listRecipients(context, ADMINISTRATORS);
-  const administratorIds = new Set(administrators.map(({ memberId }) => memberId));
-  const hasSecurityStaff = responders.some(({ memberId }) => !administratorIds.has(memberId));
+  const dispatch = { organizationId: context.organizationId, alertId: alert.id, dispatchCount };
+  const responders = await summarizeResponders(context, alert.memberId);
+  const notificationTypes: DispatchNotificationType[] = [];
 
   let smsStatus: SosAlertRow['smsStatus'] = 'skipped';
   if (alert.isTest) {
+    notificationTypes.push('sos.test_raised');
     const runAt = addMilliseconds(now, TEST_ALERT_LIFETIME_MS);
     await enqueueJob(context, testExpiryJob, dispatch, { runAt });
   } else {
@@ -44,21 +40,20 @@ export async function dispatchAlert(
     if (smsStatus === 'pending')
       await enqueueJob(context, smsJob, dispatch, { runAt: addMilliseconds(now, smsDelayMs) });
     await scheduleEscalation(context, dispatch, 1);
-    if (!onDutyPhone)
-      await notifyAboutAlert(context, alert, 'sos.no_on_duty_phone', ADMINISTRATORS);
-    if (!hasSecurityStaff)
-      await notifyAboutAlert(context, alert, 'sos.no_responder', ADMINISTRATORS);
+    notificationTypes.push(dispatchCount === 1 ? 'sos.raised' : 'sos.reopened');
+    if (!onDutyPhone) notificationTypes.push('sos.no_on_duty_phone');
+    if (!responders.hasSecurityStaff) notificationTypes.push('sos.no_responder');
   }
+  await enqueueNotifications(context, alert, notificationTypes);
 
-  return applyAlertChanges(context, alertId, {
+  return applyAlertChanges(context, alert.id, {
     ...changes,
+    ...responders,
     status: 'open',
     openedAt: dispatchCount === 1 ? alert.createdAt : now,
     acknowledgedAt: null,
     enRouteAt: null,
     responderId: null,
-    responderCount: responders.length,
-    hasSecurityStaff,
     smsStatus,
     dispatchCount,
     escalationCount: 0,
@@ -71,6 +66,6 @@ export async function reopenOrphanedAlerts(context: OrganizationContext): Promis
     const audience: Audience = { permission: 'sos:write', memberIds: [responderId] };
     if ((await listRecipients(context, audience)).length > 0) continue;
     for (const alert of await lockActiveAlerts(context, 'responderId', responderId))
-      await dispatchAlert(context, alert.id);
+      await dispatchAlert(context, alert);
   }
 }

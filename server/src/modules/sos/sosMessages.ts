@@ -1,7 +1,7 @@
 import type { Language, NotificationType, SosAlertRecord } from '@gatefold/contract';
 import type { OrganizationContext } from '../../context';
 import { notifyMembers } from '../notifications/notifications.service';
-import type { Audience, Recipient } from '../notifications/recipients.repository';
+import type { Audience } from '../notifications/recipients.repository';
 
 const SMS_PHRASES: Record<Language, { noLocation: string; cancelled: string }> = {
   en: { noLocation: 'location unavailable', cancelled: 'SOS CANCELLED' },
@@ -39,13 +39,17 @@ export function buildSmsText(
 }
 
 /** The default `audience` is every responder but the sender. */
-export function notifyAboutAlert(
+export async function notifyAboutAlert(
   context: OrganizationContext,
   alert: SosAlertRecord,
   type: Extract<NotificationType, `sos.${string}`>,
-  audience: Audience = { permission: 'sos:write', exceptMemberId: alert.memberId },
-): Promise<Recipient[]> {
-  return notifyMembers(context, audience, {
+  {
+    id,
+    audience = { permission: 'sos:write', exceptMemberId: alert.memberId },
+  }: { id?: string; audience?: Audience } = {},
+): Promise<void> {
+  await notifyMembers(context, audience, {
+    id,
     type,
     recordId: alert.id,
     subjectMemberId: alert.memberId,

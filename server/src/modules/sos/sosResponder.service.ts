@@ -108,7 +108,7 @@ export function reassignAlert(
       status: 'acknowledged',
       enRouteAt: null,
     });
-    await notifyAboutAlert(context, alert, 'sos.reassigned', audience);
+    await notifyAboutAlert(context, alert, 'sos.reassigned', { audience });
     await recordAuditEvent(context, {
       action: 'sos.reassigned',
       recordId: alert.id,

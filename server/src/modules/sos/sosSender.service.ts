@@ -8,7 +8,7 @@ import type { StoredSosAlert } from './sos.tables';
 import { lockOwnAlert } from './sosAccess';
 import { findReadableAlert, insertAlert, lockActiveAlerts } from './sosAlerts.repository';
 import { applyAlertChanges, getAlert } from './sosChanges';
-import { dispatchAlert } from './sosDispatch.service';
+import { dispatchAlert, type DispatchedAlert } from './sosDispatch.service';
 import { notifyAboutAlert } from './sosMessages';
 import { requireActiveAlert } from './sosResponder.service';
 import { buildPositionChanges, isWithinMergeWindow, resolveReportedTime } from './sosRules';
@@ -27,30 +27,38 @@ async function lockSender(context: MemberContext): Promise<void> {
   await lockMember(context, context.member.id);
 }
 
-async function createAlert(context: MemberContext, id: string, trigger: Trigger): Promise<void> {
+async function createAlert(
+  context: MemberContext,
+  id: string,
+  trigger: Trigger,
+): Promise<DispatchedAlert> {
   const now = context.clock.now();
   const triggeredAt = resolveReportedTime(trigger.triggeredAt, now);
   const [unit] = await listMemberUnits(context, context.member.id);
+  const alert = {
+    id,
+    memberId: context.member.id,
+    isTest: trigger.isTest ?? false,
+    dispatchCount: 0,
+    createdAt: now,
+  };
   await insertAlert(context, {
     ...buildPositionChanges(null, trigger, now),
-    id,
+    ...alert,
     version: 0,
-    memberId: context.member.id,
     unitId: unit?.unitId,
     trigger: trigger.trigger,
-    isTest: trigger.isTest ?? false,
     status: 'open',
     isOnConsole: true,
     triggeredAt,
     lastTriggeredAt: triggeredAt,
-    createdAt: now,
     openedAt: now,
     responderCount: 0,
     hasSecurityStaff: false,
     smsStatus: 'skipped',
-    dispatchCount: 0,
     escalationCount: 0,
   });
+  return alert;
 }
 
 /** A real alert stays on the console, because the sender may have been forced to cancel it. */
@@ -85,19 +93,18 @@ export function raiseAlert(
       ? []
       : await lockActiveAlerts(context, 'memberId', context.member.id);
     const activeAlert = activeAlerts.find(alert => alert.isTest === isTest);
-    const id = activeAlert?.id ?? triggerId;
-    if (!activeAlert) await createAlert(context, id, trigger);
-    await insertTrigger(context, triggerId, id);
+    const alert = activeAlert ?? (await createAlert(context, triggerId, trigger));
+    await insertTrigger(context, triggerId, alert.id);
 
-    if (isCancelled) return markAlertCancelled(context, { id, isTest });
-    if (!activeAlert) return dispatchAlert(context, id, { smsDelayMs });
+    if (isCancelled) return markAlertCancelled(context, alert);
+    if (!activeAlert) return dispatchAlert(context, alert, { smsDelayMs });
 
     const now = context.clock.now();
     const lastTriggeredAt = resolveReportedTime(trigger.triggeredAt, now);
     const changes = buildPositionChanges(activeAlert.lastLocationAt, trigger, now);
     return isWithinMergeWindow(activeAlert, lastTriggeredAt, now)
-      ? applyAlertChanges(context, id, changes)
-      : dispatchAlert(context, id, { smsDelayMs, changes: { ...changes, lastTriggeredAt } });
+      ? applyAlertChanges(context, alert.id, changes)
+      : dispatchAlert(context, alert, { smsDelayMs, changes: { ...changes, lastTriggeredAt } });
   });
 }
 
