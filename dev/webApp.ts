@@ -4,6 +4,7 @@ import {
   build,
   createServer,
   mergeConfig,
+  normalizePath,
   type InlineConfig,
   type Plugin,
   type ViteDevServer,
@@ -13,11 +14,25 @@ import type { CapturedMessage } from './capturedMessage';
 
 const resolvePath = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
+/** Gives the app's own modules the `react-native` that applies the simulator's font scale. */
+const fontScalePlugin: Plugin = {
+  name: 'font-scale',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native-web$/ },
+    handler: (_source, importer) =>
+      importer?.startsWith(normalizePath(resolvePath('../app/src/')))
+        ? normalizePath(resolvePath('web/scaledReactNative.tsx'))
+        : null,
+  },
+};
+
 function createConfig(isDevelopment: boolean, overrides: InlineConfig): InlineConfig {
   return mergeConfig(createBrowserConfig(resolvePath('web'), isDevelopment), {
     configFile: false,
     logLevel: 'warn',
     ...overrides,
+    plugins: [fontScalePlugin, overrides.plugins],
   });
 }
 

@@ -15,6 +15,8 @@ import type {
 
 export type SimulatorState = {
   isAirplaneModeOn: boolean;
+  /** The text size in the phone's settings, as a multiple of the default. */
+  fontScale: number;
   /** Null simulates a receiver that never gets a fix. */
   position: Omit<Position, 'timestampMs'> | null;
   permissions: Record<DevicePermission, PermissionStatus>;
@@ -28,6 +30,7 @@ export type SimulatorState = {
 
 const DEFAULT_STATE: SimulatorState = {
   isAirplaneModeOn: false,
+  fontScale: 1,
   position: { lat: 19.432608, lng: -99.133209, accuracyM: 8, isMocked: false },
   permissions: {
     notifications: 'granted',

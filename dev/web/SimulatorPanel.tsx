@@ -7,6 +7,8 @@ import { CapturedMessages } from './CapturedMessages';
 import { CardReader } from './CardReader';
 import './simulator.css';
 
+const LARGE_FONT_SCALE = 1.5;
+
 /** About 11 m. */
 const GPS_STEP_DEGREES = 0.0001;
 const GPS_STEPS = { North: [1, 0], South: [-1, 0], West: [0, -1], East: [0, 1] } as const;
@@ -97,6 +99,11 @@ function SimulatorPanel({ simulator }: { simulator: DeviceSimulator }): ReactEle
         label="Airplane mode"
         isChecked={state.isAirplaneModeOn}
         onChange={isAirplaneModeOn => simulator.updateState({ isAirplaneModeOn })}
+      />
+      <Checkbox
+        label="Large text"
+        isChecked={state.fontScale > 1}
+        onChange={isLarge => simulator.updateState({ fontScale: isLarge ? LARGE_FONT_SCALE : 1 })}
       />
       <Checkbox
         label="Accessibility service"
