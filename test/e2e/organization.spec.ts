@@ -72,7 +72,6 @@ test('the checklist leads to a range of units, the on-duty phone and a location'
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await pressButton(page, /Add your buildings/);
-  await pressButton(page, 'New building');
   await fillFields(page, { Name: 'Main gate' });
   await pressButton(page, 'Save');
   await expect(findText(page, /^Set a position/)).toBeVisible();
@@ -83,7 +82,13 @@ test('the checklist leads to a range of units, the on-duty phone and a location'
   );
   await page.getByLabel('Map of the position').click({ position: { x: 60, y: 30 } });
   await pressButton(page, 'Save');
+  await pressButton(page, /Add your buildings.*Done/);
   await expect(page.getByRole('button', { name: /Main gate/ })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Invite people/);
+  await expect(page.getByRole('heading', { name: 'Invite a person' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Paste' })).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(findText(page, 'Get started · 3 of 4')).toBeVisible();

@@ -55,16 +55,12 @@ export async function addUnit(adminPage: Page, unitTerm, label) {
 
 export async function addLocation(adminPage: Page, locationTerm, name) {
   await openTab(adminPage, 'Home');
-  await pressButtons(
-    adminPage,
-    new RegExp(`Add your ${locationTerm}s`),
-    `New ${locationTerm}`,
-    'Use my position',
-  );
+  await pressButtons(adminPage, new RegExp(`Add your ${locationTerm}s`), 'Use my position');
   await expect(adminPage.getByRole('textbox', { name: 'Position' })).toHaveValue(
     '19.432608, -99.133209',
   );
   await submitForm(adminPage, { Name: name });
+  await pressButton(adminPage, new RegExp(`Add your ${locationTerm}s.*Done`));
   await expectButton(adminPage, name);
 }
 

@@ -9,7 +9,7 @@ import { useRuntime } from '@services/RuntimeContext';
 import type { Tone } from '@theme/colors';
 import { joinDetails } from '@utils/text';
 import { DenylistWarning, useDenylistNote } from './DenylistWarning';
-import { ReasonSheet } from './ReasonSheet';
+import { ManualEntrySheet } from './ManualEntrySheet';
 import { useRecordEvent } from './useRecordEvent';
 import { useServerTime } from './useServerTime';
 
@@ -32,7 +32,7 @@ function AccessRequestCard({
   const { t, formatDuration } = useLocalization();
   const { sharing } = useRuntime().device;
   const recordEvent = useRecordEvent();
-  const reasonSheet = useDisclosure();
+  const manualEntrySheet = useDisclosure();
   const denylistNote = useDenylistNote(request);
   const { id: accessRequestId, visitorName, unitId, unitLabel, plate, answeredByName } = request;
   const elapsedMs = useServerTime(SECOND_MS) - Date.parse(request.createdAt);
@@ -82,7 +82,7 @@ function AccessRequestCard({
           <ActionButton
             isCompact
             label={t('gate.allowEntry')}
-            onPress={denylistNote === null ? () => recordDecision('allow') : reasonSheet.open}
+            onPress={denylistNote === null ? () => recordDecision('allow') : manualEntrySheet.open}
           />
         )}
         {status === 'unanswered' && (
@@ -90,16 +90,16 @@ function AccessRequestCard({
             variant="outline"
             isCompact
             label={t('gate.override')}
-            onPress={reasonSheet.open}
+            onPress={manualEntrySheet.open}
           />
         )}
       </EqualColumns>
-      {reasonSheet.isOpen && (
-        <ReasonSheet
+      {manualEntrySheet.isOpen && (
+        <ManualEntrySheet
           title={t('gate.override')}
           visitorName={visitorName}
           onSubmit={({ note }) => recordDecision('allow', note)}
-          onClose={reasonSheet.close}
+          onClose={manualEntrySheet.close}
         />
       )}
     </ListCard>

@@ -10,7 +10,7 @@ import type { GateVerdict } from '@services/gate/createGateController';
 import { useTheme } from '@theme/useTheme';
 import { joinDetails } from '@utils/text';
 import { describeVerdict } from './describeVerdict';
-import { ReasonSheet } from './ReasonSheet';
+import { ManualEntrySheet } from './ManualEntrySheet';
 import type { GateDecision } from './useCodeCheck';
 
 type VerdictCardProps = {
@@ -21,7 +21,7 @@ type VerdictCardProps = {
 
 function VerdictActions({ verdict, onDecide, onClear }: VerdictCardProps): ReactElement {
   const { t } = useLocalization();
-  const reasonSheet = useDisclosure();
+  const manualEntrySheet = useDisclosure();
   const { run: recordDecision, isPending } = useAction(onDecide);
   const { valid, reason, pass, direction, isOverridable } = verdict;
   const exitButton = {
@@ -42,7 +42,7 @@ function VerdictActions({ verdict, onDecide, onClear }: VerdictCardProps): React
         />
       )}
       {!valid && !reason && (
-        <Button variant="navy" label={t('gate.manualEntry')} onPress={reasonSheet.open} />
+        <Button variant="navy" label={t('gate.manualEntry')} onPress={manualEntrySheet.open} />
       )}
       {reason ? <Button variant="navy" label={t('gate.nextVisitor')} onPress={onClear} /> : null}
       {reason !== 'not_found' && (
@@ -56,17 +56,17 @@ function VerdictActions({ verdict, onDecide, onClear }: VerdictCardProps): React
             />
           )}
           {isOverridable && (
-            <Button variant="outline" label={t('gate.override')} onPress={reasonSheet.open} />
+            <Button variant="outline" label={t('gate.override')} onPress={manualEntrySheet.open} />
           )}
           <Button variant="outline" isDisabled={isPending} {...exitButton} />
         </EqualColumns>
       )}
-      {reasonSheet.isOpen && (
-        <ReasonSheet
+      {manualEntrySheet.isOpen && (
+        <ManualEntrySheet
           title={t(pass ? 'gate.override' : 'gate.manualEntry')}
           visitorName={pass?.visitorName}
           onSubmit={values => onDecide({ ...values, direction, decision: 'allow' })}
-          onClose={reasonSheet.close}
+          onClose={manualEntrySheet.close}
         />
       )}
     </>

@@ -16,6 +16,7 @@ import { useSchemaForm, type SchemaForm } from '@hooks/useSchemaForm';
 import { useInviteMember, useMember, useUpdateMember } from '@services/members.service';
 import { showToast } from '@utils/showToast';
 import { LocationAssignmentsField, UnitAssignmentsField } from './AssignmentFields';
+import { ImportSuggestion } from './import/ImportSuggestion';
 import { getMemberName } from './memberAppearance';
 import { useRoleOptions } from './useRoleOptions';
 
@@ -123,6 +124,7 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
       form={form}
       submitLabel={t(form.values.email ? 'members.invitation.send' : 'members.invitation.create')}
     >
+      <ImportSuggestion />
       <ContactFields form={form} />
       <AccessFields form={form} />
     </FormLayout>

@@ -11,6 +11,7 @@ import { useMembership, usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
 import { useMemberCounts, useMembers } from '@services/members.service';
 import { formatLimitedCount } from '@utils/text';
+import { ImportSuggestion } from './import/ImportSuggestion';
 import { describeAssignment, describeMemberStatus, getMemberName } from './memberAppearance';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberToolsSheet } from './MemberToolsSheet';
@@ -32,13 +33,7 @@ function MemberNotices(): ReactElement | null {
           action={{ label: t('members.review'), onPress: () => navigate('MemberApprovals') }}
         />
       )}
-      {counts.active === 1 && counts.invited === 0 && (
-        <Notice
-          icon="table-large"
-          message={t('members.import.suggestion')}
-          action={{ label: t('members.import.start'), onPress: () => navigate('MemberImport') }}
-        />
-      )}
+      <ImportSuggestion />
     </>
   );
 }

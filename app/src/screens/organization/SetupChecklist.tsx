@@ -19,11 +19,18 @@ export function SetupChecklist({ summary }: HomeSlotProps): ReactElement | null 
 
   const doneCount = SETUP_STEPS.length - pendingSteps.length;
   const title = t('organization.setup.title', { doneCount, stepCount: SETUP_STEPS.length });
+  // A pending step opens its form, and a completed one its list. Units has two forms to choose from.
   const stepActions: Record<SetupStep, Pick<MenuRow, 'icon' | 'onPress'>> = {
     units: { icon: 'home-group', onPress: () => navigate('Units') },
-    members: { icon: 'account-plus-outline', onPress: () => navigate('Members') },
+    members: {
+      icon: 'account-plus-outline',
+      onPress: () => navigate(pendingSteps.includes('members') ? 'InviteMember' : 'Members'),
+    },
     onDutyPhone: { icon: 'phone-alert-outline', onPress: phonesSheet.open },
-    locations: { icon: 'map-marker-outline', onPress: () => navigate('Locations') },
+    locations: {
+      icon: 'map-marker-outline',
+      onPress: () => navigate(pendingSteps.includes('locations') ? 'LocationForm' : 'Locations'),
+    },
   };
   const rows = SETUP_STEPS.map((step): MenuRow => ({
     ...stepActions[step],

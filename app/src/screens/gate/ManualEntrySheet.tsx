@@ -7,26 +7,26 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { DenylistWarning, useDenylistNote } from './DenylistWarning';
 
-const reasonSchema = z.object({ visitorName: nameSchema, note: accessNoteSchema });
+const manualEntrySchema = z.object({ visitorName: nameSchema, note: accessNoteSchema });
 
-type ReasonSheetProps = {
+type ManualEntrySheetProps = {
   title: string;
   /** Without it, the sheet also asks for the visitor's name. */
   visitorName: string | undefined;
-  onSubmit(values: z.input<typeof reasonSchema>): Promise<unknown>;
+  onSubmit(values: z.input<typeof manualEntrySchema>): Promise<unknown>;
   onClose(): void;
 };
 
 /** Admits a visitor on the guard's own judgment, with a reason for the log. */
-export function ReasonSheet({
+export function ManualEntrySheet({
   title,
   visitorName,
   onSubmit,
   onClose,
-}: ReasonSheetProps): ReactElement {
+}: ManualEntrySheetProps): ReactElement {
   const { t } = useLocalization();
   const form = useSchemaForm({
-    schema: reasonSchema,
+    schema: manualEntrySchema,
     defaultValues: { visitorName: visitorName ?? '', note: '' },
     onSubmit: values => onSubmit(values).then(onClose),
   });
