@@ -1,5 +1,6 @@
 import type { MemberAccess, ModuleKey, PushSender } from '@gatefold/contract';
 import type { Logger } from 'pino';
+import type { GroupCommitter } from './database/groupCommit';
 import type { Database } from './database/tables';
 import type { FileStorage, Mailer, SmsGateway } from './gateways/types';
 import type { RateLimiters } from './http/rateLimits';
@@ -26,6 +27,7 @@ export type ServerContext = {
   /** Base of links in mail and shared passes, without a trailing slash. */
   publicUrl: string;
   modules: readonly AnyServerModule[];
+  runWithGroupCommit: GroupCommitter;
   loadSession: SessionLoader;
   getQueueWorker(queue: JobQueue): QueueWorker;
   /** Present inside a transaction. */

@@ -1,6 +1,7 @@
 import type { ServerOptions as TlsOptions } from 'node:https';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
+import { createGroupCommitter } from './database/groupCommit';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createHttpServer } from './http/createHttpServer';
 import { createRateLimiters, type RateLimiterFactory } from './http/rateLimits';
@@ -10,7 +11,12 @@ import { serverModules } from './modules/registry';
 
 export type ServerOptions = Omit<
   ServerContext,
-  'rateLimiters' | 'modules' | 'loadSession' | 'getQueueWorker' | 'commitCallbacks'
+  | 'rateLimiters'
+  | 'modules'
+  | 'runWithGroupCommit'
+  | 'loadSession'
+  | 'getQueueWorker'
+  | 'commitCallbacks'
 > & {
   /** Default: counters in the memory of this process. */
   createRateLimiter?: RateLimiterFactory;
@@ -38,6 +44,7 @@ export async function createServer(options: ServerOptions): Promise<GatefoldServ
     ...dependencies,
     rateLimiters: createRateLimiters(createRateLimiter),
     modules: serverModules,
+    runWithGroupCommit: createGroupCommitter(),
     loadSession: createSessionLoader(dependencies.database),
     getQueueWorker: queue => jobWorker.queueWorkers[queue],
   };

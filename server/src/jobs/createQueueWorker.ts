@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { addMilliseconds } from '@gatefold/contract';
 import type { ServerContext } from '../context';
-import { batchCalls } from '../utils/batchCalls';
+import { batchSequentialCalls } from '../utils/batchCalls';
 import type { JobQueue } from './defineJob';
 import { executeJob, type JobAttempt } from './executeJob';
 import { claimJobs, listDueJobIds, updateJobs, type ClaimedJob } from './jobs.repository';
@@ -49,7 +49,7 @@ export function createQueueWorker(
     context.logger.error({ err: error, queue }, 'Job table is unavailable');
   const getFreeSlotCount = (): number =>
     isEnabled() ? CONCURRENCY_LIMITS[queue] - runningJobs.size : 0;
-  const markJobDone = batchCalls(async (ids: string[]) => {
+  const markJobDone = batchSequentialCalls(async (ids: string[]) => {
     const runAt = context.clock.now();
     await updateJobs(context.database, ids, { status: 'done', payload: null, runAt });
     if (ids.length > 2) await setTimeout(COMPLETION_BATCH_DELAY_MS);

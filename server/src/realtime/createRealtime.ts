@@ -44,8 +44,9 @@ export function createRealtime(cluster?: ClusterLink): Realtime {
   let syncIndex = 0;
 
   function emitEvent(rooms: readonly string[], name: string, payload: object): void {
-    // socket.io reads an empty room list as every socket.
-    if (rooms.length > 0) io.to([...rooms]).emit(name, payload);
+    // socket.io encodes an event that nobody receives, and reads an empty room list as every socket.
+    const canHaveListeners = rooms.some(room => cluster || io.sockets.adapter.rooms.has(room));
+    if (canHaveListeners) io.to([...rooms]).emit(name, payload);
   }
 
   async function syncSockets(socketIds: Iterable<string>): Promise<void> {

@@ -1,8 +1,10 @@
+import DataLoader from 'dataloader';
+
 /**
  * Runs one `processBatch` at a time. The items that arrive meanwhile form the next batch, so a lone
  * item waits for nothing. Each call settles with the result of its batch.
  */
-export function batchCalls<Item, Result>(
+export function batchSequentialCalls<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result>,
 ): (item: Item) => Promise<Result> {
   const waitingItems: Item[] = [];
@@ -15,4 +17,20 @@ export function batchCalls<Item, Result>(
       lastBatch = Promise.resolve(lastBatch).then(startBatch, startBatch);
     return lastBatch;
   };
+}
+
+/**
+ * The calls of one event loop iteration form batches of at most `sizeLimit` items, which run side
+ * by side. `processBatch` resolves to a result for each item.
+ */
+export function batchConcurrentCalls<Item, Result>(
+  processBatch: (items: readonly Item[]) => Promise<Result[]>,
+  sizeLimit: number,
+): (item: Item) => Promise<Result> {
+  const loader = new DataLoader(processBatch, {
+    cache: false,
+    maxBatchSize: sizeLimit,
+    batchScheduleFn: setImmediate,
+  });
+  return item => loader.load(item);
 }

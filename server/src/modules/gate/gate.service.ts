@@ -1,6 +1,5 @@
 import type { AccessEventRecord } from '@gatefold/contract';
 import type { MemberContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import type { RequestBody } from '../serverModule';
 import { getAccessEvent, type AccessAttempt } from './accessEvents.service';
 import { recordPassAttempt } from './passAttempts.service';
@@ -41,7 +40,7 @@ export function createAccessEvent(
   const { code, entryEventId, accessRequestId, offline, ...fields } = body;
   const { member, clock } = context;
 
-  return runInTransaction(context, async context => {
+  return context.runWithGroupCommit(context, async context => {
     const now = clock.now();
     const attempt: AccessAttempt = {
       id,

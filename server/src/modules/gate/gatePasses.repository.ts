@@ -6,7 +6,7 @@ import {
   type ModuleKey,
 } from '@gatefold/contract';
 import { sql, type InferResult } from 'kysely';
-import type { OrganizationScope } from '../../context';
+import type { OrganizationScope, ServerContext } from '../../context';
 import { prepareQuery, type Placeholders, type QueryScope } from '../../database/prepareQuery';
 import type { Database, Tables } from '../../database/tables';
 import { groupBy } from '../../utils/collections';
@@ -93,6 +93,24 @@ export async function findPassByCode(
   const runQuery = isLocking ? lockPassByCode : queryPassByCode;
   const { rows } = await runQuery(database, { organizationId, code });
   return buildGatePasses(rows, timeZone, at)[0];
+}
+
+type PassUsage = Partial<
+  Pick<Tables['passes'], 'status' | 'lastEntryAt' | 'lastExitAt' | 'isOnSite' | 'updatedAt'>
+>;
+
+const runUsageUpdate = prepareQuery(
+  (database, { id, usage }: Placeholders<{ id: string; usage: PassUsage }>) =>
+    database.updateTable('passes').set(usage).where('id', '=', id),
+);
+
+/** `findPassByCode` has checked the organization. A condition on it makes MySQL estimate every index. */
+export async function updateLockedPass(
+  { database, clock }: ServerContext,
+  id: string,
+  usage: PassUsage,
+): Promise<void> {
+  await runUsageUpdate(database, { id, usage: { updatedAt: clock.now(), ...usage } });
 }
 
 /** The passes with the plate that have not ended or whose visitor is on site, earliest end first. */

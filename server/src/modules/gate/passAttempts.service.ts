@@ -4,7 +4,6 @@ import { isDuplicateKeyError } from '../../database/errors';
 import { createId } from '../../utils/ids';
 import { notifyRecipients } from '../notifications/notifications.service';
 import type { RequestBody, ResponseBody } from '../serverModule';
-import { updatePasses } from '../visitors/visitors.repository';
 import { publishPassChange } from '../visitors/visitors.service';
 import { updateAccessEvents } from './accessEvents.repository';
 import {
@@ -13,7 +12,7 @@ import {
   type AccessAttempt,
   type DecidedEvent,
 } from './accessEvents.service';
-import { findPassByCode, type PresentedPass } from './gatePasses.repository';
+import { findPassByCode, updateLockedPass, type PresentedPass } from './gatePasses.repository';
 
 function attachPass(attempt: AccessAttempt, pass: PresentedPass | undefined): AccessAttempt {
   if (!pass) return attempt;
@@ -35,17 +34,13 @@ async function applyEventToPass(
   // An offline event can arrive after later ones, and must not undo them.
   const isLatest = isAfter(lastEntryAt) && isAfter(lastExitAt);
 
-  await updatePasses(
-    context,
-    { id },
-    {
-      ...(isEntry && !pass.multiUse && pass.status !== 'revoked' && { status: 'used' }),
-      ...(isEntry
-        ? isAfter(lastEntryAt) && { lastEntryAt: at }
-        : isAfter(lastExitAt) && { lastExitAt: at }),
-      ...(isLatest && { isOnSite: isEntry }),
-    },
-  );
+  await updateLockedPass(context, id, {
+    ...(isEntry && !pass.multiUse && pass.status !== 'revoked' && { status: 'used' }),
+    ...(isEntry
+      ? isAfter(lastEntryAt) && { lastEntryAt: at }
+      : isAfter(lastExitAt) && { lastExitAt: at }),
+    ...(isLatest && { isOnSite: isEntry }),
+  });
   if (isLatest && pass.isOnSite)
     await updateAccessEvents(context, { passId: id, isOnSite: true }, { isOnSite: false });
   if (isEntry && pass.hostUserId) {

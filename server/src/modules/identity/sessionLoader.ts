@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import { LIST_LENGTH_LIMIT } from '../../database/prepareQuery';
 import type { Database } from '../../database/tables';
+import { batchConcurrentCalls } from '../../utils/batchCalls';
 import {
   listSessionsWithMemberships,
   type SessionKey,
@@ -20,18 +20,14 @@ export type SessionLoader = (key: SessionKey) => Promise<LoadedSession>;
  * query, which starts after all of them have arrived. Nothing is cached, so a change applies at once.
  */
 export function createSessionLoader(database: Database): SessionLoader {
-  const loader = new DataLoader<SessionKey, LoadedSession>(
-    async keys => {
-      const rows = await listSessionsWithMemberships(database, keys);
-      return keys.map(({ tokenHash, organizationId }) => {
-        const sessionRows = rows.filter(row => row.tokenHash === tokenHash);
-        return {
-          session: sessionRows[0],
-          membership: sessionRows.find(row => row.organizationId === organizationId),
-        };
-      });
-    },
-    { cache: false, maxBatchSize: LIST_LENGTH_LIMIT, batchScheduleFn: setImmediate },
-  );
-  return key => loader.load(key);
+  return batchConcurrentCalls<SessionKey, LoadedSession>(async keys => {
+    const rows = await listSessionsWithMemberships(database, keys);
+    return keys.map(({ tokenHash, organizationId }) => {
+      const sessionRows = rows.filter(row => row.tokenHash === tokenHash);
+      return {
+        session: sessionRows[0],
+        membership: sessionRows.find(row => row.organizationId === organizationId),
+      };
+    });
+  }, LIST_LENGTH_LIMIT);
 }

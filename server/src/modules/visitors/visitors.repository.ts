@@ -2,7 +2,7 @@ import { hasPermission, type Page, type PassRecord, type PassStatus } from '@gat
 import type { Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { preparePagination } from '../../database/paginate';
-import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
+import type { Placeholders } from '../../database/prepareQuery';
 import { countRowsUpToLimit, insertRows } from '../../database/queries';
 import { paginateHistory } from '../../database/search/paginateHistory';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
@@ -151,31 +151,16 @@ export function insertPass(
   return insertRows(database, 'passes', [{ organizationId, ...pass }]);
 }
 
-type PassUpdateFilter = Partial<Pick<PassRow, 'id' | 'hostMemberId' | 'unitId' | 'status'>>;
-type PassUpdate = {
-  organizationId: string;
-  filter: PassUpdateFilter;
-  changes: Updateable<PassRow>;
-};
-
-const runPassUpdate = prepareQuery(
-  (database, { organizationId, filter, changes }: Placeholders<PassUpdate>) =>
-    database
-      .updateTable('passes')
-      .set(changes)
-      .where(({ and }) => and({ ...filter, organizationId })),
-);
-
 /** Resolves to false when no pass matches `filter`. */
 export async function updatePasses(
   { database, organizationId, clock }: OrganizationContext,
-  filter: PassUpdateFilter,
+  filter: Partial<Pick<PassRow, 'id' | 'hostMemberId' | 'unitId' | 'status'>>,
   changes: Updateable<PassRow>,
 ): Promise<boolean> {
-  const { numAffectedRows } = await runPassUpdate(database, {
-    organizationId,
-    filter,
-    changes: { updatedAt: clock.now(), ...changes },
-  });
-  return Boolean(numAffectedRows);
+  const { numUpdatedRows } = await database
+    .updateTable('passes')
+    .set({ ...changes, updatedAt: clock.now() })
+    .where(({ and }) => and({ ...filter, organizationId }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
