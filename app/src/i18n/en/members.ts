@@ -151,10 +151,10 @@ export const members = {
     start: 'Paste',
     hint: 'Copy the cells in Excel or Google Sheets, with their column titles, and paste them here.',
     table: 'Your table',
-    example: 'unit, name, email\nA-1, Luz Soto, luz@example.com',
+    example: '{{term.unit}}, name, email\nA-1, Luz Soto, luz@example.com',
     columnsTitle: 'Columns, in any order',
     columns: {
-      unit: 'Unit',
+      unit: '{{term.Unit}}',
       name: 'Name',
       email: 'E-mail',
       phone: 'Phone',
@@ -166,7 +166,7 @@ export const members = {
       name: 'Needed if there is no e-mail',
       email: 'Receives the invitation',
       phone: 'Optional',
-      role: 'Such as resident or security',
+      role: 'Such as resident, employee or security',
       relation: 'Owner, tenant or household',
     },
     preview: 'Preview',
@@ -209,7 +209,7 @@ export const members = {
     import_encoding_invalid:
       'This text cannot be read. Save the file as “CSV UTF-8” and try again.',
     import_header_missing:
-      'The row of column titles is missing. Copy it too: unit, name, email, phone, role, relation.',
+      'The row of column titles is missing. Copy it too: {{term.unit}}, name, email, phone, role.',
     import_column_repeated:
       'The column “{{title}}” means the same as an earlier one. Rename or remove one of them.',
     import_quotes_invalid:

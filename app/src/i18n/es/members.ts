@@ -153,10 +153,10 @@ export const members: typeof english = {
     start: 'Pegar',
     hint: 'Copia las celdas en Excel o Google Sheets, con los títulos de las columnas, y pégalas aquí.',
     table: 'Tu tabla',
-    example: 'unidad, nombre, correo\nA-1, Luz Soto, luz@example.com',
+    example: '{{term.unit}}, nombre, correo\nA-1, Luz Soto, luz@example.com',
     columnsTitle: 'Columnas, en cualquier orden',
     columns: {
-      unit: 'Unidad',
+      unit: '{{term.Unit}}',
       name: 'Nombre',
       email: 'Correo',
       phone: 'Teléfono',
@@ -164,11 +164,11 @@ export const members: typeof english = {
       relation: 'Relación',
     },
     columnHints: {
-      unit: 'Se crea si es nueva',
+      unit: 'Se crea si es nuevo',
       name: 'Necesario si no hay correo',
       email: 'Recibe la invitación',
       phone: 'Opcional',
-      role: 'Como residente o seguridad',
+      role: 'Como residente, empleado o seguridad',
       relation: 'Propietario, inquilino o familiar',
     },
     preview: 'Vista previa',
@@ -211,7 +211,7 @@ export const members: typeof english = {
     import_encoding_invalid:
       'No se puede leer este texto. Guarda el archivo como “CSV UTF-8” e inténtalo de nuevo.',
     import_header_missing:
-      'Falta la fila de títulos. Cópiala también: unidad, nombre, correo, teléfono, rol, relación.',
+      'Falta la fila de títulos. Cópiala también: {{term.unit}}, nombre, correo, teléfono, rol.',
     import_column_repeated:
       'La columna “{{title}}” significa lo mismo que otra anterior. Cambia el título de una o quítala.',
     import_quotes_invalid:

@@ -11,13 +11,13 @@ import { SelectField, TextField } from '@components/inputs';
 import { FormLayout, RecordFormLoader } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
-import { usePermission } from '@hooks/useMembership';
+import { useMembership, usePermission } from '@hooks/useMembership';
 import { useSchemaForm, type SchemaForm } from '@hooks/useSchemaForm';
 import { useInviteMember, useMember, useUpdateMember } from '@services/members.service';
 import { showToast } from '@utils/showToast';
 import { LocationAssignmentsField, UnitAssignmentsField } from './AssignmentFields';
 import { ImportSuggestion } from './import/ImportSuggestion';
-import { getMemberName } from './memberAppearance';
+import { getMemberName, hasUnitRelations } from './memberAppearance';
 import { useRoleOptions } from './useRoleOptions';
 
 type MemberFieldsProps = { form: SchemaForm<RouteInput<'inviteMember'>['body']> };
@@ -56,19 +56,22 @@ function AccessFields({ form }: MemberFieldsProps): ReactElement {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
   const canCreateRole = usePermission('organization:admin');
+  const hasRelations = hasUnitRelations(useMembership().organization);
   const roleOptions = useRoleOptions().filter(option => option.isGrantable);
   const getDefaultRelation = (roleId: string): UnitRelation =>
     roleOptions.find(option => option.value === roleId)?.key === 'owner' ? 'owner' : 'tenant';
 
-  /** Units that were added before the first choice of a role take its default relation. */
+  /** Units take the default relation of the first role, and of every role where relations are hidden. */
   function selectRole(roleId: string): void {
     const { roleId: previousRoleId, units } = form.values;
     form.setValue('roleId', roleId);
-    if (previousRoleId) return;
+    if (previousRoleId && hasRelations) return;
     const relation = getDefaultRelation(roleId);
     form.setValue(
       'units',
-      units?.map(unit => (unit.relation === 'tenant' ? { ...unit, relation } : unit)),
+      units?.map(unit =>
+        !hasRelations || unit.relation === 'tenant' ? { ...unit, relation } : unit,
+      ),
     );
   }
 

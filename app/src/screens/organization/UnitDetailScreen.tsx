@@ -7,7 +7,7 @@ import { useAction } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useDisclosure } from '@hooks/useDisclosure';
 import { useLocalization } from '@hooks/useLocalization';
-import { usePermission } from '@hooks/useMembership';
+import { useMembership, usePermission } from '@hooks/useMembership';
 import {
   useDeleteUnit,
   useUnit,
@@ -15,6 +15,7 @@ import {
   useUpdateUnit,
 } from '@services/organization.service';
 import { joinDetails } from '@utils/text';
+import { hasUnitRelations } from '../members/memberAppearance';
 import { ArchiveButton } from './ArchiveControls';
 import { DeleteButton } from './DeleteButton';
 import { UnitSheet } from './UnitSheets';
@@ -23,6 +24,7 @@ function UnitMemberCard({ member }: { member: UnitMember }): ReactElement {
   const { t, formatDate } = useLocalization();
   const { navigate } = useAppNavigation();
   const canOpenMember = usePermission('members:read');
+  const hasRelations = hasUnitRelations(useMembership().organization);
   const name = member.fullName ?? t('organization.units.unnamedMember');
   return (
     <ListCard
@@ -33,10 +35,14 @@ function UnitMemberCard({ member }: { member: UnitMember }): ReactElement {
         t('organization.units.since', { date: formatDate(member.startDate) }),
         !member.isOccupant && t('organization.units.notOccupant'),
       )}
-      status={{
-        label: t(`common.relations.${member.relation}`),
-        tone: member.relation === 'owner' ? 'gold' : 'navy',
-      }}
+      status={
+        hasRelations
+          ? {
+              label: t(`common.relations.${member.relation}`),
+              tone: member.relation === 'owner' ? 'gold' : 'navy',
+            }
+          : undefined
+      }
       onPress={canOpenMember ? () => navigate('MemberDetail', { memberId: member.id }) : undefined}
     />
   );

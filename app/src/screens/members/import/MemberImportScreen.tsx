@@ -6,8 +6,10 @@ import { FactList, Notice, SectionHeading } from '@components/common';
 import { TextField } from '@components/inputs';
 import { FormLayout } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
+import { useMembership } from '@hooks/useMembership';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useImportMembers } from '@services/members.service';
+import { hasUnitRelations } from '../memberAppearance';
 import { ImportOutcome } from './ImportOutcome';
 import { ImportPreview } from './ImportPreview';
 
@@ -15,6 +17,7 @@ const tableFormSchema = z.object({ table: z.string().min(1) });
 
 export function MemberImportScreen(): ReactElement {
   const { t } = useLocalization();
+  const hasRelations = hasUnitRelations(useMembership().organization);
   const importMembers = useImportMembers();
   const [preview, setPreview] = useState<ImportResult>();
   const [outcome, setOutcome] = useState<ImportResult>();
@@ -24,6 +27,7 @@ export function MemberImportScreen(): ReactElement {
     onSubmit: async ({ table }) =>
       setPreview(await importMembers({ query: { dryRun: true }, body: table })),
   });
+  const columns = IMPORT_COLUMNS.filter(column => hasRelations || column !== 'relation');
   const { table } = form.values;
 
   if (outcome) return <ImportOutcome summary={outcome.summary} />;
@@ -56,7 +60,7 @@ export function MemberImportScreen(): ReactElement {
       />
       <SectionHeading title={t('members.import.columnsTitle')} />
       <FactList
-        facts={IMPORT_COLUMNS.map(column => ({
+        facts={columns.map(column => ({
           label: t(`members.import.columns.${column}`),
           value: t(`members.import.columnHints.${column}`),
         }))}
