@@ -147,9 +147,7 @@ export type FileTransfer = {
 export type PhotoLibrary = {
   /** Resolves to an empty array when the user cancels. */
   pickPhotos(selectionLimit: number): Promise<LocalPhoto[]>;
-  /** Scales down to fit `maximumSizePx`. On a phone, the picker and the camera have already done so. */
-  resizePhoto(photo: LocalPhoto, maximumSizePx: number): Promise<LocalPhoto>;
-  /** POSTs the bytes of `photo` as `image/jpeg`. `onProgress` receives a fraction from 0 to 1. */
+  /** POSTs `photo`, scaled down, as `image/jpeg`. `onProgress` receives a fraction from 0 to 1. */
   uploadPhoto(
     photo: LocalPhoto,
     target: HttpTarget,

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES_PX, routes, type PhotoSize } from '@gatefold/contract';
+import { routes, type PhotoSize } from '@gatefold/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LocalPhoto } from '@device/viewTypes';
 import { selectOrganizationId } from '@store/session.slice';
@@ -19,27 +19,15 @@ export function usePhotoSource(id: string, size: PhotoSize): UseQueryResult<{ ur
   });
 }
 
-/** The device could not decode the chosen file. */
-export class UnreadablePhotoError extends Error {}
-
-/** Returns a function that resizes and uploads a photo, and resolves to its id. */
+/** Returns a function that uploads a photo, and resolves to its id. */
 export function useUploadPhoto(): (
   photo: LocalPhoto,
   onProgress: (fraction: number) => void,
 ) => Promise<string> {
   const { api, device } = useRuntime();
   return async (photo, onProgress) => {
-    const resizedPhoto = await device.photoLibrary
-      .resizePhoto(photo, PHOTO_SIZES_PX.full)
-      .catch(() => {
-        throw new UnreadablePhotoError('resizePhoto could not decode the file');
-      });
     const body = await api.completeTransfer(
-      device.photoLibrary.uploadPhoto(
-        resizedPhoto,
-        api.createHttpTarget('uploadPhoto', {}),
-        onProgress,
-      ),
+      device.photoLibrary.uploadPhoto(photo, api.createHttpTarget('uploadPhoto', {}), onProgress),
     );
     return routes.uploadPhoto.response.parse(body).id;
   };

@@ -3,7 +3,8 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import type { LocalPhoto } from '@device/viewTypes';
 import { useErrorDescription } from '@hooks/useErrorDescription';
 import { useLocalization } from '@hooks/useLocalization';
-import { UnreadablePhotoError, useUploadPhoto } from '@services/photos.service';
+import { RequestError } from '@services/api.errors';
+import { useUploadPhoto } from '@services/photos.service';
 import { useRuntime } from '@services/RuntimeContext';
 
 export type PhotoUpload = { photo: LocalPhoto; fraction: number; errorMessage?: string };
@@ -45,10 +46,9 @@ export function usePhotoUploads(
       const id = await uploadPhoto(photo, fraction => setUpload(fraction));
       updateValue(current => current.map(item => (item === placeholder ? id : item)));
     } catch (error) {
-      setUpload(
-        0,
-        error instanceof UnreadablePhotoError ? t('photos.unreadable') : describeError(error),
-      );
+      const isUnreadable =
+        error instanceof RequestError && error.problem.code === 'unsupported_media_type';
+      setUpload(0, isUnreadable ? t('photos.unreadable') : describeError(error));
     }
   }
 

@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import type { CameraViewProps, CodeScannerProps } from '../viewTypes';
-import { drawImage, encodePhoto } from './photoLibrary';
+import { createLocalPhoto, drawImage } from './photoLibrary';
 
 const SCAN_INTERVAL_MS = 200;
 const SCAN_WIDTH_PX = 640;
@@ -56,7 +56,7 @@ export function BrowserCamera({ ref, onUnavailable }: CameraViewProps): ReactEle
     async capturePhoto() {
       const video = videoRef.current;
       if (!video?.videoWidth) throw new Error('The camera has delivered no frame');
-      return encodePhoto(drawImage(video, video.videoWidth, video.videoHeight));
+      return createLocalPhoto(drawImage(video, video.videoWidth, video.videoHeight));
     },
   }));
 

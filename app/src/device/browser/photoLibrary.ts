@@ -1,11 +1,10 @@
+import { PHOTO_SIZES_PX } from '@gatefold/contract';
 import axios from 'axios';
 import type { PhotoLibrary } from '../types';
 import type { LocalPhoto } from '../viewTypes';
 
 const JPEG_QUALITY = 0.85;
 const TRANSFER_TIMEOUT_MS = 120_000;
-
-const readPhotoBlob = async ({ uri }: LocalPhoto): Promise<Blob> => (await fetch(uri)).blob();
 
 /** Draws on white, because JPEG has no transparency. */
 export function drawImage(
@@ -25,14 +24,25 @@ export function drawImage(
   return context;
 }
 
-export async function encodePhoto({
-  canvas,
-}: OffscreenCanvasRenderingContext2D): Promise<LocalPhoto> {
-  return {
-    uri: URL.createObjectURL(
-      await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
-    ),
-  };
+function encodeJpeg({ canvas }: OffscreenCanvasRenderingContext2D): Promise<Blob> {
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+}
+
+export async function createLocalPhoto(
+  context: OffscreenCanvasRenderingContext2D,
+): Promise<LocalPhoto> {
+  return { uri: URL.createObjectURL(await encodeJpeg(context)) };
+}
+
+/** A file that the browser cannot decode stays as it is, for the server to accept or refuse. */
+async function readScaledPhoto({ uri }: LocalPhoto): Promise<Blob> {
+  const original = await (await fetch(uri)).blob();
+  const bitmap = await createImageBitmap(original).catch(() => undefined);
+  if (!bitmap) return original;
+  const scale = Math.min(1, PHOTO_SIZES_PX.full / Math.max(bitmap.width, bitmap.height));
+  const context = drawImage(bitmap, bitmap.width * scale, bitmap.height * scale);
+  bitmap.close();
+  return encodeJpeg(context);
 }
 
 export const photoLibrary: PhotoLibrary = {
@@ -53,16 +63,8 @@ export const photoLibrary: PhotoLibrary = {
       input.click();
     }),
 
-  async resizePhoto(photo, maximumSizePx) {
-    const bitmap = await createImageBitmap(await readPhotoBlob(photo));
-    const scale = Math.min(1, maximumSizePx / Math.max(bitmap.width, bitmap.height));
-    const context = drawImage(bitmap, bitmap.width * scale, bitmap.height * scale);
-    bitmap.close();
-    return encodePhoto(context);
-  },
-
   async uploadPhoto(photo, { url, headers }, onProgress) {
-    const { status, data } = await axios.post<string>(url, await readPhotoBlob(photo), {
+    const { status, data } = await axios.post<string>(url, await readScaledPhoto(photo), {
       headers: { ...headers, 'Content-Type': 'image/jpeg' },
       responseType: 'text',
       timeout: TRANSFER_TIMEOUT_MS,

@@ -1,25 +1,14 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   getDefaultCameraDevice,
   type CameraDevice,
   type CameraOutput,
 } from 'react-native-vision-camera';
-import type { Unsubscribe } from '../types';
+import { useAppState } from '../useAppState';
 
 type CameraPreviewProps = { output: CameraOutput; onUnavailable: () => void };
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 async function findCameraDevice(): Promise<CameraDevice | undefined> {
   return (await getDefaultCameraDevice('back')) ?? getDefaultCameraDevice('front');
@@ -28,10 +17,7 @@ async function findCameraDevice(): Promise<CameraDevice | undefined> {
 export function CameraPreview({ output, onUnavailable }: CameraPreviewProps): ReactElement | null {
   // useCameraDevice returns undefined both while loading and when there is no camera.
   const [device, setDevice] = useState<CameraDevice>();
-  const isActive = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'active',
-  );
+  const isActive = useAppState() === 'active';
   const reportUnavailable = useEffectEvent(onUnavailable);
 
   useEffect(() => {

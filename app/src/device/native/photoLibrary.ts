@@ -27,8 +27,6 @@ export const photoLibrary: PhotoLibrary = {
   },
 
   // The picker and PhotoCamera scale their own output, and the server applies its EXIF orientation.
-  resizePhoto: photo => Promise.resolve(photo),
-
   async uploadPhoto(photo, { url, headers }, onProgress) {
     const body = BlobUtil.wrap(decodeURIComponent(photo.uri.replace(/^file:\/\//, '')));
     const response = await awaitTransfer(

@@ -1,15 +1,8 @@
 import type { Message, MessageThread } from '@gatefold/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
+import { useAppState } from '@device/useAppState';
 import { useMarkMessagesRead } from '@services/messages.service';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const isAppInForeground = (): boolean => AppState.currentState !== 'background';
 
 /** Marks `thread` as read up to `latestMessage` while the screen is visible. */
 export function useReadReceipt(
@@ -18,7 +11,7 @@ export function useReadReceipt(
 ): void {
   const markMessagesRead = useMarkMessagesRead();
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isInForeground = useAppState() !== 'background';
   const sequence = isFocused && isInForeground && unreadCount > 0 && latestMessage?.sequence;
 
   useEffect(() => {

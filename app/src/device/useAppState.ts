@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { Unsubscribe } from './types';
+
+function subscribeToAppState(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export function useAppState(): AppStateStatus {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+}
