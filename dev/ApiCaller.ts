@@ -32,6 +32,10 @@ export class ApiCaller {
     readonly organizationId?: string,
   ) {}
 
+  protected fetchResponse(url: string, request: RequestInit): Promise<Response> {
+    return fetch(url, request);
+  }
+
   /** `path` starts at the server's root. A string or byte `body` is sent as it is, any other as JSON. */
   async sendRequest(
     method: string,
@@ -39,7 +43,7 @@ export class ApiCaller {
     { body, headers }: RequestOptions = {},
   ): Promise<ApiResponse> {
     const isRawBody = typeof body === 'string' || body instanceof Uint8Array;
-    const response = await fetch(this.serverUrl + path, {
+    const response = await this.fetchResponse(this.serverUrl + path, {
       method,
       body: isRawBody ? (body as BodyInit) : JSON.stringify(body),
       headers: {

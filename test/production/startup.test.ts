@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { get } from 'node:https';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { TEST_EMAIL_DOMAIN, TEST_PASSWORD } from '../../dev/testLogins';
 import { hasMysql, signUpUser } from '../support/api';
 import { createDeployment } from '../support/production';
+import { createCertificate, sendHttpsRequest } from '../support/tls';
 
 test.each(['server/dist', 'app/web/dist/assets'])(
   '%s holds no test login and nothing from dev/',
@@ -100,25 +99,14 @@ describe.skipIf(!hasMysql)('npm start', () => {
   });
 
   test('serves HTTPS with TLS_CERT_FILE and TLS_KEY_FILE', async () => {
-    const [certificate, key] = ['certificate.pem', 'key.pem'].map(name =>
-      join(deployment.directory, name),
-    );
-    const request =
-      'req -x509 -newkey rsa:2048 -nodes -subj /CN=gatefold -addext subjectAltName=IP:127.0.0.1';
-    execFileSync('openssl', [...request.split(' '), '-out', certificate, '-keyout', key], {
-      stdio: 'pipe',
-    });
+    const { certificatePath, keyPath, ca } = createCertificate(deployment.directory);
     const { port } = await deployment.startServer({
-      TLS_CERT_FILE: certificate,
-      TLS_KEY_FILE: key,
+      TLS_CERT_FILE: certificatePath,
+      TLS_KEY_FILE: keyPath,
       PUBLIC_URL: 'https://gatefold.test',
     });
 
-    const [response] = await once(
-      get(`https://127.0.0.1:${port}/health`, { ca: readFileSync(certificate), agent: false }),
-      'response',
-    );
-    expect(response.resume().statusCode).toBe(200);
+    expect((await sendHttpsRequest(`https://127.0.0.1:${port}/health`, { ca })).status).toBe(200);
   });
 
   test("serves an openapi.json that passes Redocly's linter", async () => {

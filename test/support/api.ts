@@ -44,12 +44,13 @@ export function expectFieldError(response, path, code, status = 422) {
 }
 
 /** Connects as `caller` until the test ends. `listEvents` returns the payloads received so far. */
-export async function connectSocket(caller) {
+export async function connectSocket(caller, options = {}) {
   const socket = io(caller.serverUrl, {
     auth: { token: caller.token },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
+    ...options,
   });
   onTestFinished(() => void socket.close());
   const events = [];

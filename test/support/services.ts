@@ -63,6 +63,21 @@ export function startMysql() {
   });
 }
 
+/** `buildServerBlock` receives the port to listen on. */
+export function startNginx(buildServerBlock) {
+  return startService('nginx', (directory, port) => {
+    const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
+      name => `${name}_temp_path ${directory}/${name};`,
+    );
+    writeFileSync(
+      `${directory}/nginx.conf`,
+      `daemon off; master_process off; pid ${directory}/nginx.pid; events {}
+      http { access_log off; ${temporaryPaths.join(' ')} ${buildServerBlock(port)} }`,
+    );
+    return ['nginx', '-e', 'stderr', '-c', `${directory}/nginx.conf`];
+  });
+}
+
 export const S3_CREDENTIALS = {
   accessKeyId: 'test-access-key',
   secretAccessKey: 'test-secret-key',
