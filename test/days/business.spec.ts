@@ -1,19 +1,24 @@
-import { expect } from '@playwright/test';
 import { pressButton, selectOption } from '../support/appPage';
-import { confirmAction } from '../support/confirmAction';
 import { createEquipmentSender } from '../support/gate';
 import { configureSerialTests, test } from './fixtures';
+import { postAndExportEntries, reportAndConfirmPayment } from './steps/accounting';
+import { passMotion, scheduleAssembly } from './steps/assemblies';
+import { endShift, expectTimesheetRow, startShift } from './steps/attendance';
+import { publishAnnouncement, readAnnouncement } from './steps/communication';
+import { admitVisitorOnce, admitWalkIn, createPass, logAndHandOverParcel } from './steps/gate';
+import { closeIncident, reportIncident } from './steps/incidents';
+import { addVendorWithContact, assignAndRepairLeak, reportLeak } from './steps/maintenance';
 import {
   addLocation,
   addMember,
   addUnit,
   createOrganization,
   createRoleFromTemplate,
+  reviewUnit,
 } from './steps/onboarding';
+import { addAreaWithApproval, bookAndApproveArea } from './steps/reservations';
 import {
-  downloadCsv,
   expectButton,
-  expectHomeTiles,
   expectText,
   openMenuItem,
   openTab,
@@ -21,36 +26,52 @@ import {
   readClipboard,
   submitForm,
 } from './steps/screen';
-import { admitVisitorOnce, attachPhoto, createPass, reportLeak, startShift } from './steps/tasks';
+import { monitorVocabulary } from './steps/vocabulary';
 
 configureSerialTests();
 
-let adminPage, employeePage, vendorPage;
+const TYPE = 'Business';
+const UNIT = { term: 'Department', label: 'Sales' };
 
-test("an administrator's day: a site, staff, a vendor, a card and its reader", async ({
+let adminPage, employeePage, vendorPage, guardPage;
+let supervisorPage, accountantPage, ownerPage, residentPage;
+
+test('a new business adds a department, a site and a person in each role', async ({
   production,
 }) => {
   adminPage = await createOrganization(production, {
     fullName: 'Diego Luna',
     name: 'Norte Software',
-    type: 'Business',
-    modules: ['Maintenance', 'Vendors', 'Access', 'Integrations'],
+    type: TYPE,
+    modules: ['Vendors', 'Integrations', 'Accounts', 'Assemblies', 'Incidents'],
   });
-  await addUnit(adminPage, 'department', 'Sales');
+  await monitorVocabulary(TYPE, adminPage);
+  await addUnit(adminPage, UNIT);
   await addLocation(adminPage, 'site', 'Head office');
-  await createRoleFromTemplate(adminPage, 'Vendor contact');
-  employeePage = await addMember(production, adminPage, 'Elena Peña', {
-    Role: 'Employee',
-    'Add department': 'Sales',
-    'Add site': 'Head office',
-  });
-  vendorPage = await addMember(production, adminPage, 'Pablo Herrera', { Role: 'Vendor contact' });
+  await createRoleFromTemplate(adminPage, 'Accountant');
+  const addPerson = (fullName, options) => addMember(production, adminPage, fullName, options);
+  const department = { 'Add department': 'Sales' };
+  const site = { 'Add site': 'Head office' };
+  employeePage = await addPerson('Elena Peña', { Role: 'Employee', ...department, ...site });
+  await reviewUnit(adminPage, UNIT, 'Elena Peña');
+  ownerPage = await addPerson('Julia Norte', { Role: 'Employee', ...department });
+  residentPage = await addPerson('Bruno Salas', { Role: 'Resident', ...department });
+  guardPage = await addPerson('Óscar Rey', { Role: 'Security', ...site });
+  supervisorPage = await addPerson('Paula Cano', { Role: 'Supervisor' });
+  accountantPage = await addPerson('Félix Lara', { Role: 'Accountant' });
+  vendorPage = await addVendorWithContact(production, adminPage, 'Pablo Herrera');
+  await monitorVocabulary(TYPE, employeePage, ownerPage, residentPage, guardPage);
+  await monitorVocabulary(TYPE, supervisorPage, accountantPage, vendorPage);
+});
 
-  await openMenuItem(adminPage, 'Vendors');
-  await pressButton(adminPage, 'New vendor');
-  await submitForm(adminPage, { 'Company name': 'Herrera Plumbing', Service: 'Plumbing' });
-  await selectOption(adminPage, 'Link a member', 'Pablo Herrera');
-  await expectButton(adminPage, 'Remove: Pablo Herrera');
+test("an administrator's day: a new owner, a room, news, a card and its reader", async () => {
+  await openTab(adminPage, 'Members');
+  await pressButtons(adminPage, /^Julia Norte/, /^Edit/);
+  await selectOption(adminPage, 'Role', 'Owner');
+  await pressButton(adminPage, 'Save');
+  await expectText(adminPage, 'Saved');
+  await addAreaWithApproval(adminPage, 'Meeting room');
+  await publishAnnouncement(adminPage);
 
   await openMenuItem(adminPage, 'Access');
   await pressButtons(adminPage, /^Access points/, 'New access point');
@@ -79,32 +100,39 @@ test("an administrator's day: a site, staff, a vendor, a card and its reader", a
 test("an employee's day: check-in, a visitor, a repair and check-out", async () => {
   await startShift(employeePage);
   const code = await createPass(employeePage, 'Nora Paz');
-  await openMenuItem(adminPage, 'Gate');
-  await admitVisitorOnce(adminPage, code);
+  await openTab(guardPage, 'Gate');
+  await admitVisitorOnce(guardPage, code);
   await reportLeak(employeePage, 'The kitchen pipe leaks');
+  await endShift(employeePage);
+});
 
-  await openTab(employeePage, 'Check-in');
-  await confirmAction(employeePage, 'Check out');
-  await expectButton(employeePage, 'Check in');
-  await openMenuItem(adminPage, 'Check-in');
-  await pressButton(adminPage, /Timesheet/);
-  expect(await downloadCsv(adminPage)).toContain('Elena Peña,Head office');
+test("a guard's day: a walk-in, a parcel and an incident", async () => {
+  await pressButton(guardPage, 'Clear');
+  await admitWalkIn(guardPage, employeePage, UNIT);
+  await logAndHandOverParcel(guardPage, employeePage, UNIT);
+  await reportIncident(guardPage);
+});
+
+test("a supervisor's day: an incident and the timesheet", async () => {
+  await closeIncident(supervisorPage, 'Óscar Rey');
+  await expectTimesheetRow(supervisorPage, 'Elena Peña,Head office');
 });
 
 test("a vendor contact's day: an assigned repair, completed with a photo", async () => {
-  await expectHomeTiles(vendorPage, ['Maintenance']);
-  await openMenuItem(adminPage, 'Maintenance');
-  await pressButtons(adminPage, /Plumbing.*Open/, 'Assign');
-  await pressButton(adminPage, 'Vendor', 'radio');
-  await selectOption(adminPage, 'Vendor', 'Herrera Plumbing');
-  await pressButton(adminPage, 'Assign');
+  await assignAndRepairLeak(adminPage, vendorPage);
+});
 
-  await pressButtons(vendorPage, /^1 \w+ assigned to you/, /^Plumbing.*Assigned/);
-  await expect(
-    vendorPage.getByRole('button', { name: 'Photo 1 of 1' }).locator('img'),
-  ).toBeAttached();
-  await pressButton(vendorPage, 'Mark as done');
-  await attachPhoto(vendorPage, 'repairedPipe');
-  await submitForm(vendorPage, { Comment: 'Replaced the joint' }, 'Mark as done');
-  await expectText(adminPage, 'Replaced the joint');
+test("a resident's day: news and a booking", async () => {
+  await readAnnouncement(residentPage);
+  await bookAndApproveArea(residentPage, adminPage, 'Meeting room');
+});
+
+test("an accountant's day: a charge, a payment and the export", async () => {
+  await postAndExportEntries(accountantPage, UNIT, 'Licenses');
+});
+
+test("an owner's day: a reported payment and a vote", async () => {
+  await reportAndConfirmPayment(ownerPage, accountantPage);
+  await scheduleAssembly(adminPage, 'Open a second office');
+  await passMotion(ownerPage, adminPage, UNIT);
 });

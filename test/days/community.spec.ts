@@ -1,20 +1,27 @@
-import { addDays, getLocalDate } from '@gatefold/server/utils/calendar';
 import { expect } from '@playwright/test';
-import { fillFields, pressButton, selectOption } from '../support/appPage';
+import { pressButton } from '../support/appPage';
 import { confirmAction } from '../support/confirmAction';
-import { waitForUploads } from '../support/photos';
 import { configureSerialTests, test } from './fixtures';
+import { postAndExportEntries, reportAndConfirmPayment } from './steps/accounting';
+import { passMotion, scheduleAssembly } from './steps/assemblies';
+import { endShift, expectTimesheetRow, startShift } from './steps/attendance';
+import { exchangeMessages, publishAnnouncement, readAnnouncement } from './steps/communication';
+import { admitVisitorOnce, admitWalkIn, createPass, logAndHandOverParcel } from './steps/gate';
+import { addVendorWithContact, assignAndRepairLeak, reportLeak } from './steps/maintenance';
 import {
+  addLocation,
   addMember,
   addUnit,
   buildEmail,
   createOrganization,
   createRoleFromTemplate,
+  enableModules,
   setOnDutyPhone,
   waitForMailText,
 } from './steps/onboarding';
+import { addAreaWithApproval, bookAndApproveArea } from './steps/reservations';
+import { planRound, reviewRound, walkRound } from './steps/rounds';
 import {
-  downloadCsv,
   expectButton,
   expectHomeTiles,
   expectText,
@@ -24,31 +31,30 @@ import {
   readClipboard,
   submitForm,
 } from './steps/screen';
-import {
-  admitVisitorOnce,
-  attachPhoto,
-  createPass,
-  raiseSosAlert,
-  reportLeak,
-  resolveSosAlert,
-} from './steps/tasks';
+import { raiseSosAlert, resolveSosAlert } from './steps/sos';
+import { monitorVocabulary } from './steps/vocabulary';
 
 configureSerialTests();
 
-let adminPage, residentPage, guardPage, ownerPage, accountantPage;
+const TYPE = 'Residential community';
+const UNIT = { term: 'Unit', label: 'A-3' };
+
+let adminPage, residentPage, guardPage, ownerPage;
+let accountantPage, employeePage, supervisorPage, vendorPage;
 
 test('a new community admits its first visitor once', async ({ production }) => {
   adminPage = await createOrganization(production, {
     fullName: 'Laura Méndez',
     name: 'Los Encinos',
-    type: 'Residential community',
+    type: TYPE,
   });
-  await addUnit(adminPage, 'unit', 'A-3');
+  await addUnit(adminPage, UNIT);
   residentPage = await addMember(production, adminPage, 'María Gómez', {
     Role: 'Resident',
     'Add unit': 'A-3',
   });
   guardPage = await addMember(production, adminPage, 'Carlos Díaz', { Role: 'Security' });
+  await monitorVocabulary(TYPE, adminPage, residentPage, guardPage);
 
   const code = await createPass(residentPage, 'Marta Peña');
   await pressButton(residentPage, 'Share pass');
@@ -63,133 +69,69 @@ test('a new community admits its first visitor once', async ({ production }) => 
   await expectText(residentPage, 'This code has been used');
 });
 
-test("an administrator's day: people, an area, an announcement and an assembly", async ({
+test("an administrator's day: more modules, people, an area, news and an assembly", async ({
   production,
 }) => {
   await setOnDutyPhone(adminPage, '+1 202 555 0100');
+  await enableModules(adminPage, ['Vendors', 'Rounds', 'Check-in']);
+  await addLocation(adminPage, 'building', 'Tower A');
   await createRoleFromTemplate(adminPage, 'Accountant');
   accountantPage = await addMember(production, adminPage, 'Irene Solís', { Role: 'Accountant' });
   ownerPage = await addMember(production, adminPage, 'Ana Ruiz', {
     Role: 'Owner',
     'Add unit': 'A-3',
   });
-
-  await openMenuItem(adminPage, 'Settings');
-  await pressButtons(adminPage, /^Common areas/, 'New area');
-  await pressButton(adminPage, /approval/i, 'switch');
-  await submitForm(adminPage, { Name: 'Clubhouse' });
-  await expectButton(adminPage, 'Clubhouse');
-
-  await openMenuItem(adminPage, 'Announcements');
-  await pressButton(adminPage, 'New announcement');
-  await submitForm(
-    adminPage,
-    { Title: 'Water off on Friday', Message: 'From 9 to 12.' },
-    'Publish',
+  employeePage = await addMember(production, adminPage, 'Tomás Ibarra', {
+    Role: 'Employee',
+    'Add building': 'Tower A',
+  });
+  supervisorPage = await addMember(production, adminPage, 'Lucía Mora', { Role: 'Supervisor' });
+  vendorPage = await addVendorWithContact(production, adminPage, 'Hugo Herrera');
+  await monitorVocabulary(
+    TYPE,
+    accountantPage,
+    ownerPage,
+    employeePage,
+    supervisorPage,
+    vendorPage,
   );
-  await expectButton(adminPage, 'Water off on Friday');
 
-  await openMenuItem(adminPage, 'Assemblies');
-  await pressButton(adminPage, 'New assembly');
-  await submitForm(
-    adminPage,
-    { Title: 'Annual assembly', Venue: 'Clubhouse', Agenda: 'Budget' },
-    'Schedule and notify owners',
-  );
-  await pressButton(adminPage, 'Add a motion');
-  await submitForm(adminPage, { Motion: 'Repaint the towers' });
+  await addAreaWithApproval(adminPage, 'Clubhouse');
+  await publishAnnouncement(adminPage);
+  await scheduleAssembly(adminPage, 'Repaint the towers');
   await expectButton(ownerPage, /^Annual assembly/);
 });
 
 test("an accountant's day: a charge, a payment and the export", async () => {
   await expectHomeTiles(accountantPage, ['Accounts', 'Announcements']);
-  await openTab(accountantPage, 'Accounts');
-  await pressButton(accountantPage, 'Add charge');
-  await selectOption(accountantPage, 'Unit', 'A-3');
-  await submitForm(accountantPage, { Amount: '100', Description: 'Dues' });
-  await pressButton(accountantPage, 'Record payment');
-  await selectOption(accountantPage, 'Unit', 'A-3');
-  await submitForm(accountantPage, { Amount: '40' });
-
-  await pressButton(accountantPage, /^Export entries/);
-  const csv = await downloadCsv(accountantPage);
-  expect(csv).toContain('A-3,charge,Dues,-100.00');
-  expect(csv).toContain('A-3,payment,Payment,40.00');
+  await postAndExportEntries(accountantPage, UNIT, 'Dues');
 });
 
 test("an owner's day: the balance, a reported payment and a vote", async () => {
-  await pressButtons(ownerPage, /You owe 60\.00/, 'Report a payment', 'Use it');
-  await attachPhoto(ownerPage, 'receipt');
-  await pressButton(ownerPage, 'Send for review');
-  await openTab(accountantPage, 'Home');
-  await pressButtons(accountantPage, /1 payment to review/, /Ana Ruiz.*In review/);
-  await confirmAction(accountantPage, 'Confirm payment');
-  await expectText(ownerPage, 'You are up to date');
-
-  await openTab(ownerPage, 'Home');
-  await pressButtons(ownerPage, /^Annual assembly/, 'Confirm attendance');
-  await expectText(adminPage, /1 of 1 unit/);
-  await confirmAction(adminPage, 'Open assembly');
-  await confirmAction(adminPage, 'Open vote');
-  await pressButton(ownerPage, 'Yes', 'radio');
-  await expect(ownerPage.getByRole('radio', { name: 'Yes' })).toBeChecked();
-  await confirmAction(adminPage, 'Close vote');
-  await expectText(ownerPage, /^Passed$/);
+  await reportAndConfirmPayment(ownerPage, accountantPage);
+  await passMotion(ownerPage, adminPage, UNIT);
 });
 
 test("a guard's day: a walk-in, an exit and a parcel with a photo", async () => {
-  await openTab(residentPage, 'Home');
-  await pressButtons(guardPage, 'Clear', /Visitor without a pass/);
-  await selectOption(guardPage, 'Unit', 'A-3');
-  await pressButton(guardPage, 'Ask first', 'radio');
-  await submitForm(guardPage, { 'Visitor name': 'Luis Ortega' }, 'Ask the host');
-  await pressButton(residentPage, 'Let in');
-  await pressButtons(guardPage, 'Allow entry', 'Visitors on site', 'Log exit: Marta Peña');
+  await pressButton(guardPage, 'Clear');
+  await admitWalkIn(guardPage, residentPage, UNIT);
+  await pressButtons(guardPage, 'Visitors on site', 'Log exit: Marta Peña');
+  await logAndHandOverParcel(guardPage, residentPage, UNIT);
+});
 
-  await openMenuItem(guardPage, 'Deliveries');
-  await pressButton(guardPage, 'Log parcel');
-  await selectOption(guardPage, 'Unit', 'A-3');
-  await pressButton(guardPage, 'DHL', 'radio');
-  await pressButton(guardPage, 'Camera');
-  await guardPage.waitForFunction(() => document.querySelector('video')?.readyState >= 2);
-  await pressButton(guardPage, 'Take photo');
-  await waitForUploads(guardPage, 1);
-  await pressButtons(guardPage, 'Log and notify', 'Done');
-  await pressButtons(residentPage, /^1 parcel waiting/, /A-3 · DHL.*Waiting/);
-  await expectButton(residentPage, 'Photo 1 of 1');
-
-  await pressButtons(guardPage, /A-3 · DHL.*Waiting/, /^Hand over/);
-  await submitForm(guardPage, { 'Collected by': 'Rosa Gómez' }, /^Hand over/);
-  await expectText(residentPage, /Rosa Gómez/);
+test("a supervisor's day: a route, its schedule and the guard's round", async () => {
+  await planRound(supervisorPage, 'Carlos Díaz');
+  await walkRound(guardPage);
+  await reviewRound(supervisorPage, 'Carlos Díaz');
 });
 
 test("a resident's day: news, a booking, a repair, a message and an SOS", async ({
   production,
 }) => {
-  await openTab(residentPage, 'Home');
-  await pressButton(residentPage, /^Water off on Friday/);
-  await expectText(residentPage, 'From 9 to 12.');
-
-  await openMenuItem(residentPage, 'Reservations');
-  await pressButtons(residentPage, /^Clubhouse/, 'Go to a date');
-  await fillFields(residentPage, {
-    Date: addDays(getLocalDate(new Date(), 'America/Mexico_City'), 3),
-  });
-  await pressButton(residentPage, '18:00–19:00, Free', 'checkbox');
-  await pressButtons(residentPage, 'Continue', 'Send request');
-  await openTab(adminPage, 'Home');
-  await pressButtons(adminPage, '1 booking to approve', 'Approve');
-  await expectText(residentPage, /^Confirmed$/);
-
+  await readAnnouncement(residentPage);
+  await bookAndApproveArea(residentPage, adminPage, 'Clubhouse');
   await reportLeak(residentPage, 'The sink leaks');
-
-  await openMenuItem(residentPage, 'Messages');
-  await pressButton(residentPage, /^New (message|conversation)/);
-  await submitForm(residentPage, { Subject: 'Parking', Message: 'Is a space free?' }, 'Send');
-  await openTab(adminPage, 'Home');
-  await pressButtons(adminPage, '1 unread conversation', /^María Gómez.*Parking/);
-  await submitForm(adminPage, { Message: 'Number 14 is free.' }, 'Send');
-  await expectText(residentPage, 'Number 14 is free.');
+  await exchangeMessages(residentPage, adminPage);
 
   await raiseSosAlert(residentPage);
   await pressButton(guardPage, 'Acknowledge');
@@ -200,6 +142,17 @@ test("a resident's day: news, a booking, a repair, a message and an SOS", async 
       expect.objectContaining({ to: '+12025550100', text: expect.stringContaining('A-3') }),
     );
   await resolveSosAlert(guardPage, residentPage, 'Fall on the stairs');
+});
+
+test("a vendor contact's day: an assigned repair, completed with a photo", async () => {
+  await assignAndRepairLeak(adminPage, vendorPage);
+});
+
+test("an employee's day: check-in, news and check-out", async () => {
+  await startShift(employeePage);
+  await readAnnouncement(employeePage);
+  await endShift(employeePage);
+  await expectTimesheetRow(supervisorPage, 'Tomás Ibarra,Tower A');
 });
 
 test('a resident resets the password on a new device and has their data deleted', async ({

@@ -46,9 +46,9 @@ export async function createOrganization(production, { fullName, name, type, mod
   return page;
 }
 
-export async function addUnit(adminPage: Page, unitTerm, label) {
+export async function addUnit(adminPage: Page, { term, label }) {
   await openTab(adminPage, 'Home');
-  await pressButtons(adminPage, new RegExp(`Add your ${unitTerm}s`), 'Add one');
+  await pressButtons(adminPage, new RegExp(`Add your ${term.toLowerCase()}s`), 'Add one');
   await submitForm(adminPage, { 'Name or number': label }, /^(Add|Save)$/);
   await expectButton(adminPage, label);
 }
@@ -99,4 +99,22 @@ export async function addMember(production, adminPage: Page, fullName, optionsBy
   await pressButton(adminPage, 'Approve');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   return page;
+}
+
+/** Opens the unit's own screen, which lists `fullName`, and the spreadsheet import. */
+export async function reviewUnit(adminPage: Page, unit, fullName) {
+  await openMenuItem(adminPage, 'Settings');
+  await pressButtons(adminPage, new RegExp(`^${unit.term}s`), new RegExp(`^${unit.label}`));
+  await expectButton(adminPage, fullName);
+  await openTab(adminPage, 'Members');
+  await pressButtons(adminPage, 'More actions', /^Paste from a spreadsheet/);
+  await expectText(adminPage, new RegExp(`^${unit.term}$`));
+}
+
+export async function enableModules(adminPage: Page, modules) {
+  await openMenuItem(adminPage, 'Settings');
+  for (const name of modules) {
+    await pressButton(adminPage, name, 'switch');
+    await expect(adminPage.getByRole('switch', { name, exact: true })).toBeChecked();
+  }
 }

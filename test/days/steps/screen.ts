@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { fillFields, findText, pressButton } from '../../support/appPage';
+import { choosePhotos, waitForUploads } from '../../support/photos';
 
 export const expectText = (page: Page, text) => expect(findText(page, text)).toBeVisible();
 
@@ -48,3 +49,8 @@ export const readClipboard = (page: Page) => page.evaluate(() => navigator.clipb
 
 export const waitForServiceWorker = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+export async function attachPhoto(page: Page, illustrationName) {
+  await choosePhotos(page, illustrationName);
+  await waitForUploads(page, 1);
+}
