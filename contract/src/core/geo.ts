@@ -2,14 +2,14 @@ export type Coordinates = { lat: number; lng: number };
 
 const EARTH_RADIUS_M = 6_371_000;
 
-const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** Great-circle distance by the haversine formula. */
 export function calculateDistanceMeters(from: Coordinates, to: Coordinates): number {
   const haversine =
-    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
-      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(convertToRadians(from.lat)) *
+      Math.cos(convertToRadians(to.lat)) *
+      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }

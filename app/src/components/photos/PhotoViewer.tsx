@@ -25,7 +25,7 @@ export function PhotoViewer({
   const { t } = useLocalization();
   const total = photoIds.length;
   const photoId = photoIds[index];
-  const { gesture, animatedStyle, toggleZoom, turnPage } = useViewerGestures(step =>
+  const { gesture, animatedStyle, toggleZoom, changePhotoIndex } = useViewerGestures(step =>
     onChangeIndex((index + step + total) % total),
   );
 
@@ -40,7 +40,7 @@ export function PhotoViewer({
               variant="header"
               icon="chevron-left"
               label={t('photos.previous')}
-              onPress={() => turnPage(-1)}
+              onPress={() => changePhotoIndex(-1)}
             />
           )}
           <IconButton
@@ -54,7 +54,7 @@ export function PhotoViewer({
               variant="header"
               icon="chevron-right"
               label={t('photos.next')}
-              onPress={() => turnPage(1)}
+              onPress={() => changePhotoIndex(1)}
             />
           )}
         </>

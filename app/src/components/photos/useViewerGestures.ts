@@ -22,7 +22,7 @@ type ViewerGestures = {
   gesture: ComposedGesture;
   animatedStyle: AnimatedStyle<ViewStyle>;
   toggleZoom(): void;
-  turnPage(step: 1 | -1): void;
+  changePhotoIndex(step: 1 | -1): void;
 };
 
 /** A pinch or a double tap zooms. A drag moves a zoomed photo, and otherwise turns the page. */
@@ -39,7 +39,7 @@ export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGes
     offsetY.set(withTiming(clamp(offsetY.get(), -height * overflow, height * overflow)));
   }
 
-  function turnPage(step: 1 | -1): void {
+  function changePhotoIndex(step: 1 | -1): void {
     onTurnPage(step);
     offsetX.set(step * width);
     animateToScale(1);
@@ -61,7 +61,7 @@ export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGes
     },
     onDeactivate({ translationX, canceled }) {
       if (!canceled && scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
-        turnPage(translationX < 0 ? 1 : -1);
+        changePhotoIndex(translationX < 0 ? 1 : -1);
       else animateToScale(scale.get());
     },
   });
@@ -74,7 +74,7 @@ export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGes
 
   return {
     toggleZoom,
-    turnPage,
+    changePhotoIndex,
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
     animatedStyle: useAnimatedStyle(
       () => ({

@@ -8,7 +8,7 @@ import { joinDetails } from '@utils/text';
 
 type VerdictDescription = { tone: Tone; icon: IconName; title: string; explanation: string };
 
-function explainDenial(
+function describeDenial(
   { reason, denylistNote }: GateVerdict,
   pass: GatePass,
   localization: Localization,
@@ -45,7 +45,7 @@ export function describeVerdict(
   const { reason, pass, direction } = verdict;
   if (reason) {
     const explanation = pass
-      ? explainDenial(verdict, pass, localization)
+      ? describeDenial(verdict, pass, localization)
       : t('gate.explanations.not_found');
     return { tone: 'red', icon: 'close-circle', title: t(`gate.reasons.${reason}`), explanation };
   }

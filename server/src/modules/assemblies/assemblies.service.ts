@@ -21,10 +21,10 @@ import {
 } from './assemblies.repository';
 import type { AssemblyRow } from './assemblies.tables';
 import {
-  announceTransition,
   notifyRepresentatives,
   publishAssemblyChange,
   recordAssemblyEvent,
+  recordAssemblyTransition,
 } from './assemblyEvents';
 import {
   assertNotClosed,
@@ -105,7 +105,7 @@ export async function createAssembly(
     await insertAssembly(context, assembly);
     await requireVotingUnits(context, assembly);
     await scheduleReminder(context, assembly);
-    await announceTransition(context, assembly, 'scheduled');
+    await recordAssemblyTransition(context, assembly, 'scheduled');
   });
   return getAssembly(context, id);
 }
@@ -152,7 +152,7 @@ async function closeAssembly(context: MemberContext, assembly: AssemblyRow): Pro
     closedAt: context.clock.now(),
     finalQuorum: JSON.stringify(await getQuorum(context, assembly)),
   });
-  await announceTransition(context, assembly, 'closed');
+  await recordAssemblyTransition(context, assembly, 'closed');
 }
 
 export async function updateAssembly(
@@ -176,7 +176,7 @@ export function cancelAssembly(context: MemberContext, id: string): Promise<void
   return runInTransaction(context, async context => {
     const assembly = await lockUnclosedAssembly(context, id);
     assertNotStarted(assembly);
-    await announceTransition(context, assembly, 'cancelled');
+    await recordAssemblyTransition(context, assembly, 'cancelled');
     await deleteRecordNotifications(context, [id]);
     await deleteAssemblyRow(context, id);
   });

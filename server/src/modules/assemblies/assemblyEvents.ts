@@ -48,7 +48,7 @@ export async function notifyRepresentatives(
   );
 }
 
-export async function announceTransition(
+export async function recordAssemblyTransition(
   context: MemberContext,
   assembly: AssemblyHeading,
   event: 'scheduled' | 'opened' | 'closed' | 'cancelled',

@@ -1,7 +1,7 @@
 import { hasPermission } from '@gatefold/contract';
 import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
 import type { ServerModule } from '../serverModule';
-import { eraseReportData } from '../timeline/timeline.service';
+import { eraseReportData } from '../timeline/reportErasure.service';
 import { incidentsHandlers } from './incidents.handlers';
 import {
   clearIncidentPositions,

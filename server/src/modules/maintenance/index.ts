@@ -1,6 +1,6 @@
 import { hasPermission } from '@gatefold/contract';
 import type { ServerModule } from '../serverModule';
-import { eraseReportData } from '../timeline/timeline.service';
+import { eraseReportData } from '../timeline/reportErasure.service';
 import { unassignMemberTickets } from './assignment.service';
 import { maintenanceHandlers } from './maintenance.handlers';
 import {

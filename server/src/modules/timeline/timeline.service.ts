@@ -3,20 +3,14 @@ import type { MemberContext, OrganizationContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ApiError, requireFound } from '../../http/ApiError';
 import { createIdempotently } from '../../http/idempotency';
-import { splitIntoChunks } from '../../utils/collections';
 import { createExcerpt } from '../../utils/createExcerpt';
 import { createId } from '../../utils/ids';
-import { getIdentifierHistory } from '../members/deletion/formerIdentifiers.repository';
 import { notifyMembers } from '../notifications/notifications.service';
 import { listRecipients } from '../notifications/recipients.repository';
-import { deleteRecordNotifications } from '../notifications/recordNotifications.repository';
-import { attachPhotos, deleteMemberPhotos } from '../photos/photos.service';
-import { redactFreeText } from './redaction.repository';
+import { attachPhotos } from '../photos/photos.service';
 import {
-  deleteMemberComments,
   getNextSortIndex,
   insertTimelineEntry,
-  listParticipantReportIds,
   listTimelineEntries,
   type TimelineEntryRow,
 } from './timeline.repository';
@@ -25,8 +19,6 @@ import type { ReportRow, TimelineKey } from './timeline.tables';
 /** A timeline is sent whole with its report, so comments stop at this many entries. */
 const TIMELINE_ENTRY_LIMIT = 300;
 const SUMMARY_LENGTH = 90;
-const REDACTION_CHUNK_SIZE = 100;
-const REPORT_TABLES = { maintenance: 'maintenanceTickets', incidents: 'incidents' } as const;
 
 type TimelineModule = TimelineKey['module'];
 type EntryFields = Partial<
@@ -142,26 +134,4 @@ export async function notifyReportMembers<Module extends TimelineModule>(
       subjectMemberId: report.reporterId,
     },
   );
-}
-
-/** Reports and status changes stay as the organization's records, without the member's identifiers. */
-export async function eraseReportData(
-  context: OrganizationContext,
-  module: TimelineModule,
-  memberId: string,
-  personalReportIds: readonly string[],
-): Promise<void> {
-  await deleteMemberPhotos(context, memberId, module);
-  const reportIds = new Set([
-    ...personalReportIds,
-    ...(await listParticipantReportIds(context, module, memberId)),
-  ]);
-  await deleteMemberComments(context, module, memberId);
-  const history = await getIdentifierHistory(context, memberId);
-  for (const chunk of splitIntoChunks([...reportIds], REDACTION_CHUNK_SIZE)) {
-    const redactedIds = await redactFreeText(context, history, REPORT_TABLES[module], chunk);
-    await redactFreeText(context, history, 'timelineEntries', chunk);
-    // A notification quotes the description.
-    await deleteRecordNotifications(context, redactedIds);
-  }
 }

@@ -5,7 +5,7 @@ const CHUNK_LENGTH = 64 * 1024;
 const MISSING_VALUE_PATTERN = /^([-–—?_=*`.]+|#?n\/[ad]|null|none)$/i;
 
 /** Drops invisible characters, the spreadsheet's `="text"` wrapper and markers such as `N/A`. */
-function cleanCell(cell: string): string {
+function normalizeCell(cell: string): string {
   const text = cell
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .trim()
@@ -38,7 +38,7 @@ export function parseRecords(
     // An error beyond `data` is in the incomplete record that the next chunk parses again.
     const errorIndex = Math.min(errors[0]?.row ?? data.length, data.length);
     for (const record of data.slice(0, errorIndex)) {
-      const cells = record.some(Boolean) ? record.map(cell => cell && cleanCell(cell)) : record;
+      const cells = record.some(Boolean) ? record.map(cell => cell && normalizeCell(cell)) : record;
       if (cells.some(Boolean)) handleRecord(cells, index);
       index++;
     }
