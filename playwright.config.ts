@@ -1,12 +1,19 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findExecutable';
 
+/** A day's tests then cross neither midnight nor the start of a scheduled round. */
+function selectDaytimeZone(): string {
+  const hour = new Date().getUTCHours();
+  if (hour < 8) return 'Asia/Tokyo';
+  return hour < 16 ? 'Africa/Lagos' : 'America/Mexico_City';
+}
+
 export default defineConfig({
   projects: [
     // The app with the device simulator. Tests prepare their data through the API.
     { name: 'features', testDir: 'test/e2e' },
     // The output of `npm run build` on an empty MySQL database, used through screens only.
-    { name: 'days', testDir: 'test/days', use: { timezoneId: 'America/Mexico_City' } },
+    { name: 'days', testDir: 'test/days', use: { timezoneId: selectDaytimeZone() } },
   ],
   globalSetup: './test/support/buildTestWebApp.ts',
   timeout: 120_000,

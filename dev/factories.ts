@@ -10,6 +10,9 @@ import {
 import { ApiCaller } from './ApiCaller';
 import { TEST_EMAIL_DOMAIN, TEST_PASSWORD } from './testLogins';
 
+/** UTC−6 all year. */
+export const TEST_TIME_ZONE = 'America/Mexico_City';
+
 export type UserCaller = ApiCaller & { token: string; user: User };
 export type MemberCaller = UserCaller & { organizationId: string; memberId: string };
 
@@ -60,7 +63,7 @@ function createMemberCaller(
   return Object.assign(new ApiCaller(serverUrl), { token, user, organizationId, memberId });
 }
 
-/** By default: a new administrator, every module, and the America/Mexico_City zone (UTC−6). */
+/** By default: a new administrator, every module, and `TEST_TIME_ZONE`. */
 export async function createTestOrganization(
   server: { url: string },
   { user, ...settings }: OrganizationOptions = {},
@@ -71,7 +74,7 @@ export async function createTestOrganization(
       name: 'Los Encinos',
       type: 'residential',
       modules: [...MODULE_KEYS],
-      timeZone: 'America/Mexico_City',
+      timeZone: TEST_TIME_ZONE,
       currency: 'MXN',
       ...settings,
     },

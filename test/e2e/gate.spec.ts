@@ -106,7 +106,7 @@ test('a guard admits, logs a walk-in and an exit offline, and the events upload'
   await expect(findText(page, '5 records are saved on this device')).toBeVisible();
 
   await setOffline(false);
-  await expect.poll(gate.listEvents, { timeout: 20_000 }).toHaveLength(5);
+  await expect.poll(gate.listEvents).toHaveLength(5);
   expect((await gate.listOnSiteVisitors()).map(visitor => visitor.visitorName)).toEqual([
     'Iván Soto',
     'Marta Gómez',

@@ -195,5 +195,5 @@ test('a guard scans a printed label offline and the round arrives after reconnec
   await expect(findText(page, 'Every checkpoint is done')).toBeVisible();
   expect(await listRuns()).toEqual([]);
   await page.context().setOffline(false);
-  await expect.poll(listRuns, { timeout: 15_000 }).toMatchObject([{ status: 'completed' }]);
+  await expect.poll(listRuns).toMatchObject([{ status: 'completed' }]);
 });
