@@ -11,6 +11,7 @@ import {
   setUpTestServer,
 } from '../support/api';
 import { eraseMember } from '../support/erasure';
+import { listPushes } from '../support/notifications';
 
 const CONTENT = { title: 'Water off 🚱', body: '09:00 to 13:00\nTowers A and B' };
 
@@ -31,7 +32,6 @@ async function publishAnnouncement(overrides, author = admin) {
   return { id };
 }
 
-const listPushes = caller => server.pushGateway.listPushes(caller.user.id, 'announcements.');
 const getSummary = async caller => (await caller.call('getHomeSummary')).announcements;
 const markRead = (caller, announcementId) =>
   caller.send('markAnnouncementsRead', { body: { announcementId } });
@@ -43,13 +43,13 @@ test("an announcement for owners is absent from a tenant's feed, push, count and
 
   expect(await listTitles(tenant)).toEqual([]);
   expect(await listTitles(tenant, { search: 'Water' })).toEqual([]);
-  expect(listPushes(tenant)).toEqual([]);
+  expect(await listPushes(server, tenant, 'announcements.')).toEqual([]);
   expect(await getSummary(tenant)).toEqual({ unreadCount: 0, unreadItems: [] });
   expectError(await tenant.send('getAnnouncement', { params }), 404, 'not_found');
   expectError(await markRead(tenant, params.id), 404, 'not_found');
 
   expect(await getSummary(owner)).toMatchObject({ unreadCount: 1, unreadItems: [CONTENT] });
-  expect(listPushes(owner)).toMatchObject([
+  expect(await listPushes(server, owner, 'announcements.')).toMatchObject([
     { recordId: params.id, params: { excerpt: '09:00 to 13:00 Towers A and B' } },
   ]);
 });
@@ -66,7 +66,9 @@ test('notifies each member once when the request and the job are repeated', asyn
   await insertJobs(server.database, [job, job]);
   await server.runDueJobs();
 
-  expect([owner, tenant, admin].map(caller => listPushes(caller).length)).toEqual([1, 1, 0]);
+  for (const caller of [owner, tenant])
+    expect(await listPushes(server, caller, 'announcements.')).toHaveLength(1);
+  expect(await listPushes(server, admin, 'announcements.')).toEqual([]);
   const { items } = await owner.call('listNotifications');
   expect(items.filter(item => item.recordId === id)).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import {
   expectError,
   setUpTestServer,
   signUpUser,
+  suspendMember,
 } from '../support/api';
 import { EVERY_ROLE } from './grants/roleGroups';
 
@@ -38,10 +39,7 @@ beforeAll(async () => {
   await pendingUser.call('joinOrganization', { body: { inviteCode } });
 
   suspendedMember = await createTestMember(organization, 'administrator');
-  await admin.call('updateMember', {
-    params: { id: suspendedMember.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(admin, suspendedMember);
 });
 
 /** Authorization precedes parsing, so the malformed body stops an authorized write before it runs. */

@@ -12,6 +12,7 @@ import {
   TEST_START_TIME,
 } from '../support/api';
 import { createTestHousehold } from '../support/household';
+import { listPushes } from '../support/notifications';
 import { listPhotoStatuses } from '../support/photos';
 
 const server = setUpTestServer();
@@ -35,11 +36,6 @@ function sendHandover(deliveries, collectedByName = 'Ana Ruiz', caller = guard) 
   });
 }
 
-async function listPushes(caller, type = 'deliveries.') {
-  await server.runDueJobs();
-  return server.pushGateway.listPushes(caller.user.id, type);
-}
-
 test('acceptance check 6: the occupants get a push and see the parcel, and nobody else does', async () => {
   const landlord = await createTestMember(organization, 'owner', {
     units: [{ unitId, relation: 'owner', isOccupant: false }],
@@ -50,7 +46,7 @@ test('acceptance check 6: the occupants get a push and see the parcel, and nobod
   expect(delivery).toMatchObject({ status: 'waiting', unitLabel: 'A-3', photoIds });
   expect(await listDeliveries(resident)).toEqual([delivery]);
   expect(await listPhotoStatuses(resident, photoIds)).toEqual([200]);
-  expect(await listPushes(resident)).toMatchObject([
+  expect(await listPushes(server, resident, 'deliveries.')).toMatchObject([
     { type: 'deliveries.logged', recordId: delivery.id, params: { carrier: 'DHL', unit: 'A-3' } },
   ]);
   expect((await resident.call('getHomeSummary')).deliveries).toMatchObject({
@@ -59,7 +55,7 @@ test('acceptance check 6: the occupants get a push and see the parcel, and nobod
   });
 
   for (const caller of [landlord, neighbor]) {
-    expect(await listPushes(caller)).toEqual([]);
+    expect(await listPushes(server, caller, 'deliveries.')).toEqual([]);
     expect(await listDeliveries(caller, { unitId })).toEqual([]);
     expect(await listPhotoStatuses(caller, photoIds)).toEqual([404]);
     expectError(
@@ -74,19 +70,19 @@ test('a parcel is waiting while the push fails, and the push is retried', async 
   server.pushGateway.isFailing = true;
   onTestFinished(() => void (server.pushGateway.isFailing = false));
   await logDelivery();
-  expect(await listPushes(resident)).toEqual([]);
+  expect(await listPushes(server, resident, 'deliveries.')).toEqual([]);
   expect(await listDeliveries(resident)).toMatchObject([{ status: 'waiting' }]);
 
   server.pushGateway.isFailing = false;
   server.clock.advanceTime(5 * MINUTE_MS);
-  expect(await listPushes(resident)).toHaveLength(1);
+  expect(await listPushes(server, resident, 'deliveries.')).toHaveLength(1);
 });
 
 test('a repeated create stores and notifies once', async () => {
   const id = randomUUID();
   await runConcurrently(3, () => logDelivery({ id }));
   expect(await listDeliveries(guard)).toMatchObject([{ id }]);
-  expect(await listPushes(resident)).toHaveLength(1);
+  expect(await listPushes(server, resident, 'deliveries.')).toHaveLength(1);
 });
 
 test('hands over several parcels with one notification, also when repeated', async () => {
@@ -100,7 +96,7 @@ test('hands over several parcels with one notification, also when repeated', asy
     collectedAt: TEST_START_TIME,
   };
   expect(await listDeliveries(resident)).toMatchObject([expectedState, expectedState]);
-  expect(await listPushes(resident, 'deliveries.collected')).toMatchObject([
+  expect(await listPushes(server, resident, 'deliveries.collected')).toMatchObject([
     { params: { count: 2 } },
   ]);
 });
@@ -132,10 +128,12 @@ test('reminds once after 3 days, about a waiting parcel only', async () => {
   const { id } = await logDelivery();
   await sendHandover([await logDelivery()]);
   server.clock.advanceTime(3 * DAY_MS - HOUR_MS);
-  expect(await listPushes(resident, 'deliveries.reminder')).toEqual([]);
+  expect(await listPushes(server, resident, 'deliveries.reminder')).toEqual([]);
   for (const durationMs of [HOUR_MS, 5 * DAY_MS]) {
     server.clock.advanceTime(durationMs);
-    expect(await listPushes(resident, 'deliveries.reminder')).toMatchObject([{ recordId: id }]);
+    expect(await listPushes(server, resident, 'deliveries.reminder')).toMatchObject([
+      { recordId: id },
+    ]);
   }
 });
 
@@ -143,7 +141,7 @@ test('sends no reminder after the module is disabled', async () => {
   await logDelivery();
   await admin.call('updateOrganization', { body: { modules: ['visitors'] } });
   server.clock.advanceTime(3 * DAY_MS);
-  expect(await listPushes(resident, 'deliveries.reminder')).toEqual([]);
+  expect(await listPushes(server, resident, 'deliveries.reminder')).toEqual([]);
 });
 
 test('a new occupant does not see parcels collected before they moved in', async () => {

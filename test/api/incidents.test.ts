@@ -10,6 +10,7 @@ import {
 } from '../support/api';
 import { eraseMember } from '../support/erasure';
 import { createTestHousehold } from '../support/household';
+import { listPushes } from '../support/notifications';
 import { listPhotoStatuses } from '../support/photos';
 
 const POSITION = { lat: 19.432608, lng: -99.133209 };
@@ -45,8 +46,7 @@ test('the reporter and supervisors read an incident and its photos, and others g
   expect(incident).toMatchObject({ ...details, status: 'open', locationName: 'Tower A' });
   expect((await sendIncident(resident, details)).status).toBe(200);
 
-  await server.runDueJobs();
-  expect(server.pushGateway.listPushes(supervisor.user.id, 'incidents.')).toMatchObject([
+  expect(await listPushes(server, supervisor, 'incidents.')).toMatchObject([
     { type: 'incidents.reported_severe', recordId: incident.id },
   ]);
   expect((await supervisor.call('getHomeSummary')).incidents).toEqual({ openCount: 1 });
@@ -86,8 +86,7 @@ test('a supervisor closes an incident once, with a resolution, and can reopen it
   });
   expectError(await sendStatus(admin, incident, 'closed', 'Replaced'), 409, 'state_conflict');
   expect((await supervisor.call('listIncidents', { query: { status: 'open' } })).items).toEqual([]);
-  await server.runDueJobs();
-  expect(server.pushGateway.listPushes(resident.user.id, 'incidents.')).toMatchObject([
+  expect(await listPushes(server, resident, 'incidents.')).toMatchObject([
     { type: 'incidents.closed' },
   ]);
 

@@ -8,6 +8,7 @@ import {
   expectFieldError,
   runConcurrently,
   setUpTestServer,
+  suspendMember,
 } from '../support/api';
 import { eraseMember } from '../support/erasure';
 import { createTestHousehold } from '../support/household';
@@ -186,10 +187,7 @@ test('returns 422 for an empty comment and for a missing or ineligible assignee'
 
 test('suspending the assignee returns the ticket to the unassigned queue', async () => {
   const ticket = await createAssignedTicket();
-  await admin.call('updateMember', {
-    params: { id: employee.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(admin, employee);
   expect(await getTicket(admin, ticket)).toMatchObject({
     status: 'open',
     assigneeMemberId: null,

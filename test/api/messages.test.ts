@@ -11,6 +11,7 @@ import {
   setUpTestServer,
 } from '../support/api';
 import { eraseMember } from '../support/erasure';
+import { listPushes } from '../support/notifications';
 
 const FIRST_MESSAGE = { subject: 'Parking', body: 'Is a space free?' };
 
@@ -35,11 +36,6 @@ const markRead = (caller, sequence) =>
 const countUnreadThreads = async caller =>
   (await caller.call('getHomeSummary')).messages.unreadThreadCount;
 
-async function listPushes(caller) {
-  await server.runDueJobs();
-  return server.pushGateway.listPushes(caller.user.id, 'messages.');
-}
-
 test('keeps an unread count for each side and notifies the other side', async () => {
   expect(await getThread(admin)).toMatchObject({
     side: 'administration',
@@ -56,8 +52,10 @@ test('keeps an unread count for each side and notifies the other side', async ()
     lastMessageExcerpt: 'Number 14.',
   });
   expect([await countUnreadThreads(admin), await countUnreadThreads(resident)]).toEqual([0, 1]);
-  expect(await listPushes(admin)).toMatchObject([{ type: 'messages.from_member' }]);
-  expect(await listPushes(resident)).toHaveLength(2);
+  expect(await listPushes(server, admin, 'messages.')).toMatchObject([
+    { type: 'messages.from_member' },
+  ]);
+  expect(await listPushes(server, resident, 'messages.')).toHaveLength(2);
 });
 
 test('marks only the displayed messages as read, and only for the receiving side', async () => {
@@ -73,8 +71,8 @@ test('marks only the displayed messages as read, and only for the receiving side
 
 test('hides a thread from a neighbor and from another organization', async () => {
   const neighbor = await createTestMember(organization, 'resident');
-  const { admin: outsider } = await createTestOrganization(server);
-  for (const caller of [neighbor, outsider]) {
+  const { admin: foreignAdmin } = await createTestOrganization(server);
+  for (const caller of [neighbor, foreignAdmin]) {
     expect(await caller.call('listMessageThreads')).toMatchObject({
       items: [],
       unreadThreadCount: 0,
@@ -87,7 +85,7 @@ test('hides a thread from a neighbor and from another organization', async () =>
   }
   const { memberId } = resident;
   expectError(await sendThread(neighbor, { memberId }), 403, 'permission_denied');
-  expectError(await sendThread(outsider, { memberId }), 404, 'not_found');
+  expectError(await sendThread(foreignAdmin, { memberId }), 404, 'not_found');
 });
 
 test('publishes a change to both sides and not to a neighbor', async () => {
@@ -122,7 +120,7 @@ test('stores a repeated thread or message once', async () => {
   const responses = await runConcurrently(3, () => sendMessage(resident, 'Hello?', id));
   expect(responses.map(response => response.status).sort()).toEqual([200, 200, 201]);
   expect((await getThread(admin)).unreadCount).toBe(2);
-  expect(await listPushes(admin)).toHaveLength(2);
+  expect(await listPushes(server, admin, 'messages.')).toHaveLength(2);
 });
 
 test('numbers concurrent messages without gaps and pages them newest first', async () => {

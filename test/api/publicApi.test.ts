@@ -183,8 +183,8 @@ describe('organization routes', () => {
     ).toMatchObject({ result: 'allowed', reason: null, passId: id, guardMemberId: guard.memberId });
     expect(await guard.listItems('/access-events')).toHaveLength(2);
     expect((await resident.expectStatus(200, `GET /passes/${id}`)).status).toBe('used');
-    const outsider = createOrganizationClient((await createTestOrganization(server)).admin);
-    await outsider.expectStatus(404, `GET /passes/${id}`);
+    const foreignAdmin = createOrganizationClient((await createTestOrganization(server)).admin);
+    await foreignAdmin.expectStatus(404, `GET /passes/${id}`);
   });
 
   test('reports the first reason that applies', async () => {

@@ -27,14 +27,14 @@ const AREA = {
 const ASSEMBLY = { title: 'Annual assembly', scheduledAt: '2027-03-20T16:00:00.000Z' };
 const CHARGE = { kind: 'charge', amount: '100.00', description: 'Dues', date: '2027-03-01' };
 const ROUND_ROUTE = { name: 'Perimeter', checkpoints: [{ name: 'Gate', ...POSITION }] };
-let organization, admin, resident, neighbor, owner, guard, unitId, neighborUnitId, outsider;
+let organization, admin, resident, neighbor, owner, guard, unitId, neighborUnitId, foreignAdmin;
 
 beforeAll(async () => {
   ({ organization, admin, resident, neighbor, unitId, neighborUnitId } =
     await createTestHousehold(server));
   owner = await createTestMember(organization, 'owner', { unitId });
   guard = await createTestMember(organization, 'security');
-  outsider = (await createTestOrganization(server)).admin;
+  foreignAdmin = (await createTestOrganization(server)).admin;
 });
 
 /** `route` is a method and a path under the caller's organization, such as `GET /areas`. */
@@ -186,7 +186,7 @@ describe.each(ROUTES)('%s', (template, permission, successStatus, buildInput) =>
     const sendWithToken = token =>
       sendRoute(new ApiCaller(server.url, token, organization.id), ...request);
     expectError(await sendWithToken(undefined), 401, 'unauthenticated');
-    expectError(await sendWithToken(outsider.token), 404, 'not_found');
+    expectError(await sendWithToken(foreignAdmin.token), 404, 'not_found');
   });
 
   if (successStatus !== 201) return;

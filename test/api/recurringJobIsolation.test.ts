@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { setUpTestServer } from '../support/api';
 import { createAttendanceFixture } from '../support/attendance';
-import { createRoundsFixture, runJobsAt } from '../support/rounds';
+import { createRoundsFixture, runJobsAtLocalTime } from '../support/rounds';
 
 const server = setUpTestServer();
 
@@ -24,7 +24,7 @@ test('a round schedule that fails does not block other organizations', async () 
   await createSchedule();
   const logError = await corruptArrayColumn('roundSchedules', 'startTimes', id);
 
-  await runJobsAt(server, '14:01');
+  await runJobsAtLocalTime(server, '14:01');
 
   expect(await listRuns()).toMatchObject([{ status: 'missed' }]);
   expect(logError).toHaveBeenCalled();
@@ -36,7 +36,7 @@ test('an expired shift that fails does not block other organizations', async () 
   const record = await recordAttendance('in');
   const logError = await corruptArrayColumn('shifts', 'flags', shiftId);
 
-  await runJobsAt(server, '15:00', '02');
+  await runJobsAtLocalTime(server, '15:00', '02');
 
   expect((await getShift(record)).status).toBe('unfinished');
   expect(logError).toHaveBeenCalled();

@@ -13,6 +13,7 @@ import {
   sendAssignment,
   sendTicketStatus,
 } from '../support/maintenance';
+import { listPushes } from '../support/notifications';
 
 const server = setUpTestServer();
 let organization, admin, contact, params;
@@ -59,9 +60,8 @@ test("a linked member is notified of, sees and works on that vendor's tickets on
   const ticket = await createVendorTicket();
   const otherTicket = await createVendorTicket((await createTestVendor(admin)).id);
   await createTestTicket(admin);
-  await server.runDueJobs();
 
-  expect(server.pushGateway.listPushes(contact.user.id, 'maintenance.')).toMatchObject([
+  expect(await listPushes(server, contact, 'maintenance.')).toMatchObject([
     { recordId: ticket.id },
   ]);
   expect(await listTicketIds(contact)).toEqual([ticket.id]);

@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@gatefold/contract';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createTestMember,
   createTestOrganization,
   createTestUnit,
   expectError,
   expectFieldError,
+  setUpFixture,
   setUpTestServer,
 } from '../support/api';
 import { buildPassBody, createGateFixture } from '../support/gate';
 
 const server = setUpTestServer();
-let gate;
-
-beforeEach(async () => {
-  gate = await createGateFixture(server);
-});
+const gate = setUpFixture(() => createGateFixture(server));
 
 const sendPass = overrides =>
   gate.resident.send('createPass', { body: buildPassBody(server, overrides) });

@@ -2,7 +2,7 @@ import { AwsClient } from 'aws4fetch';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { findExecutable } from '../../dev/findExecutable';
 import { uploadTestPhoto } from '../../dev/photos';
-import { ApiCaller, connectSocket, hasMysql, signUpUser } from '../support/api';
+import { ApiCaller, connectSocket, hasMysql, signUpUser, suspendMember } from '../support/api';
 import { createDeployment } from '../support/production';
 import { S3_CREDENTIALS, startSeaweedFs, startValkey } from '../support/services';
 import { admitVisitor, createGateScenario } from './gateScenario';
@@ -61,10 +61,7 @@ describe.skipIf(!hasMysql || !findExecutable('valkey-server') || !findExecutable
     test("close a suspended member's socket on the other process", async () => {
       const { organization, guard } = await createGateScenario(firstServer);
       const socket = await connectSocket(switchToSecondServer(guard));
-      await organization.admin.call('updateMember', {
-        params: { id: guard.memberId },
-        body: { status: 'suspended' },
-      });
+      await suspendMember(organization.admin, guard);
       await expect.poll(() => socket.connected).toBe(false);
     });
 

@@ -2,19 +2,15 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, generatePassCode, HOUR_MS, MINUTE_MS } from '@gatefold/contract';
 import { insertRows } from '@gatefold/server/database/queries';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { createTestMember, setUpTestServer, TEST_START_TIME } from '../support/api';
+import { createTestMember, setUpFixture, setUpTestServer, TEST_START_TIME } from '../support/api';
 import { createGateFixture } from '../support/gate';
 import { createTestPhone } from '../support/runtime';
 
 // The server's clock is far from the phone's, so every test also depends on the clock correction.
 const server = setUpTestServer();
-let gate;
-
-beforeEach(async () => {
-  gate = await createGateFixture(server);
-});
+const gate = setUpFixture(() => createGateFixture(server));
 
 async function startGateApp(guard = gate.guard) {
   const phone = await createTestPhone(guard);

@@ -18,8 +18,7 @@ function advanceClocks(durationMs) {
 const getLocalRun = app => app.store.getState().rounds.run;
 const getCachedPlan = (app, { organization }) =>
   app.queryClient.getQueryData(createPlanQuery(app.api, organization.id).queryKey);
-const waitForDelivery = app =>
-  expect.poll(() => app.store.getState().outbox, { timeout: 10_000 }).toEqual([]);
+const waitForDelivery = app => expect.poll(() => app.store.getState().outbox).toEqual([]);
 
 async function startGuardApp(checkpoints) {
   const fixture = await createRoundsFixture(server, checkpoints);

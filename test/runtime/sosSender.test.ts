@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@gatefold/contract';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { runSosTask } from '@services/sos/runSosTask';
 import { selectSosPhase } from '@store/sos.selectors';
-import { createTestMember, setUpTestServer } from '../support/api';
+import { createTestMember, setUpTestServer, suspendMember } from '../support/api';
 import { createTestPhone } from '../support/runtime';
 import { createSosScenario, expireSessions, sendAlertStatus } from '../support/sosScenario';
 
@@ -174,10 +174,7 @@ test('the button alerts the chosen organization, and a test never replaces a rea
 test('tells the sender about a refused alert and ends the task', async () => {
   const { organization, resident, phone, simulator, app } = await startSenderApp();
   phone.setAirplaneMode(true);
-  await organization.admin.call('updateMember', {
-    params: { id: resident.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(organization.admin, resident);
   await app.sos.raiseFromScreen('repeat');
   phone.setAirplaneMode(false);
 

@@ -30,6 +30,17 @@ export function setUpTestServer(options = {}): TestServer {
   return server;
 }
 
+/** A new fixture for each test, in one object that keeps its identity. */
+export function setUpFixture(createFixture) {
+  const fixture = {};
+  beforeEach(async () => void Object.assign(fixture, await createFixture()));
+  return fixture;
+}
+
+export function suspendMember(admin, { memberId }) {
+  return admin.call('updateMember', { params: { id: memberId }, body: { status: 'suspended' } });
+}
+
 export function expectError(response, status, code) {
   expect({ status: response.status, code: response.body.code }, response.body.detail).toEqual({
     status,

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@gatefold/contract';
 import { ApiCaller } from '../../dev/ApiCaller';
 import { createTestMember, createTestOrganization, createTestUnit } from '../../dev/factories';
+import { listPushes } from './notifications';
 
 /** A guest's single-use pass that started a minute ago and ends in 2 hours. */
 export function buildPassBody({ clock }, overrides = {}) {
@@ -50,10 +51,7 @@ export async function createGateFixture(server, settings = {}) {
     addDenylistEntry: (kind, value, note) =>
       admin.call('createDenylistEntry', { body: { kind, value, note } }),
     updateResident: body => admin.call('updateMember', { params: { id: resident.memberId }, body }),
-    async listPushes(member, type) {
-      await server.runDueJobs();
-      return server.pushGateway.listPushes(member.user.id, type);
-    },
+    listPushes: (member, type) => listPushes(server, member, type),
   };
 }
 

@@ -15,3 +15,9 @@ export async function listInboxItems(caller, typePrefix) {
   const { items } = await caller.call('listNotifications');
   return items.filter(({ type }) => type.startsWith(typePrefix));
 }
+
+/** Runs the due jobs, then lists the pushes to `member` whose type starts with `typePrefix`. */
+export async function listPushes(server, member, typePrefix) {
+  await server.runDueJobs();
+  return server.pushGateway.listPushes(member.user.id, typePrefix);
+}

@@ -47,7 +47,7 @@ export async function createRoundsFixture(server, checkpoints = buildCheckpoints
 }
 
 /** Sets the clock to a local time in March 2027, in the default zone of test organizations. */
-export async function runJobsAt(server, timeOfDay, day = '01') {
+export async function runJobsAtLocalTime(server, timeOfDay, day = '01') {
   server.clock.setTime(`2027-03-${day}T${timeOfDay}:00-06:00`);
   await server.runDueJobs();
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { createTestMember, createTestOrganization, createTestUnit } from '../../dev/factories';
+import { listPushes } from './notifications';
 
 /** An organization with its own on-duty phone, a resident of A-3 and a guard. */
 export async function createSosScenario(server, settings = {}) {
@@ -34,8 +35,7 @@ export async function createSosScenario(server, settings = {}) {
         .map(sms => sms.text);
     },
     async listPushTypes(member = guard) {
-      await server.runDueJobs();
-      return server.pushGateway.listPushes(member.user.id, 'sos.').map(push => push.type);
+      return (await listPushes(server, member, 'sos.')).map(push => push.type);
     },
   };
 }

@@ -34,7 +34,7 @@ test('previews and posts 100.00 over three equal shares as 33.34, 33.33 and 33.3
 
 test('charges a fixed amount to the selected units and notifies only members who can read the entry', async () => {
   const { organization, accountant, owner, unitId, unitIds } = await createLedgerFixture(server);
-  const newcomer = await createTestMember(organization, 'resident', { unitId });
+  const newOccupant = await createTestMember(organization, 'resident', { unitId });
   const batch = await accountant.call('createChargeBatch', {
     body: { ...body, method: 'fixed', unitIds: [unitId, unitId, unitIds[2]] },
   });
@@ -44,7 +44,7 @@ test('charges a fixed amount to the selected units and notifies only members who
   expect(await listInboxItems(owner, 'accounting.')).toMatchObject([
     { type: 'accounting.batch_posted' },
   ]);
-  expect(await listInboxItems(newcomer, 'accounting.')).toEqual([]);
+  expect(await listInboxItems(newOccupant, 'accounting.')).toEqual([]);
 });
 
 test('posts no entry for a part that rounds to zero', async () => {
@@ -87,16 +87,16 @@ test('reverses a batch once, and leaves out its entries that are already reverse
 test("does not reach another organization's units or batches", async () => {
   const { accountant, unitIds } = await createLedgerFixture(server);
   const { id } = await accountant.call('createChargeBatch', { body });
-  const { admin: outsider } = await createTestOrganization(server);
+  const { admin: foreignAdmin } = await createTestOrganization(server);
 
   expectError(
-    await outsider.send('createChargeBatch', { body: { ...body, unitIds } }),
+    await foreignAdmin.send('createChargeBatch', { body: { ...body, unitIds } }),
     404,
     'not_found',
   );
-  expectError(await outsider.send('createChargeBatch', { body }), 422, 'no_units_to_charge');
+  expectError(await foreignAdmin.send('createChargeBatch', { body }), 422, 'no_units_to_charge');
   expectError(
-    await outsider.send('reverseChargeBatch', { params: { id }, body: { reason: 'Mistake' } }),
+    await foreignAdmin.send('reverseChargeBatch', { params: { id }, body: { reason: 'Mistake' } }),
     404,
     'not_found',
   );

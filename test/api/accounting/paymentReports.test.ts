@@ -86,15 +86,15 @@ test('a rejection tells the reporter the reason, posts nothing and is final', as
   expect((await getLedger()).items).toEqual([]);
 });
 
-test('a newcomer, a neighbor and another organization read neither the report nor its receipt', async () => {
+test('a new occupant, a neighbor and another organization read neither the report nor its receipt', async () => {
   const { organization, accountant, unitIds, params, getReceiptStatus } =
     await createReportFixture();
-  const newcomer = await createTestMember(organization, 'resident', { unitId: unitIds[0] });
+  const newOccupant = await createTestMember(organization, 'resident', { unitId: unitIds[0] });
   const neighbor = await createTestMember(organization, 'owner', { unitId: unitIds[1] });
-  const { admin: outsider } = await createTestOrganization(server);
+  const { admin: foreignAdmin } = await createTestOrganization(server);
 
   expect(await getReceiptStatus(accountant)).toBe(200);
-  for (const caller of [newcomer, neighbor, outsider]) {
+  for (const caller of [newOccupant, neighbor, foreignAdmin]) {
     expect(
       (await caller.call('listPaymentReports', { query: { unitId: unitIds[0] } })).items,
     ).toEqual([]);
@@ -103,7 +103,7 @@ test('a newcomer, a neighbor and another organization read neither the report no
     expect(await getReceiptStatus(caller)).toBe(404);
   }
   expectError(
-    await outsider.send('reviewPaymentReport', { params, body: confirmation }),
+    await foreignAdmin.send('reviewPaymentReport', { params, body: confirmation }),
     404,
     'not_found',
   );

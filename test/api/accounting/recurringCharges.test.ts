@@ -137,10 +137,10 @@ test('a unit without a share blocks split dues, with one notification, until it 
 
 test('deletion keeps the posted charges, and another organization gets 404', async () => {
   const { accountant, params, listChargeDates } = await createDuesFixture({ dayOfMonth: 1 });
-  const { admin: outsider } = await createTestOrganization(server);
-  expectError(await outsider.send('getRecurringCharge', { params }), 404, 'not_found');
-  expectError(await outsider.send('updateRecurringCharge', { params, body }), 404, 'not_found');
-  expectError(await outsider.send('deleteRecurringCharge', { params }), 404, 'not_found');
+  const { admin: foreignAdmin } = await createTestOrganization(server);
+  expectError(await foreignAdmin.send('getRecurringCharge', { params }), 404, 'not_found');
+  expectError(await foreignAdmin.send('updateRecurringCharge', { params, body }), 404, 'not_found');
+  expectError(await foreignAdmin.send('deleteRecurringCharge', { params }), 404, 'not_found');
 
   await accountant.call('deleteRecurringCharge', { params });
   await runJobsAt('2027-04-01T18:00:00Z');

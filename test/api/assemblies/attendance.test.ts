@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { createTestMember, createTestUnit, expectError, setUpTestServer } from '../../support/api';
 import { createTestAssembly } from '../../support/assemblies';
 import { eraseMember } from '../../support/erasure';
+import { listPushes } from '../../support/notifications';
 
 const server = setUpTestServer();
 
@@ -52,8 +53,7 @@ test('a proxy is notified once, votes until revoked, and cannot pass the proxy o
   await sendProxy(owner, proxy.memberId);
   await sendProxy(owner, proxy.memberId);
   await openVote();
-  await server.runDueJobs();
-  expect(server.pushGateway.listPushes(proxy.user.id, 'assemblies.proxy_granted')).toHaveLength(1);
+  expect(await listPushes(server, proxy, 'assemblies.proxy_granted')).toHaveLength(1);
   expect((await sendVote(proxy, 'yes', { unitId })).status).toBe(200);
   expectError(await sendProxy(proxy, neighbor.memberId, unitId), 403, 'permission_denied');
 

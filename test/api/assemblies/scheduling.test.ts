@@ -3,12 +3,12 @@ import { DAY_MS } from '@gatefold/contract';
 import { expect, test } from 'vitest';
 import { createTestMember, expectError, setUpTestServer } from '../../support/api';
 import { createTestAssembly } from '../../support/assemblies';
+import { listPushes } from '../../support/notifications';
 
 const server = setUpTestServer();
 
-async function countPushes({ user }, event) {
-  await server.runDueJobs();
-  return server.pushGateway.listPushes(user.id, `assemblies.${event}`).length;
+async function countPushes(member, event) {
+  return (await listPushes(server, member, `assemblies.${event}`)).length;
 }
 
 test('scheduling notifies owners and not tenants, once for a repeated request', async () => {

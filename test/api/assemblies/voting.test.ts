@@ -8,6 +8,7 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { createTestAssembly } from '../../support/assemblies';
+import { listPushes } from '../../support/notifications';
 
 const server = setUpTestServer();
 
@@ -188,7 +189,7 @@ test('opening a vote reaches owners by socket and push', async () => {
   await expect
     .poll(() => socket.listEvents('data.changed').flatMap(event => event.topics))
     .toContain('assemblies');
-  expect(server.pushGateway.listPushes(owner.user.id, 'assemblies.voting_opened')).toMatchObject([
+  expect(await listPushes(server, owner, 'assemblies.voting_opened')).toMatchObject([
     { params: { text: 'Approve the budget' } },
   ]);
 });

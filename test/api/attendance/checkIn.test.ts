@@ -6,9 +6,11 @@ import {
   expectError,
   runConcurrently,
   setUpTestServer,
+  suspendMember,
 } from '../../support/api';
 import { createAttendanceFixture, DEPOT_POSITION, GATE_POSITION } from '../../support/attendance';
 import { eraseMember } from '../../support/erasure';
+import { listPushes } from '../../support/notifications';
 
 const server = setUpTestServer();
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -85,7 +87,7 @@ test('flags a shift that stays open for 26 hours and notifies its member once', 
     expect((await supervisor.call('getHomeSummary')).attendance.onDutyCount).toBe(expectedCount);
   }
   expect((await getShift(record)).flags).toEqual(['missing_check_out']);
-  expect(server.pushGateway.listPushes(employee.user.id, 'attendance.')).toHaveLength(1);
+  expect(await listPushes(server, employee, 'attendance.')).toHaveLength(1);
   expectError(
     await employee.send('createAttendance', { body: { kind: 'out' } }),
     409,
@@ -137,10 +139,7 @@ test('takes a suspended member off duty', async () => {
   expect((await supervisor.call('listOnDutyMembers')).items).toMatchObject([
     { memberName: 'Elena Peña' },
   ]);
-  await organization.admin.call('updateMember', {
-    params: { id: employee.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(organization.admin, employee);
   expect((await supervisor.call('listOnDutyMembers')).items).toEqual([]);
 });
 

@@ -8,6 +8,7 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { createAttendanceFixture } from '../../support/attendance';
+import { listPushes } from '../../support/notifications';
 
 const server = setUpTestServer();
 const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
@@ -51,8 +52,7 @@ test('corrects a shift once, keeps its record and audits the change', async () =
   });
   const { items } = await organization.admin.call('listAuditEvents');
   expect(items.filter(({ action }) => action === 'attendance.shift_corrected')).toHaveLength(1);
-  await server.runDueJobs();
-  expect(server.pushGateway.listPushes(employee.user.id, 'attendance.')).toHaveLength(1);
+  expect(await listPushes(server, employee, 'attendance.')).toHaveLength(1);
 });
 
 test('rejects overlapping, reversed, future and overlong shifts', async () => {

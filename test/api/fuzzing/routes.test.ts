@@ -93,21 +93,21 @@ test(
   "no route reveals or changes another organization's records",
   { timeout: 300_000 },
   async () => {
-    const outsider = await createTestMember(sample.business, 'administrator');
+    const foreignAdmin = await createTestMember(sample.business, 'administrator');
     const businessRows = await readOrganizationRows(sample.business.id);
     const communityIds = new Set(
       Object.values(communityRows).flatMap(rows => rows.map(row => row.id)),
     );
     const listCandidateIds = (name, pickItem) =>
       listIds(pickItem([communityRows, communityRows, businessRows]), name).filter(
-        id => id !== outsider.memberId,
+        id => id !== foreignAdmin.memberId,
       );
 
     for (const [name, route] of routeEntries.filter(([, { auth }]) => auth === 'member')) {
-      await outsider.call('updateOrganization', { body: { modules: [...MODULE_KEYS] } });
+      await foreignAdmin.call('updateOrganization', { body: { modules: [...MODULE_KEYS] } });
       await checkProperty(8, listCandidateIds, async generateInput => {
         const input = generateInput(route);
-        const { status, bytes } = await outsider.send(name, input);
+        const { status, bytes } = await foreignAdmin.send(name, input);
         const returnedIds = bytes.toString().match(/[\da-f-]{36}/g) ?? [];
         const request = `${name} ${JSON.stringify(input)}`;
         expect.soft(status, request).toBeLessThan(500);

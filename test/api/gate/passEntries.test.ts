@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@gatefold/contract';
-import { beforeEach, expect, test } from 'vitest';
-import { expectError, expectFieldError, runConcurrently, setUpTestServer } from '../../support/api';
+import { expect, test } from 'vitest';
+import {
+  expectError,
+  expectFieldError,
+  runConcurrently,
+  setUpFixture,
+  setUpTestServer,
+} from '../../support/api';
 import { createGateFixture } from '../../support/gate';
 
 const server = setUpTestServer();
-let gate;
-
-beforeEach(async () => {
-  gate = await createGateFixture(server, { timeZone: 'America/Tijuana' });
-});
+const gate = setUpFixture(() => createGateFixture(server, { timeZone: 'America/Tijuana' }));
 
 async function findReasonAt(code, time) {
   server.clock.setTime(time);

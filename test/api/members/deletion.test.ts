@@ -6,16 +6,17 @@ import {
   createTestMember,
   createTestOrganization,
   expectError,
+  setUpFixture,
   setUpTestServer,
   signUpUser,
   TEST_START_TIME,
 } from '../../support/api';
 import { listRowsContaining, readAllRows } from '../../support/databaseScan';
 import { eraseMember } from '../../support/erasure';
-import { createManager, sendJoinRequest, sendMemberUpdate, setUpOrganization } from './fixtures';
+import { createManager, sendJoinRequest, sendMemberUpdate } from './fixtures';
 
 const server = setUpTestServer();
-const organization = setUpOrganization(server);
+const organization = setUpFixture(() => createTestOrganization(server));
 
 const createResident = () =>
   createTestMember(organization, 'resident', { fullName: `Resident ${randomUUID()}` });
@@ -80,16 +81,18 @@ test('an administrator completes it for their own organization, and the account 
 test('it covers earlier memberships and unsent reset mail', async () => {
   const resident = await createResident();
   const { email } = resident.user;
-  const former = await createTestOrganization(server);
-  const { memberId } = await createTestMember(former, 'resident', { user: resident });
-  await former.admin.call('removeMember', { params: { id: memberId } });
+  const formerOrganization = await createTestOrganization(server);
+  const { memberId } = await createTestMember(formerOrganization, 'resident', { user: resident });
+  await formerOrganization.admin.call('removeMember', { params: { id: memberId } });
   server.mailer.isFailing = true;
   onTestFinished(() => void (server.mailer.isFailing = false));
   await resident.call('requestPasswordReset', { body: { email } });
   await server.runDueJobs();
 
   await resident.call('requestDeletion');
-  expect(await listRequests(former)).toMatchObject([{ id: resident.user.id, memberId: null }]);
+  expect(await listRequests(formerOrganization)).toMatchObject([
+    { id: resident.user.id, memberId: null },
+  ]);
   await sendCompletion(organization.admin, resident);
   await expectAccountErased(resident);
 });

@@ -1,13 +1,5 @@
 import { BUILT_IN_ROLES } from '@gatefold/contract';
-import { beforeEach } from 'vitest';
-import { createTestMember, createTestOrganization, signUpUser } from '../../support/api';
-
-/** A new organization for each test, in one object that keeps its identity. */
-export function setUpOrganization(server) {
-  const organization = {};
-  beforeEach(async () => void Object.assign(organization, await createTestOrganization(server)));
-  return organization;
-}
+import { createTestMember, signUpUser } from '../../support/api';
 
 export function inviteResident({ admin, roleIds }, body = {}) {
   return admin.call('inviteMember', { body: { roleId: roleIds.resident, ...body } });

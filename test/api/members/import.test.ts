@@ -1,15 +1,17 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   createTestMember,
+  createTestOrganization,
   createTestUnit,
   expectFieldError,
   runConcurrently,
+  setUpFixture,
   setUpTestServer,
 } from '../../support/api';
-import { createManager, listMembers, sendJoinRequest, setUpOrganization } from './fixtures';
+import { createManager, listMembers, sendJoinRequest } from './fixtures';
 
 const server = setUpTestServer();
-const organization = setUpOrganization(server);
+const organization = setUpFixture(() => createTestOrganization(server));
 
 const HEADER = 'unit,name,email,phone,role,relation';
 const LINES = [

@@ -1,10 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { expectError, setUpTestServer } from '../../support/api';
-import { setUpOrganization } from './fixtures';
+import {
+  createTestOrganization,
+  expectError,
+  setUpFixture,
+  setUpTestServer,
+} from '../../support/api';
 
 const server = setUpTestServer();
-const organization = setUpOrganization(server);
+const organization = setUpFixture(() => createTestOrganization(server));
 
 const RECORDS = [
   ['unit', 'name', 'email', 'phone', 'role', 'relation'],

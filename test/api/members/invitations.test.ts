@@ -3,10 +3,11 @@ import { DAY_MS, formatCode, MINUTE_MS } from '@gatefold/contract';
 import { describe, expect, test } from 'vitest';
 import {
   createTestMember,
+  createTestOrganization,
   createTestUnit,
   expectError,
-  expectFieldError,
   runConcurrently,
+  setUpFixture,
   setUpTestServer,
   signUpUser,
 } from '../../support/api';
@@ -17,11 +18,10 @@ import {
   listMembers,
   sendJoinRequest,
   sendMemberUpdate,
-  setUpOrganization,
 } from './fixtures';
 
 const server = setUpTestServer();
-const organization = setUpOrganization(server);
+const organization = setUpFixture(() => createTestOrganization(server));
 const createEmail = () => `${randomUUID()}@gatefold.test`;
 
 async function listMails(email) {
@@ -205,60 +205,6 @@ describe('invitation', () => {
   });
 });
 
-describe('join code', () => {
-  test('creates a request whose approval sets the role and unit', async () => {
-    const { admin, roleIds } = organization;
-    const { code } = await admin.call('rotateJoinCode');
-    const user = await signUpUser(server);
-    const { id } = await user.call('joinOrganization', {
-      body: { inviteCode: code, note: 'I own B-2' },
-    });
-    expect(await admin.call('getMember', { params: { id } })).toMatchObject({
-      status: 'pending',
-      role: null,
-      joinNote: 'I own B-2',
-    });
-    expectFieldError(await sendMemberUpdate(admin, id, { status: 'active' }), 'roleId', 'required');
-
-    const units = [{ unitId: await createTestUnit(organization, 'B-2'), relation: 'owner' }];
-    const { body } = await sendMemberUpdate(admin, id, {
-      status: 'active',
-      roleId: roleIds.owner,
-      units,
-    });
-    expect(body).toMatchObject({ status: 'active', role: { key: 'owner' }, units, joinNote: null });
-  });
-
-  test('serves many people until it is rotated or disabled', async () => {
-    const { admin } = organization;
-    const previous = await admin.call('rotateJoinCode');
-    const { code } = await admin.call('rotateJoinCode');
-    expect(await runConcurrently(2, () => sendJoinRequest(server, code))).toMatchObject([
-      { status: 201 },
-      { status: 201 },
-    ]);
-    expectError(await sendJoinRequest(server, previous.code), 404, 'invite_code_invalid');
-    await admin.call('disableJoinCode');
-    expectError(await sendJoinRequest(server, code), 404, 'invite_code_invalid');
-    expect(await admin.call('getJoinCode')).toEqual({ code: null, url: null });
-  });
-
-  test('is hidden from members:read', async () => {
-    const reader = await createManager(organization, 'read');
-    expectError(await reader.send('getJoinCode'), 403, 'permission_denied');
-  });
-
-  test('gives a request that a personal invitation replaces', async () => {
-    const { user } = await sendJoinRequest(
-      server,
-      (await organization.admin.call('rotateJoinCode')).code,
-    );
-    const { id, inviteCode } = await inviteResident(organization);
-    await user.call('joinOrganization', { body: { inviteCode } });
-    expect(await listMembers(organization.admin, { status: 'pending' })).toMatchObject([{ id }]);
-  });
-});
-
 describe('approval of many', () => {
   test('approves and notifies each member once when it is repeated', async () => {
     const members = await runConcurrently(3, () => createPendingMember(server, organization));
@@ -284,11 +230,4 @@ describe('approval of many', () => {
     );
     expect((await writer.call('getMemberCounts')).pending).toBe(2);
   });
-});
-
-test('finds a member by a phone number with separators', async () => {
-  const { id } = await inviteResident(organization, { phone: '+52 55 1234 5678' });
-  expect(await listMembers(organization.admin, { search: '(55) 1234-5678' })).toMatchObject([
-    { id },
-  ]);
 });

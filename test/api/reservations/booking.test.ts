@@ -156,22 +156,22 @@ test('lets only the administration book for another member or unit', async () =>
 test('hides a reservation from a neighbor, and an area from another organization', async () => {
   const area = await createTestArea(admin);
   const reservation = await area.createReservation(resident, '18:00', '19:00');
-  const { admin: outsider } = await createTestOrganization(server);
+  const { admin: foreignAdmin } = await createTestOrganization(server);
   const query = { areaId: area.id, memberId: resident.memberId };
-  for (const caller of [neighbor, outsider]) {
+  for (const caller of [neighbor, foreignAdmin]) {
     expect((await caller.call('listReservations', { query })).items).toEqual([]);
     expectError(await caller.send('getReservation', { params: reservation }), 404, 'not_found');
     expectError(await sendStatusChange(caller, reservation, 'cancelled'), 404, 'not_found');
   }
-  expectError(await area.sendReservation(outsider, '10:00', '11:00'), 404, 'not_found');
+  expectError(await area.sendReservation(foreignAdmin, '10:00', '11:00'), 404, 'not_found');
   expectError(
-    await outsider.send('updateArea', { params: area.params, body: {} }),
+    await foreignAdmin.send('updateArea', { params: area.params, body: {} }),
     404,
     'not_found',
   );
-  const foreignArea = await createTestArea(outsider);
+  const foreignArea = await createTestArea(foreignAdmin);
   for (const fields of [{ unitId }, { memberId: resident.memberId }]) {
-    const response = await foreignArea.sendReservation(outsider, '10:00', '11:00', fields);
+    const response = await foreignArea.sendReservation(foreignAdmin, '10:00', '11:00', fields);
     expectError(response, 404, 'not_found');
   }
 });

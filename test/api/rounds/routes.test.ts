@@ -12,7 +12,7 @@ import {
   buildCheckpoints,
   createRoundsFixture,
   readLabelText,
-  runJobsAt,
+  runJobsAtLocalTime,
 } from '../../support/rounds';
 
 const server = setUpTestServer();
@@ -58,7 +58,7 @@ test('ends the schedules of an archived route and accepts only a run that starte
   expect((await startRun({ startedAt: server.clock.getInstant(-MINUTE_MS) })).status).toBe(
     'in_progress',
   );
-  await runJobsAt(server, '15:00');
+  await runJobsAtLocalTime(server, '15:00');
   expect(await listRuns({ status: 'missed' })).toEqual([]);
 });
 

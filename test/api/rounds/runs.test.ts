@@ -11,7 +11,8 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { eraseMember } from '../../support/erasure';
-import { buildCheckpoints, createRoundsFixture, runJobsAt } from '../../support/rounds';
+import { listPushes } from '../../support/notifications';
+import { buildCheckpoints, createRoundsFixture, runJobsAtLocalTime } from '../../support/rounds';
 
 const server = setUpTestServer();
 
@@ -34,17 +35,17 @@ test('closes a run with two of five visits at the deadline and names the other t
   );
   const run = await startRun();
   for (const index of [0, 2]) await sendVisit(run, index);
-  await runJobsAt(server, '13:59');
+  await runJobsAtLocalTime(server, '13:59');
   expect((await getRun(run)).status).toBe('in_progress');
 
-  await runJobsAt(server, '14:00');
-  await runJobsAt(server, '14:05');
+  await runJobsAtLocalTime(server, '14:00');
+  await runJobsAtLocalTime(server, '14:05');
   expect(await getRun(run)).toMatchObject({
     status: 'incomplete',
     endedAt: run.deadlineAt,
     unvisitedCheckpointNames: ['Point 2', 'Point 4', 'Point 5'],
   });
-  expect(server.pushGateway.listPushes(supervisor.user.id, 'rounds.')).toMatchObject([
+  expect(await listPushes(server, supervisor, 'rounds.')).toMatchObject([
     { type: 'rounds.incomplete', params: { checkpointNames: 'Point 2, Point 4, Point 5' } },
   ]);
   expectError(await sendVisit(run, 1, { at: server.clock.getInstant() }), 409, 'round_closed');
@@ -57,7 +58,7 @@ test('stores 20 offline visits once at their own times after the deadline and co
     id: randomUUID(),
     at: server.clock.getInstant((index + 1) * 2 * MINUTE_MS),
   }));
-  await runJobsAt(server, '15:00');
+  await runJobsAtLocalTime(server, '15:00');
   expect((await getRun(run)).status).toBe('incomplete');
 
   for (const expectedStatus of [201, 200])
@@ -103,8 +104,7 @@ test('marks an early finish incomplete, notifies once and refuses later visits',
   );
   expect(results[0]).toMatchObject({ status: 'incomplete', note: 'Called to the gate' });
   expectError(await sendVisit(run, 0), 409, 'round_closed');
-  await server.runDueJobs();
-  expect(server.pushGateway.listPushes(supervisor.user.id, 'rounds.')).toHaveLength(1);
+  expect(await listPushes(server, supervisor, 'rounds.')).toHaveLength(1);
 });
 
 test('limits a reported time to the server time and rejects invalid visits', async () => {

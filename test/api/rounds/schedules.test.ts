@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { runConcurrently, setUpTestServer } from '../../support/api';
-import { buildCheckpoints, createRoundsFixture, runJobsAt } from '../../support/rounds';
+import { runConcurrently, setUpTestServer, suspendMember } from '../../support/api';
+import { buildCheckpoints, createRoundsFixture, runJobsAtLocalTime } from '../../support/rounds';
 
 const server = setUpTestServer();
 const FIRST_OCCURRENCE = {
@@ -11,11 +11,11 @@ const FIRST_OCCURRENCE = {
 test('records a round that nobody starts as missed once and notifies once across restarts', async () => {
   const { supervisor, guard, createSchedule, listRuns } = await createRoundsFixture(server);
   await createSchedule({ guardId: guard.memberId });
-  await runJobsAt(server, '13:59');
+  await runJobsAtLocalTime(server, '13:59');
   expect(await listRuns()).toEqual([]);
   for (const timeOfDay of ['14:00', '14:10', '16:00']) {
     await server.restartServer();
-    await runJobsAt(server, timeOfDay);
+    await runJobsAtLocalTime(server, timeOfDay);
     expect(await listRuns()).toMatchObject([
       { ...FIRST_OCCURRENCE, status: 'missed', guardName: 'Carlos Díaz' },
     ]);
@@ -28,7 +28,7 @@ test('records a round that nobody starts as missed once and notifies once across
 test('counts one of several concurrent runs as the scheduled round', async () => {
   const { guard, createSchedule, startRun, listRuns } = await createRoundsFixture(server);
   await createSchedule();
-  await runJobsAt(server, '13:10');
+  await runJobsAtLocalTime(server, '13:10');
   expect((await guard.call('getHomeSummary')).rounds.dueRound.routeName).toBe('Perimeter');
 
   const runs = await runConcurrently(4, () => startRun());
@@ -36,7 +36,7 @@ test('counts one of several concurrent runs as the scheduled round', async () =>
   expect((await guard.call('getRoundPlan')).scheduledRounds).toMatchObject([
     { scheduledAt: '2027-03-02T19:00:00.000Z' },
   ]);
-  await runJobsAt(server, '14:01');
+  await runJobsAtLocalTime(server, '14:01');
   expect(await listRuns({ status: 'missed' })).toEqual([]);
   expect(await listRuns({ status: 'incomplete' })).toMatchObject([FIRST_OCCURRENCE]);
 });
@@ -44,7 +44,7 @@ test('counts one of several concurrent runs as the scheduled round', async () =>
 test('replaces a missed run with one that was started offline in time', async () => {
   const { createSchedule, startRun, listRuns, getRun } = await createRoundsFixture(server);
   await createSchedule();
-  await runJobsAt(server, '15:00');
+  await runJobsAtLocalTime(server, '15:00');
   const [missedRun] = await listRuns();
 
   const run = await startRun({ startedAt: '2027-03-01T13:05:00-06:00' });
@@ -55,19 +55,19 @@ test('replaces a missed run with one that was started offline in time', async ()
 test('records no missed round for a start time before the schedule was created or edited', async () => {
   const { supervisor, createSchedule, listRuns } = await createRoundsFixture(server);
   const { id } = await createSchedule({ startTimes: ['08:00', '11:30'] });
-  await runJobsAt(server, '18:00');
+  await runJobsAtLocalTime(server, '18:00');
   await supervisor.call('updateRoundSchedule', {
     params: { id },
     body: { startTimes: ['13:00', '17:30', '19:00'] },
   });
-  await runJobsAt(server, '21:00');
+  await runJobsAtLocalTime(server, '21:00');
   expect(await listRuns()).toMatchObject([{ scheduledAt: '2027-03-02T01:00:00.000Z' }]);
 });
 
 test('keeps an open round due when only its guard changes or is suspended', async () => {
   const { organization, supervisor, guard, createSchedule } = await createRoundsFixture(server);
   const schedule = await createSchedule();
-  await runJobsAt(server, '13:10');
+  await runJobsAtLocalTime(server, '13:10');
   await supervisor.call('updateRoundSchedule', {
     params: { id: schedule.id },
     body: { ...schedule, guardId: guard.memberId },
@@ -78,10 +78,7 @@ test('keeps an open round due when only its guard changes or is suspended', asyn
     guardId: guard.memberId,
   });
 
-  await organization.admin.call('updateMember', {
-    params: { id: guard.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(organization.admin, guard);
   expect(await getFirstRound()).toMatchObject({ ...FIRST_OCCURRENCE, guardId: null });
 });
 
@@ -89,10 +86,10 @@ test('records no missed round while the module is disabled or after the schedule
   const { organization, supervisor, createSchedule, listRuns } = await createRoundsFixture(server);
   const { id } = await createSchedule({ startTimes: ['13:00', '18:00'] });
   await organization.admin.call('updateOrganization', { body: { modules: [] } });
-  await runJobsAt(server, '15:00');
+  await runJobsAtLocalTime(server, '15:00');
   await organization.admin.call('updateOrganization', { body: { modules: ['rounds'] } });
   await supervisor.call('deleteRoundSchedule', { params: { id } });
-  await runJobsAt(server, '20:00');
+  await runJobsAtLocalTime(server, '20:00');
   expect(await listRuns()).toEqual([]);
   expect((await supervisor.call('getRoundSupervision')).onDutyMembers).toBeNull();
 });
@@ -105,7 +102,7 @@ test('reports the members on duty, the runs in progress and the outcomes by loca
   await createSchedule({ startTimes: ['23:30'] });
   await sendVisit(await startRun(), 0);
   await startRun();
-  await runJobsAt(server, '08:00', '02');
+  await runJobsAtLocalTime(server, '08:00', '02');
   await guard.call('createAttendance', { body: { kind: 'in' } });
   const run = await startRun();
 

@@ -5,6 +5,7 @@ import {
   createTestOrganization,
   expectError,
   setUpTestServer,
+  suspendMember,
 } from '../../support/api';
 import { eraseMember } from '../../support/erasure';
 import { createSosScenario, expireSessions, sendAlertStatus } from '../../support/sosScenario';
@@ -21,10 +22,7 @@ test('a neighbor, another organization and a suspended guard receive nothing on 
     (await createTestOrganization(server)).admin,
   ];
   const outsiderSockets = await Promise.all(outsiders.map(connectSocket));
-  await organization.admin.call('updateMember', {
-    params: { id: suspendedGuard.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(organization.admin, suspendedGuard);
   outsiderSockets.push(await connectSocket(suspendedGuard));
   const [guardSocket, residentSocket] = await Promise.all([guard, resident].map(connectSocket));
 

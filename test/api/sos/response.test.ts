@@ -5,6 +5,7 @@ import {
   expectError,
   expectFieldError,
   setUpTestServer,
+  suspendMember,
 } from '../../support/api';
 import { createSosScenario, sendAlertStatus } from '../../support/sosScenario';
 
@@ -89,10 +90,7 @@ test('reopens the alert of a responder who is suspended', async () => {
   const { admin } = organization;
   const params = await raiseAlert();
   await sendAlertStatus(guard, params, 'acknowledged');
-  await admin.call('updateMember', {
-    params: { id: guard.memberId },
-    body: { status: 'suspended' },
-  });
+  await suspendMember(admin, guard);
 
   expect(await admin.call('getSosAlert', { params })).toMatchObject({
     status: 'open',

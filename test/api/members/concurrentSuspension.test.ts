@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { test } from 'vitest';
-import { createTestMember, expectError, hasMysql, setUpTestServer } from '../support/api';
-import { createTestAssembly } from '../support/assemblies';
-import { createTestTicket, createTestVendor, sendAssignment } from '../support/maintenance';
-import { buildCheckpoints } from '../support/rounds';
+import { createTestMember, expectError, hasMysql, setUpTestServer } from '../../support/api';
+import { createTestAssembly } from '../../support/assemblies';
+import { createTestTicket, createTestVendor, sendAssignment } from '../../support/maintenance';
+import { buildCheckpoints } from '../../support/rounds';
 
 const server = setUpTestServer();
 
