@@ -72,9 +72,9 @@ test('a new community admits its first visitor once', async ({ production }) => 
 test("an administrator's day: more modules, people, an area, news and an assembly", async ({
   production,
 }) => {
-  await setOnDutyPhone(adminPage, '+1 202 555 0100');
   await enableModules(adminPage, ['Vendors', 'Rounds', 'Check-in']);
   await addLocation(adminPage, 'building', 'Tower A');
+  await setOnDutyPhone(adminPage, '+1 202 555 0100');
   await createRoleFromTemplate(adminPage, 'Accountant');
   accountantPage = await addMember(production, adminPage, 'Irene Solís', { Role: 'Accountant' });
   ownerPage = await addMember(production, adminPage, 'Ana Ruiz', {
