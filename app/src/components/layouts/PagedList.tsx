@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { useLocalization } from '@hooks/useLocalization';
 import { RequestError } from '@services/api.errors';
@@ -30,6 +30,9 @@ const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
 /** The default on a phone. A browser's default is twice as far. */
 const DRAW_DISTANCE = 250;
 
+/** Until the first rows are painted, so that rows far outside the viewport delay no visible update. */
+const FIRST_DRAW_DISTANCE = 50;
+
 const getItemId = (item: unknown): string => (item as { id: string }).id;
 
 /** A virtualized list with the four query states, which loads the next page on scroll. */
@@ -44,6 +47,7 @@ export function PagedList<Item>({
   bottomPadding = spacing.screen,
 }: PagedListProps<Item>): ReactElement {
   const { formatDay, getLocalDate } = useLocalization();
+  const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
 
   function renderDayHeading(item: Item, index: number): ReactNode {
     if (!getInstant) return null;
@@ -58,7 +62,8 @@ export function PagedList<Item>({
       data={query.error instanceof RequestError ? [] : (query.data ?? [])}
       tabIndex={SCROLL_VIEW_TAB_INDEX}
       overrideProps={FIRST_DRAW_OPTIONS}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View style={styles.item}>

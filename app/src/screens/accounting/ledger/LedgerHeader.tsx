@@ -1,28 +1,24 @@
-import { formatAmount, type UnitLedger } from '@gatefold/contract';
+import { formatAmount, type PaymentReport, type UnitLedger } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { SectionHeading } from '@components/common';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership } from '@hooks/useMembership';
-import { usePaymentReports } from '@services/accounting.service';
 import { describeBalance, getAmountOwed } from '../accountingAppearance';
 import { AmountPanel } from '../AmountPanel';
 import { ReminderButton } from '../ReminderButton';
 import { PaymentReportCard } from '../reports/PaymentReportCard';
 
-const PENDING_REPORT_LIMIT = 5;
-
 export function LedgerHeader({
   unitId,
   ledger,
+  pendingReports,
 }: {
   unitId: string;
   ledger: UnitLedger;
+  pendingReports: readonly PaymentReport[];
 }): ReactElement {
   const { t } = useLocalization();
   const isOwnUnit = useMembership().units.some(unit => unit.unitId === unitId);
-  const { data: pendingReports = [] } = usePaymentReports({
-    query: { unitId, status: 'pending', limit: PENDING_REPORT_LIMIT },
-  });
 
   return (
     <>

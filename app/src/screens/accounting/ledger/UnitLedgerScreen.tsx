@@ -6,12 +6,14 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useDisclosure } from '@hooks/useDisclosure';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
-import { useUnitLedger } from '@services/accounting.service';
+import { usePaymentReports, useUnitLedger } from '@services/accounting.service';
 import { joinDetails } from '@utils/text';
 import { ExportSheet } from '../ExportSheet';
 import { LedgerEntryCard, OpeningBalanceCard } from './LedgerCards';
 import { LedgerHeader } from './LedgerHeader';
 import { PostingButtons } from './PostingButtons';
+
+const PENDING_REPORT_LIMIT = 5;
 
 export function UnitLedgerView({
   unitId,
@@ -26,6 +28,9 @@ export function UnitLedgerView({
   const canPost = usePermission('accounting:write');
   const exportSheet = useDisclosure();
   const query = useUnitLedger({ params: { id: unitId } });
+  const { data: pendingReports = [] } = usePaymentReports({
+    query: { unitId, status: 'pending', limit: PENDING_REPORT_LIMIT },
+  });
   const ledger = query.firstPage;
   const openingRows =
     ledger?.openingBalance && ledger.openingDate && !query.hasNextPage
@@ -54,7 +59,9 @@ export function UnitLedgerView({
         header={
           <>
             {unitSwitch}
-            {ledger && <LedgerHeader unitId={unitId} ledger={ledger} />}
+            {ledger && (
+              <LedgerHeader unitId={unitId} ledger={ledger} pendingReports={pendingReports} />
+            )}
           </>
         }
         empty={{ icon: 'wallet-outline', message: t('accounting.ledger.empty') }}
