@@ -66,6 +66,8 @@ export async function createServer(options: ServerOptions): Promise<GatefoldServ
     },
     async close() {
       context.realtime.close();
+      // `close` ends only the connections that are idle now, and waits for the others to time out.
+      httpServer.server.keepAliveTimeout = 1;
       await httpServer.close();
       await jobWorker.stop();
     },

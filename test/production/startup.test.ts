@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
+import { Agent, request } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { isPortOpen } from '../../dev/childProcess';
 import { TEST_EMAIL_DOMAIN, TEST_PASSWORD } from '../../dev/testLogins';
 import { hasMysql, signUpUser } from '../support/api';
 import { createDeployment } from '../support/production';
@@ -96,6 +99,23 @@ describe.skipIf(!hasMysql)('npm start', () => {
     expect(
       [caller.token, email, TEST_PASSWORD].filter(secret => server.readLog().includes(secret)),
     ).toEqual([]);
+  });
+
+  test('answers a keep-alive request that is in progress at SIGTERM, and then stops cleanly', async () => {
+    const server = await deployment.startServer();
+    const signIn = request(`${server.url}/api/v1/auth/sign-in`, {
+      method: 'POST',
+      agent: new Agent({ keepAlive: true }),
+      headers: { 'content-type': 'application/json', expect: '100-continue' },
+    });
+    await once(signIn, 'continue');
+    const exitCode = server.stop('SIGTERM');
+    await expect.poll(() => isPortOpen(server.port)).toBe(false);
+
+    signIn.end(JSON.stringify({ email: `nobody@${TEST_EMAIL_DOMAIN}`, password: TEST_PASSWORD }));
+    const [response] = await once(signIn, 'response');
+    expect(response.resume().statusCode).toBe(401);
+    expect(await exitCode).toBe(0);
   });
 
   test('serves HTTPS with TLS_CERT_FILE and TLS_KEY_FILE', async () => {
