@@ -17,3 +17,8 @@ export async function listAllIds(caller, routeName, query) {
   } while (cursor);
   return ids;
 }
+
+export async function listIndexedSources({ database }) {
+  const rows = await database.selectFrom('searchCoverage').select('source').execute();
+  return rows.map(row => row.source);
+}

@@ -2,6 +2,7 @@ import {
   sql,
   type DeleteQueryBuilder,
   type DeleteResult,
+  type Expression,
   type Insertable,
   type RawBuilder,
   type SelectQueryBuilder,
@@ -27,6 +28,23 @@ export function containsText(column: string, text: string): RawBuilder<SqlBool> 
 /** `in` for any number of `values`, including none. */
 export function isOneOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
   return values.length > 0 ? sql`${sql.ref(column)} in (${sql.join(values)})` : sql`false`;
+}
+
+/** For `id in`. MySQL scans a table for an `or` of several columns, but uses an index for each part. */
+export function selectIdUnion<Table extends keyof Tables>(
+  database: Database,
+  parts: readonly SelectQueryBuilder<Tables, Table, { id: string }>[],
+): Expression<string> {
+  const ids = parts.reduce((union, part) => union.union(part));
+  return database.selectFrom(ids.as('matches')).select('matches.id').$asScalar();
+}
+
+/** The exact sum of a decimal `value` times `factor`, as the text of an integer. */
+export function buildScaledSum(
+  value: RawBuilder<unknown>,
+  factor: bigint,
+): RawBuilder<string | null> {
+  return sql`cast(sum(cast(round(${value} * ${sql.lit(factor)}) as signed)) as char)`;
 }
 
 /** Counts the rows of `query` up to `COUNT_LIMIT`. */

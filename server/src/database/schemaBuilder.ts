@@ -57,7 +57,8 @@ export const setDefault = (definition: Column, defaultValue: Column['defaultValu
   defaultValue,
 });
 
-async function createIndexes(
+/** Safe to repeat. */
+export async function createIndexes(
   database: MigrationDatabase,
   table: string,
   indexes: Record<string, string[]>,

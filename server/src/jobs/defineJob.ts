@@ -17,7 +17,8 @@ export type JobDefinition<Schema extends z.ZodType = z.ZodType> = {
 export type RecurringJobDefinition = {
   type: string;
   intervalMs: number;
-  run(context: ServerContext): Promise<void>;
+  /** With `unfinished`, it runs again after a second. */
+  run(context: ServerContext): Promise<'unfinished' | undefined> | Promise<void>;
 };
 
 export function defineJob<Schema extends z.ZodType>(

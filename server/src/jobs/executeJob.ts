@@ -44,10 +44,10 @@ export async function executeJob(
 
   try {
     if (recurringJob) {
-      await recurringJob.run(context);
+      const isUnfinished = (await recurringJob.run(context)) === 'unfinished';
       await updateJobs(database, [job.id], {
         attemptCount: 0,
-        runAt: addMilliseconds(clock.now(), recurringJob.intervalMs),
+        runAt: addMilliseconds(clock.now(), isUnfinished ? SECOND_MS : recurringJob.intervalMs),
       });
       return;
     }

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { formatLocalDateTime, getZonedInstant } from './calendar';
 
-test('cached offsets give the local time that Luxon gives', () => {
+test('cached offsets give the local time that Luxon gives, in both directions', () => {
   const zones = fc.constantFrom('America/Tijuana', 'Europe/Berlin', 'Australia/Lord_Howe');
   // These weeks hold a daylight-saving change of each zone.
   const times = fc.integer({ min: Date.UTC(2027, 2, 13), max: Date.UTC(2027, 3, 5) });
@@ -11,6 +11,8 @@ test('cached offsets give the local time that Luxon gives', () => {
     fc.property(times, zones, (timeMs, zone) => {
       const expected = DateTime.fromMillis(timeMs, { zone }).toFormat('yyyy-MM-dd HH:mm:ss');
       expect(formatLocalDateTime(new Date(timeMs), zone)).toBe(expected);
+      const instant = getZonedInstant(expected.slice(0, 10), expected.slice(11), zone);
+      expect(formatLocalDateTime(instant, zone)).toBe(expected);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -42,14 +42,17 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 
 /** At a daylight-saving change, a repeated time gives its first occurrence and a skipped one moves forward. */
 export function getZonedInstant(date: string, timeOfDay: string, timeZone: string): Date {
-  const occurrences = DateTime.fromISO(`${date}T${timeOfDay}`, {
-    zone: getZone(timeZone),
-  }).getPossibleOffsets();
+  const zone = getZone(timeZone);
+  const wallTimeMs = Date.parse(`${date}T${timeOfDay}Z`);
+  const offset = zone.offset(wallTimeMs - DAY_MS);
+  // Luxon's parser is slow, and is needed only near a change of the offset.
+  if (offset === zone.offset(wallTimeMs + DAY_MS)) return new Date(wallTimeMs - offset * MINUTE_MS);
+  const occurrences = DateTime.fromISO(`${date}T${timeOfDay}`, { zone }).getPossibleOffsets();
   return new Date(Math.min(...occurrences.map(Number)));
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** From 1 (Monday) to 7 (Sunday). */

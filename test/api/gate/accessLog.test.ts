@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatefold/contract';
 import { expect, test } from 'vitest';
-import { setUpTestServer } from '../../support/api';
+import { runConcurrently, setUpTestServer } from '../../support/api';
 import { eraseMember } from '../../support/erasure';
 import { createGateFixture, createTestReader } from '../../support/gate';
 
@@ -35,6 +35,25 @@ test('filters the log and counts entries by local day', async () => {
   const { onSiteCount, dailyEntries } = (await gate.guard.call('getHomeSummary')).gate;
   expect(onSiteCount).toBe(1);
   expect(dailyEntries.map(day => day.count)).toEqual([0, 0, 0, 0, 0, 1, 1]);
+});
+
+test('the counts of past days follow a late upload and a change of the time zone', async () => {
+  const gate = await createGateFixture(server);
+  const listCounts = async () =>
+    (await gate.guard.call('getHomeSummary')).gate.dailyEntries.map(day => day.count);
+  const uploadEntry = () =>
+    gate.logEvent({
+      visitorName: 'Late',
+      unitId: gate.unitId,
+      offline: { at: '2027-02-26T23:00:00-06:00', guardMemberId: gate.guard.memberId },
+    });
+  const setTimeZone = timeZone => gate.admin.call('updateOrganization', { body: { timeZone } });
+
+  expect(await listCounts()).toEqual([0, 0, 0, 0, 0, 0, 0]);
+  await runConcurrently(8, index => (index % 2 ? listCounts() : uploadEntry()));
+  expect(await listCounts()).toEqual([0, 0, 0, 4, 0, 0, 0]);
+  await setTimeZone('Europe/Madrid');
+  expect(await listCounts()).toEqual([0, 0, 0, 0, 4, 0, 0]);
 });
 
 test('exports visitors named =1+1 and <script> as text', async () => {

@@ -1,11 +1,12 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@gatefold/contract';
+import { searchSources } from '@gatefold/server/database/search/searchSources';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { createTestMember, setUpTestServer } from '../../support/api';
 import { listRowsContaining, readAllRows } from '../../support/databaseScan';
 import { eraseMember } from '../../support/erasure';
 import { createGateFixture, createTestReader } from '../../support/gate';
 import { createTestTicket } from '../../support/maintenance';
-import { listAllIds, runSearchIndexJob } from '../../support/search';
+import { listAllIds, listIndexedSources, runSearchIndexJob } from '../../support/search';
 
 const server = setUpTestServer();
 
@@ -86,7 +87,7 @@ beforeAll(async () => {
     await createRecords(gate.resident, `FIL-${index}`);
   }
   await runSearchIndexJob(server);
-  expect(await server.database.selectFrom('searchCoverage').selectAll().execute()).toHaveLength(7);
+  expect(await listIndexedSources(server)).toHaveLength(searchSources.length);
 });
 
 beforeEach(() => server.clock.advanceTime(3 * HOUR_MS));
@@ -137,6 +138,24 @@ test('finds a record by the new name of its member, unit or location', async () 
 
   await updateRecord('updateLocation', locationId, { name: 'Atrium' });
   await expectOwnerRecords('atrium', 'listIncidents', 'listMaintenanceTickets');
+});
+
+test('finds new units and members, by name, contact details and link', async () => {
+  await gate.admin.call('createUnitRange', { body: { firstLabel: 'T-1', lastLabel: 'T-3' } });
+  const unitIds = await search('listUnitOptions', 't 2');
+  const { id } = await gate.admin.call('inviteMember', {
+    body: {
+      roleId: gate.organization.roleIds.resident,
+      fullName: 'Laura Soto',
+      email: 'lsoto@example.com',
+      phone: '+525512345678',
+      units: [{ unitId: unitIds[0], relation: 'tenant' }],
+    },
+  });
+  for (const text of ['soto lau', 'LSOTO@example.com', '(55) 1234-5678', '+52 55', 'T-2'])
+    expect(await search('listMembers', text), text).toEqual([id]);
+  expect(await search('listUnits', 'laura')).toEqual(unitIds);
+  expect(await listAllIds(gate.guard, 'listUnits', { search: 'laura' })).toEqual([]);
 });
 
 test('indexes an announcement when it is published, edited and deleted', async () => {

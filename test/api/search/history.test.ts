@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '@gatefold/contract';
+import { addMilliseconds, DAY_MS, HOUR_MS, SECOND_MS } from '@gatefold/contract';
 import { up as runSearchMigration } from '@gatefold/server/database/migrations/025-search';
 import { insertRows } from '@gatefold/server/database/queries';
 import fc from 'fast-check';
@@ -25,12 +25,22 @@ const storedWordArbitrary = fc.oneof(
 let admin;
 let deliveries;
 
+function listMatchingIds(prefixes, status) {
+  return deliveries
+    .filter(delivery => delivery.status === (status ?? delivery.status))
+    .filter(({ carrier, recipientName }) =>
+      prefixes.every(prefix => carrier.startsWith(prefix) || recipientName.startsWith(prefix)),
+    )
+    .map(delivery => delivery.id);
+}
+
 /** Restores the released schema, stores the deliveries in it, and upgrades. */
 beforeAll(async () => {
   const organization = await createTestOrganization(server);
   admin = organization.admin;
   const unitId = await createTestUnit(organization, '101');
   const { database } = server;
+  await server.runDueJobs();
   for (const table of ['searchTerms', 'searchCoverage'])
     await database.schema.dropTable(table).execute();
 
@@ -51,25 +61,51 @@ beforeAll(async () => {
       unitId,
       status: index % 50 === 0 ? 'returned' : 'waiting',
       loggedByMemberId: admin.memberId,
-      loggedAt: addMilliseconds(new Date(), -ageHours * HOUR_MS),
+      loggedAt: addMilliseconds(server.clock.now(), -ageHours * HOUR_MS),
     }))
     .sort((left, right) => right.loggedAt - left.loggedAt || (left.id < right.id ? 1 : -1));
   await insertRows(database, 'deliveries', deliveries);
+  // They make the backlog larger than one run of the job.
+  const units = Array.from({ length: 4200 }, (_, index) => ({
+    id: randomUUID(),
+    organizationId: organization.id,
+    label: `K${index}`,
+    sortKey: '',
+  }));
+  await insertRows(database, 'units', units);
   await runSearchMigration(database.withoutPlugins());
   // MySQL cannot roll back DDL, so an interrupted migration runs again.
   if (hasMysql) await runSearchMigration(database.withoutPlugins());
+  await expectStoredRecordsFound();
 });
 
-test('the migration indexes the stored history and directory', async () => {
-  const indexedRows = await server.database
+async function countIndexedDeliveries() {
+  const rows = await server.database
     .selectFrom('searchTerms')
     .select('recordId')
     .distinct()
     .where('source', '=', 'deliveries')
     .execute();
-  expect(indexedRows.length).toBeGreaterThan(deliveries.length - 20);
+  return rows.length;
+}
+
+async function expectStoredRecordsFound() {
   expect(await listAllIds(admin, 'listMembers', { search: 'admin' })).toEqual([admin.memberId]);
-  expect(await listAllIds(admin, 'listUnits', { search: '101' })).toEqual([deliveries[0].unitId]);
+  expect(await listAllIds(admin, 'listUnits', { search: 'k419' })).toHaveLength(11);
+  expect(await listAllIds(admin, 'listDeliveries', { search: 'ruiz' })).toEqual(
+    listMatchingIds(['ruiz']),
+  );
+}
+
+test('finds the stored records while and after the job indexes them', async () => {
+  await server.runDueJobs();
+  expect(await countIndexedDeliveries()).toBe(1000);
+  await expectStoredRecordsFound();
+
+  server.clock.advanceTime(SECOND_MS);
+  await server.runDueJobs();
+  expect(await countIndexedDeliveries()).toBeGreaterThan(deliveries.length - 20);
+  await expectStoredRecordsFound();
 });
 
 test('the pages of any search and filter hold exactly the matching records, in order', async () => {
@@ -82,16 +118,9 @@ test('the pages of any search and filter hold exactly the matching records, in o
       fc.constantFrom(undefined, 'waiting', 'returned'),
       fc.integer({ min: 60, max: 200 }),
       async (prefixes, status, limit) => {
-        const expected = deliveries.filter(
-          delivery =>
-            delivery.status === (status ?? delivery.status) &&
-            prefixes.every(prefix =>
-              [delivery.carrier, delivery.recipientName].some(word => word.startsWith(prefix)),
-            ),
-        );
         const query = { search: prefixes.join(' '), status, limit };
         expect(await listAllIds(admin, 'listDeliveries', query)).toEqual(
-          expected.map(delivery => delivery.id),
+          listMatchingIds(prefixes, status),
         );
       },
     ),

@@ -7,7 +7,7 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { createTestTicket, listTicketIds } from '../../support/maintenance';
-import { runSearchIndexJob } from '../../support/search';
+import { listIndexedSources, runSearchIndexJob } from '../../support/search';
 
 const server = setUpTestServer();
 
@@ -45,8 +45,7 @@ beforeAll(async () => {
 describe.each([false, true])('with the records indexed: %s', isIndexed => {
   beforeAll(async () => {
     if (isIndexed) await runSearchIndexJob(server);
-    const coverage = await server.database.selectFrom('searchCoverage').selectAll().execute();
-    expect(coverage).toHaveLength(Number(isIndexed));
+    expect((await listIndexedSources(server)).includes('tickets')).toBe(isIndexed);
   });
 
   test.each(EXAMPLES)('finds %j by %j, and not by %j', async (description, hits, misses) => {

@@ -1,11 +1,9 @@
-import { CamelCasePlugin } from 'kysely';
 import { allowNull, column, createTable, type MigrationDatabase } from '../schemaBuilder';
-import { buildSearchIndex } from '../search/indexBacklog';
-import type { Database } from '../tables';
 
 // A foreign key would make indexing wait for every transaction that locks the organization.
 const SOURCE_COLUMNS = { organization_id: column.id, source: column.binaryText(16) };
 
+/** `searchIndexJob` fills the tables after start-up, and a search scans the records until then. */
 export async function up(database: MigrationDatabase): Promise<void> {
   await createTable(database, 'search_terms', {
     columns: {
@@ -23,6 +21,4 @@ export async function up(database: MigrationDatabase): Promise<void> {
     columns: { ...SOURCE_COLUMNS, indexed_from: column.instant, indexed_until: column.instant },
     primaryKey: ['organization_id', 'source'],
   });
-
-  await buildSearchIndex(database.withPlugin(new CamelCasePlugin()) as Database, new Date());
 }

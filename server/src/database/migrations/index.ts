@@ -24,6 +24,7 @@ import * as incidents from './022-incidents';
 import * as attendance from './023-attendance';
 import * as erasure from './024-erasure';
 import * as search from './025-search';
+import * as reads from './026-reads';
 
 /** Forward-only, in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -52,4 +53,5 @@ export const migrations: Record<string, Migration> = {
   '023-attendance': attendance,
   '024-erasure': erasure,
   '025-search': search,
+  '026-reads': reads,
 };

@@ -3,6 +3,7 @@ import type { OrganizationScope } from '../../context';
 import { isOneOf } from '../queries';
 import type { Tables } from '../tables';
 import { matchesSearch } from './searchCondition';
+import { findCoverage } from './searchCoverage';
 import type { SearchSource } from './searchSources';
 import { compactText, listPrefixGroups, parseSearch } from './searchTerms';
 
@@ -13,17 +14,6 @@ const COMPARED_TOKEN_LIMIT = 3;
 
 type Candidate = Pick<Tables['searchTerms'], 'recordId' | 'period'>;
 type TermQuery = { source: SearchSource; search: string; periods: readonly number[] };
-
-export function findCoverage(
-  { database, organizationId }: OrganizationScope,
-  source: SearchSource,
-): Promise<Tables['searchCoverage'] | undefined> {
-  return database
-    .selectFrom('searchCoverage')
-    .selectAll()
-    .where(({ and }) => and({ organizationId, source: source.name }))
-    .executeTakeFirst();
-}
 
 function selectTerms(
   { database, organizationId }: OrganizationScope,
@@ -84,12 +74,13 @@ export async function findCandidates(
     .execute();
 }
 
-/** Every record that can match, for a source without `history`. Undefined if a scan is cheaper. */
+/** Every record that can match, for a source without `history`. Undefined if the caller must scan. */
 export async function findCandidateIds(
   scope: OrganizationScope,
   source: SearchSource,
   search: string,
 ): Promise<string[] | undefined> {
+  if (!(await findCoverage(scope, source))) return undefined;
   const candidates = await findCandidates(scope, { source, search, periods: [0] });
   return candidates && candidates.length < CANDIDATE_LIMIT
     ? candidates.map(candidate => candidate.recordId)

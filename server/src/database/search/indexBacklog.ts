@@ -1,14 +1,12 @@
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@gatefold/contract';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '@gatefold/contract';
 import { sql } from 'kysely';
 import type { OrganizationContext, OrganizationScope } from '../../context';
-import type { RecurringJobDefinition } from '../../jobs/defineJob';
 import { listIds } from '../../utils/collections';
 import { iteratePages, paginate } from '../paginate';
 import { deleteInBatches } from '../queries';
-import type { Database } from '../tables';
-import { findCoverage } from './findCandidates';
-import { INDEX_BATCH_SIZE, indexRecords, selectRecords } from './indexRecords';
-import { getPeriod, searchSources, type HistorySource, type SearchSource } from './searchSources';
+import { INDEX_BATCH_SIZE, indexRecords, selectAnyTerm, selectRecords } from './indexRecords';
+import { extendCoverage, findCoverage, truncateCoverage } from './searchCoverage';
+import { getPeriod, type HistorySource, type SearchSource } from './searchSources';
 
 /** A record is indexed once it is this old, when no open transaction can add an older one. */
 const INDEX_DELAY_MS = HOUR_MS;
@@ -16,42 +14,39 @@ const INDEX_DELAY_MS = HOUR_MS;
 /** Fewer records than this are scanned as fast as they are looked up. */
 const MINIMUM_BACKLOG_SIZE = 20;
 
-function runBatch(
+/** Each step commits one batch, and yields its number of records. */
+type IndexingSteps = AsyncGenerator<number, void>;
+
+function commitBatch(
   { database, organizationId }: OrganizationScope,
-  action: (scope: OrganizationScope) => Promise<unknown>,
-): Promise<unknown> {
-  return database.transaction().execute(database => action({ database, organizationId }));
+  source: SearchSource,
+  rows: readonly { id: string }[],
+): Promise<void> {
+  return database
+    .transaction()
+    .execute(database => indexRecords({ database, organizationId }, source, listIds(rows)));
 }
 
 async function pruneTerms(
-  { database, organizationId }: OrganizationScope,
+  scope: OrganizationScope,
   source: HistorySource,
   retentionStart: Date,
 ): Promise<void> {
-  const sourceKey = { organizationId, source: source.name };
-  await database
-    .updateTable('searchCoverage')
-    .set({
-      indexedFrom: retentionStart,
-      indexedUntil: sql`greatest(indexed_until, ${retentionStart})`,
-    })
-    .where(({ and }) => and(sourceKey))
-    .where('indexedFrom', '<', retentionStart)
-    .execute();
+  await truncateCoverage(scope, source, retentionStart);
   await deleteInBatches(
-    database
+    scope.database
       .deleteFrom('searchTerms')
-      .where(({ and }) => and(sourceKey))
+      .where(({ and }) => and({ organizationId: scope.organizationId, source: source.name }))
       // A running search can still use the previous coverage.
       .where('period', '<', getPeriod(source, retentionStart) - 1),
   );
 }
 
-async function indexHistory(
+async function* indexHistory(
   scope: OrganizationScope,
   source: HistorySource,
   now: Date,
-): Promise<void> {
+): IndexingSteps {
   const { timeColumn, retentionDays } = source.history;
   const retentionStart = retentionDays ? addMilliseconds(now, -retentionDays * DAY_MS) : undefined;
   if (retentionStart) await pruneTerms(scope, source, retentionStart);
@@ -71,59 +66,48 @@ async function indexHistory(
   )) {
     const [indexedFrom, indexedUntil] = [rows[0]?.time, rows.at(-1)?.time];
     if (rows.length < MINIMUM_BACKLOG_SIZE || !indexedFrom || !indexedUntil) return;
-    await runBatch(scope, async ({ database, organizationId }) => {
-      await indexRecords({ database, organizationId }, source, listIds(rows));
-      await database
-        .insertInto('searchCoverage')
-        .values({ organizationId, source: source.name, indexedFrom, indexedUntil })
-        .onDuplicateKeyUpdate({ indexedUntil })
-        .execute();
-    });
+    await commitBatch(scope, source, rows);
+    await extendCoverage(scope, source, { indexedFrom, indexedUntil });
+    // A run that stopped among the records of one instant would repeat them.
+    if (indexedUntil > start) yield rows.length;
   }
 }
 
-async function indexWholeTable(scope: OrganizationScope, source: SearchSource): Promise<void> {
+/** Runs once for an organization, since the repositories index every later change. */
+async function* indexTable(
+  scope: OrganizationScope,
+  source: SearchSource,
+  now: Date,
+): IndexingSteps {
+  if (await findCoverage(scope, source)) return;
+  const backlog = selectRecords(scope, source.table).where(
+    selectAnyTerm(scope, source),
+    'is',
+    null,
+  );
   for await (const rows of iteratePages(
-    page => paginate(selectRecords(scope, source.table), page, 'asc', { id: 'id' }),
+    page => paginate(backlog, page, 'asc', { id: 'id' }),
     INDEX_BATCH_SIZE,
   )) {
-    await runBatch(scope, scope => indexRecords(scope, source, listIds(rows)));
+    await commitBatch(scope, source, rows);
+    yield rows.length;
   }
+  await extendCoverage(scope, source, { indexedFrom: new Date(0), indexedUntil: now });
 }
 
-const isHistory = (source: SearchSource): source is HistorySource => Boolean(source.history);
-
-async function listScopes(database: Database): Promise<OrganizationScope[]> {
-  const organizations = await database.selectFrom('organizations').select('id').execute();
-  return organizations.map(({ id }) => ({ database, organizationId: id }));
+/** Indexes the records of `source` that lack terms. It can stop at any step and start again. */
+export function indexBacklog(
+  scope: OrganizationScope,
+  source: SearchSource,
+  now: Date,
+): IndexingSteps {
+  const { history } = source;
+  return history
+    ? indexHistory(scope, { ...source, history }, now)
+    : indexTable(scope, source, now);
 }
 
-/** Indexes the rows that were stored without the repositories. It is safe to repeat. */
-export async function buildSearchIndex(database: Database, now: Date): Promise<void> {
-  for (const scope of await listScopes(database))
-    for (const source of searchSources)
-      await (isHistory(source) ? indexHistory(scope, source, now) : indexWholeTable(scope, source));
-}
-
-/** Keeps indexing out of the requests that add to a history. A search scans the records it lacks. */
-export const searchIndexJob: RecurringJobDefinition = {
-  type: 'organization.index_histories',
-  intervalMs: 10 * MINUTE_MS,
-  async run({ database, clock, logger }) {
-    for (const scope of await listScopes(database)) {
-      for (const source of searchSources.filter(isHistory)) {
-        await indexHistory(scope, source, clock.now()).catch((error: unknown) =>
-          logger.error(
-            { err: error, organizationId: scope.organizationId, source: source.name },
-            'Indexing failed',
-          ),
-        );
-      }
-    }
-  },
-};
-
-/** Indexes a new record whose `time` is so early that `searchIndexJob` may have passed it. */
+/** Indexes a new record whose `time` is so early that `indexBacklog` may have passed it. */
 export async function indexBackdatedRecord(
   context: OrganizationContext,
   source: HistorySource,

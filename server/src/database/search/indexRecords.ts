@@ -1,6 +1,7 @@
-import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { listIds, splitIntoChunks } from '../../utils/collections';
+import { buildIndexHint } from '../buildIndexHint';
 import { insertRows } from '../queries';
 import type { Tables } from '../tables';
 import { getPeriod, searchSources, type IndexedTable, type SearchSource } from './searchSources';
@@ -94,22 +95,30 @@ export async function indexRecords(
   }
 }
 
+/** A subquery for `selectRecords`. It is null for a record that is not indexed. */
+export function selectAnyTerm(
+  { database, organizationId }: OrganizationScope,
+  { name, table }: SearchSource,
+): Expression<unknown> {
+  return database
+    .selectFrom('searchTerms')
+    .modifyFront(buildIndexHint('search_terms', 'record'))
+    .select('term')
+    .where(({ and }) => and({ organizationId, source: name }))
+    .where('recordId', '=', sql.ref<string>(`${table}.id`))
+    .limit(1);
+}
+
 /** The indexed records of `source` whose `column` is one of `ids`. */
 async function listReferringIds(
   scope: OrganizationScope,
-  { name, table }: SearchSource,
+  source: SearchSource,
   column: string,
   ids: readonly string[],
 ): Promise<string[]> {
-  const anyTerm = scope.database
-    .selectFrom('searchTerms')
-    .select('term')
-    .where(({ and }) => and({ organizationId: scope.organizationId, source: name }))
-    .where('recordId', '=', sql.ref<string>(`${table}.id`))
-    .limit(1);
-  const rows = await selectRecords(scope, table)
+  const rows = await selectRecords(scope, source.table)
     .where(sql.ref(column), 'in', ids)
-    .where(anyTerm, 'is not', null)
+    .where(selectAnyTerm(scope, source), 'is not', null)
     .execute();
   return listIds(rows);
 }

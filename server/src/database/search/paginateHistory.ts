@@ -4,9 +4,10 @@ import type { OrganizationScope } from '../../context';
 import { listIds } from '../../utils/collections';
 import { buildPage, paginate, resolvePageBounds, selectPage } from '../paginate';
 import { isOneOf } from '../queries';
-import { CANDIDATE_LIMIT, findCandidates, findCoverage } from './findCandidates';
+import { CANDIDATE_LIMIT, findCandidates } from './findCandidates';
 import { selectRecords } from './indexRecords';
 import { matchesSearch } from './searchCondition';
+import { findCoverage } from './searchCoverage';
 import { getPeriod, getPeriodStart, type HistorySource } from './searchSources';
 
 /** If the list's filters keep a smaller share of the candidates, their own index is the better one. */

@@ -10,6 +10,9 @@ export type SearchTables = {
     /** The record's folded text, for testing the other words of a search. Null if it is too long. */
     recordText: string | null;
   };
-  /** `searchTerms` holds every record of a history from `indexedFrom` to before `indexedUntil`. */
+  /**
+   * `searchTerms` holds every record of a history from `indexedFrom` to before `indexedUntil`, and
+   * every record of another source that has a row here.
+   */
   searchCoverage: { organizationId: string; source: string; indexedFrom: Date; indexedUntil: Date };
 };

@@ -7,6 +7,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
+import { buildScaledSum } from '../../database/queries';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 
@@ -23,7 +24,7 @@ const ENTRY_ORDER = { 'entries.date': 'date', 'entries.entryNumber': 'number' } 
 
 /** The exact sum in cents, as text because it can exceed 2^53. Null for no rows. */
 export function buildCentsSum(amount: RawBuilder<unknown>): RawBuilder<string | null> {
-  return sql`cast(sum(cast(round(${amount} * 100) as signed)) as char)`;
+  return buildScaledSum(amount, 100n);
 }
 
 function selectLedgerEntries({ database, organizationId }: OrganizationScope) {

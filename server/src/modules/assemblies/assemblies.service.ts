@@ -35,7 +35,7 @@ import {
 import { listMotions } from './motions.repository';
 import { buildMotions, closeMotion } from './motions.service';
 import { openAssembly } from './openAssembly';
-import { insertUnitSnapshots, listVotingUnits } from './presences.repository';
+import { insertUnitSnapshots, listUnitGroups } from './presences.repository';
 import { scheduleReminder } from './reminderJob';
 import { listRepresentatives } from './representatives.repository';
 import { calculateQuorum } from './tally';
@@ -45,7 +45,7 @@ const LATE_START_LIMIT_MS = 6 * HOUR_MS;
 
 async function getQuorum(context: MemberContext, assembly: AssemblyRow): Promise<Quorum> {
   if (assembly.finalQuorum) return JSON.parse(assembly.finalQuorum);
-  return calculateQuorum(await listVotingUnits(context, assembly.id), assembly);
+  return calculateQuorum(await listUnitGroups(context, assembly.id), assembly);
 }
 
 export async function findAssemblyDetail(

@@ -1,6 +1,7 @@
 import type { Vote } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
 import type { MotionRow } from './assemblies.tables';
@@ -83,6 +84,7 @@ export async function countVotesByMotion(
   if (motionIds.length === 0) return voteCounts;
   const rows = await selectVotes(scope, motionIds)
     .select(({ fn }) => ['motionId', fn.countAll<number>().as('voteCount')])
+    .modifyFront(buildIndexHint('votes', 'primary'))
     .groupBy('motionId')
     .execute();
   for (const { motionId, voteCount } of rows) voteCounts.set(motionId, voteCount);

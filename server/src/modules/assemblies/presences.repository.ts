@@ -1,12 +1,16 @@
-import type { Page, UnitPresence } from '@gatefold/contract';
+import { parseShare, serializeShare, type Page, type UnitPresence } from '@gatefold/contract';
+import { sql } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
-import { insertRows } from '../../database/queries';
+import { buildScaledSum, insertRows, isOneOf } from '../../database/queries';
+import { findCandidateIds } from '../../database/search/findCandidates';
 import { matchesSearch } from '../../database/search/searchCondition';
+import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 import type { AssemblyRow } from './assemblies.tables';
-import type { VotingUnit } from './tally';
+import type { UnitGroup, VotingUnit } from './tally';
 
 export type Presence = Pick<Tables['assemblyPresences'], 'unitId' | 'presence' | 'memberId'>;
 type RosterRow = {
@@ -47,6 +51,28 @@ export async function listVotingUnits(
   return rows.map(row => ({ ...row, isPresent: row.presence !== null }));
 }
 
+/** The totals of the voting units for each kind of presence. */
+export async function listUnitGroups(
+  scope: OrganizationScope,
+  assemblyId: string,
+): Promise<UnitGroup[]> {
+  const rows = await selectVotingUnits(scope, assemblyId)
+    .clearSelect()
+    .select(({ fn }) => [
+      'presence',
+      fn.countAll<number>().as('unitCount'),
+      buildScaledSum(sql.ref('ownershipShare'), parseShare('1')).as('scaledShare'),
+    ])
+    .modifyFront(buildIndexHint('units', 'sort_key'))
+    .groupBy('presence')
+    .execute();
+  return rows.map(({ presence, unitCount, scaledShare }) => ({
+    unitCount,
+    isPresent: presence !== null,
+    ownershipShare: serializeShare(BigInt(scaledShare ?? 0)),
+  }));
+}
+
 export async function insertUnitSnapshots(
   scope: OrganizationScope,
   assemblyId: string,
@@ -60,7 +86,7 @@ export async function insertUnitSnapshots(
   );
 }
 
-export function listRoster(
+export async function listRoster(
   scope: OrganizationScope,
   { id: assemblyId, status }: AssemblyRow,
   filter: RequestQuery<'listAssemblyUnits'>,
@@ -70,6 +96,7 @@ export function listRoster(
     status === 'closed'
       ? database
           .selectFrom('assemblyUnitSnapshots')
+          .modifyFront(buildIndexHint('assembly_unit_snapshots', 'roster'))
           .select(['unitId', 'label', 'sortKey'])
           .where(({ and }) => and({ organizationId, assemblyId }))
           .as('roster')
@@ -84,7 +111,15 @@ export function listRoster(
     .leftJoin('members', 'members.id', 'attendance.memberId')
     .selectAll('roster')
     .select(['presence', 'memberId', 'fullName']);
-  if (filter.search) query = query.where(matchesSearch({ identifiers: ['label'] }, filter.search));
+  // Starting at the roster gives the sort order. An open assembly can have few units present.
+  if (status === 'closed') query = query.modifyFront(sql`straight_join`);
+  if (filter.search) {
+    query = query.where(matchesSearch({ identifiers: ['label'] }, filter.search));
+    // The index has the current labels, which can differ from those of a snapshot.
+    const unitIds =
+      status !== 'closed' && (await findCandidateIds(scope, SEARCH_SOURCES.units, filter.search));
+    if (unitIds) query = query.where(isOneOf('roster.unitId', unitIds));
+  }
   if (filter.isPresent !== undefined)
     query = query.where('presence', filter.isPresent ? 'is not' : 'is', null);
   return paginate(query, filter, 'asc', { 'roster.sortKey': 'text', 'roster.unitId': 'id' });

@@ -15,6 +15,8 @@ export type VotingUnit = {
   ownershipShare: string | null;
   isPresent: boolean;
 };
+/** One unit, or `unitCount` units with the sum of their shares. */
+export type UnitGroup = Pick<VotingUnit, 'ownershipShare' | 'isPresent'> & { unitCount?: number };
 type VotingRules = { isWeighted: boolean; quorumPercent: number };
 
 const MAJORITY_CONDITIONS: Record<MajorityType, (yes: bigint, no: bigint) => boolean> = {
@@ -23,8 +25,12 @@ const MAJORITY_CONDITIONS: Record<MajorityType, (yes: bigint, no: bigint) => boo
   three_quarters: (yes, no) => 4n * yes >= 3n * (yes + no),
 };
 
-function sumWeights(units: readonly VotingUnit[], { isWeighted }: VotingRules): bigint {
-  if (!isWeighted) return BigInt(units.length);
+function countUnits(units: readonly UnitGroup[]): number {
+  return units.reduce((total, { unitCount = 1 }) => total + unitCount, 0);
+}
+
+function sumWeights(units: readonly UnitGroup[], { isWeighted }: VotingRules): bigint {
+  if (!isWeighted) return BigInt(countUnits(units));
   return sumIntegers(units.map(unit => parseShare(unit.ownershipShare ?? '0')));
 }
 
@@ -33,13 +39,13 @@ function calculatePercent(part: bigint, total: bigint): number {
   return total === 0n ? 0 : Number((part * 10_000n) / total) / 100;
 }
 
-export function calculateQuorum(units: readonly VotingUnit[], rules: VotingRules): Quorum {
+export function calculateQuorum(units: readonly UnitGroup[], rules: VotingRules): Quorum {
   const presentUnits = units.filter(unit => unit.isPresent);
   const presentWeight = sumWeights(presentUnits, rules);
   const totalWeight = sumWeights(units, rules);
   return {
-    unitCount: units.length,
-    presentUnitCount: presentUnits.length,
+    unitCount: countUnits(units),
+    presentUnitCount: countUnits(presentUnits),
     presentPercent: calculatePercent(presentWeight, totalWeight),
     isMet: presentWeight * 100n >= (totalWeight || 1n) * BigInt(rules.quorumPercent),
   };

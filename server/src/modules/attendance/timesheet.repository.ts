@@ -1,4 +1,5 @@
 import type { Page, ShiftTotals } from '@gatefold/contract';
+import { sql } from 'kysely';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
 import { matchesSearch } from '../../database/search/searchCondition';
@@ -42,7 +43,11 @@ export async function listMemberTotals(
       fn.coalesce('fullName', val('')).as('sortName'),
     ]);
 
-  let query = database.selectFrom(namedTotals.as('timesheet')).selectAll();
+  // A search would otherwise start at the members, most of whom have no shifts.
+  let query = database
+    .selectFrom(namedTotals.as('timesheet'))
+    .modifyFront(sql`straight_join`)
+    .selectAll();
   if (filter.search) query = query.where(matchesSearch({ texts: ['memberName'] }, filter.search));
   if (filter.needsReview) query = query.where('reviewCount', '>', 0);
   const page = await paginate(query, filter, 'asc', { sortName: 'text', memberId: 'id' });

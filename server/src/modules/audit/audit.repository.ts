@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { MemberContext } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { getDayBounds } from '../../utils/calendar';
 import type { RequestQuery, ResponseBody } from '../serverModule';
@@ -22,6 +23,8 @@ export async function listAuditEvents(
     .where('auditEvents.organizationId', '=', organizationId);
   if (module) query = query.where('module', '=', module);
   if (actorMemberId) query = query.where('actorMemberId', '=', actorMemberId);
+  if (module || actorMemberId)
+    query = query.modifyFront(buildIndexHint('audit_events', actorMemberId ? 'actor' : 'module'));
   if (fromDate)
     query = query.where('auditEvents.createdAt', '>=', getDayBounds(fromDate, timeZone).start);
   if (toDate) query = query.where('auditEvents.createdAt', '<', getDayBounds(toDate, timeZone).end);

@@ -5,7 +5,7 @@ import { createCsvResponse } from '../../http/csv';
 import { formatLocalDateTime } from '../../utils/calendar';
 import { recordAuditEvent } from '../audit/audit.service';
 import type { FileResponse, RequestQuery } from '../serverModule';
-import { listDeliveries } from './deliveryQueries.repository';
+import { listDeliveriesWithoutPhotos } from './deliveryQueries.repository';
 
 export async function exportDeliveries(
   context: MemberContext,
@@ -15,7 +15,7 @@ export async function exportDeliveries(
     instant && formatLocalDateTime(instant, context.timeZone);
 
   await recordAuditEvent(context, { action: 'deliveries.exported' });
-  return createCsvResponse<DeliveryRecord>(
+  return createCsvResponse<Omit<DeliveryRecord, 'photoIds'>>(
     'deliveries.csv',
     [
       { header: 'logged_at', getValue: row => formatInstant(row.loggedAt) },
@@ -28,6 +28,6 @@ export async function exportDeliveries(
       { header: 'closed_by', getValue: row => row.closedByName },
       { header: 'collected_by', getValue: row => row.collectedByName },
     ],
-    iteratePages(page => listDeliveries(context, { ...filter, ...page })),
+    iteratePages(page => listDeliveriesWithoutPhotos(context, { ...filter, ...page })),
   );
 }

@@ -67,15 +67,22 @@ function selectDeliveryRecords(context: MemberContext, units: ReadableUnits) {
     .$narrowType<{ unitLabel: NotNull }>();
 }
 
-export async function listDeliveries(
+export async function listDeliveriesWithoutPhotos(
   context: MemberContext,
   filter: RequestQuery<'listDeliveries'>,
-): Promise<Page<DeliveryRecord>> {
+): Promise<Page<Omit<DeliveryRecord, 'photoIds'>>> {
   const { status, unitId } = filter;
   let query = selectDeliveryRecords(context, await getReadableUnits(context));
   if (status) query = query.where('deliveries.status', '=', status);
   if (unitId) query = query.where('deliveries.unitId', '=', unitId);
-  const page = await paginateHistory(context, SEARCH_SOURCES.deliveries, query, filter);
+  return paginateHistory(context, SEARCH_SOURCES.deliveries, query, filter);
+}
+
+export async function listDeliveries(
+  context: MemberContext,
+  filter: RequestQuery<'listDeliveries'>,
+): Promise<Page<DeliveryRecord>> {
+  const page = await listDeliveriesWithoutPhotos(context, filter);
   return { ...page, items: await includePhotoIds(context, page.items) };
 }
 

@@ -1,5 +1,5 @@
 import { ACCESS_LOG_SEARCH_DAYS, type AccessEventRecord, type Page } from '@gatefold/contract';
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { countRowsUpToLimit, insertRows } from '../../database/queries';
 import { paginateHistory } from '../../database/search/paginateHistory';
@@ -95,26 +95,4 @@ export function countOpenConflicts(
       .selectFrom('accessEvents')
       .where(({ and }) => and({ organizationId, passId, conflictStatus: 'open' })),
   );
-}
-
-/** The number of allowed entries on each of `dates`, in one statement of index-only range counts. */
-export async function countDailyEntries(
-  { database, organizationId, timeZone }: MemberContext,
-  dates: readonly string[],
-): Promise<{ date: string; count: number }[]> {
-  const counts = await database
-    .selectNoFrom(
-      dates.map((date, index) => {
-        const { start, end } = getDayBounds(date, timeZone);
-        return database
-          .selectFrom('accessEvents')
-          .select(sql<number>`count(*)`.as('count'))
-          .where(({ and }) => and({ organizationId, result: 'allowed', direction: 'in' }))
-          .where('at', '>=', start)
-          .where('at', '<', end)
-          .as(`day${index}`);
-      }),
-    )
-    .executeTakeFirstOrThrow();
-  return dates.map((date, index) => ({ date, count: Number(counts[`day${index}`]) }));
 }

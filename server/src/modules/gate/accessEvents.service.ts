@@ -14,6 +14,7 @@ import {
   updateAccessEvents,
   type NewAccessEvent,
 } from './accessEvents.repository';
+import { clearEntryCounts } from './entryCounts.repository';
 
 type Outcome = Pick<AccessEventRecord, 'result' | 'reason' | 'conflictReason' | 'conflictStatus'>;
 
@@ -76,8 +77,10 @@ export async function storeAccessEvent(
 ): Promise<void> {
   if (event.conflictReason) await reportConflict(context, event);
   await insertAccessEvent(context, event);
-  if (event.uploaderMemberId)
+  if (event.uploaderMemberId) {
     await indexBackdatedRecord(context, SEARCH_SOURCES.accessEvents, event.id, event.at);
+    await clearEntryCounts(context, event.at);
+  }
   publishGateChange(context);
 }
 

@@ -12,6 +12,13 @@ export type GateTables = {
     /** True for a visitor's entry until their exit or their next entry. */
     isOnSite: Generated<boolean>;
   };
+  /** A cache of the allowed entries of past days. A cleared row holds nulls. */
+  dailyEntryCounts: {
+    organizationId: string;
+    date: string;
+    timeZone: string | null;
+    entryCount: number | null;
+  };
   denylistEntries: DenylistEntry & {
     organizationId: string;
     /** The normalized `value`. */

@@ -7,6 +7,7 @@ import type {
 } from '@gatefold/contract';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { insertRows } from '../../database/queries';
 import type { Database, Tables } from '../../database/tables';
@@ -107,10 +108,10 @@ export async function listIntegrationEvents(
   integrationId: string,
   pageQuery: PageQuery,
 ): Promise<Page<IntegrationEventRecord>> {
-  const page = await paginate(selectEvents(scope, integrationId), pageQuery, 'desc', {
-    at: 'instant',
-    id: 'id',
-  });
+  const events = selectEvents(scope, integrationId).modifyFront(
+    buildIndexHint('integration_events', 'at'),
+  );
+  const page = await paginate(events, pageQuery, 'desc', { at: 'instant', id: 'id' });
   return { ...page, items: page.items.map(parseEvent) };
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@gatefold/contract';
 import type { Insertable, Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
-import { countRowsUpToLimit } from '../../database/queries';
+import { countRowsUpToLimit, selectIdUnion } from '../../database/queries';
 import { updateIndexedRows } from '../../database/search/indexRecords';
 import { paginateHistory } from '../../database/search/paginateHistory';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
@@ -44,17 +44,14 @@ function getCallerLinks(
   };
 }
 
-/** MySQL scans every ticket for an `or` of `links`, but uses an index for each part of a union. */
 function selectLinkedIds({ database, organizationId }: OrganizationScope, links: TicketLinks) {
-  const ids = Object.entries(links)
-    .map(([column, id]) =>
-      database
-        .selectFrom('maintenanceTickets')
-        .select('id')
-        .where(({ and }) => and({ organizationId, [column]: id })),
-    )
-    .reduce((union, part) => union.union(part));
-  return database.selectFrom(ids.as('linked')).select('linked.id');
+  const ids = database.selectFrom('maintenanceTickets').select('id');
+  return selectIdUnion(
+    database,
+    Object.entries(links).map(([column, id]) =>
+      ids.where(({ and }) => and({ organizationId, [column]: id })),
+    ),
+  );
 }
 
 /** The tickets that the caller reported or is assigned, or all with `maintenance:admin`. */

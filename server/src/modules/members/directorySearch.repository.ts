@@ -1,3 +1,4 @@
+import { phoneSchema } from '@gatefold/contract';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { isOneOf } from '../../database/queries';
@@ -47,8 +48,10 @@ export async function buildMemberSearch(
   scope: OrganizationScope,
   search: string,
 ): Promise<RawBuilder<SqlBool>> {
+  // A phone number is one word. Addresses are stored in lowercase, and compared exactly.
+  const contact = phoneSchema.safeParse(search).data ?? search.toLowerCase();
   const nameIds = await findCandidateIds(scope, memberNames, search);
-  const contactIds = nameIds && (await findCandidateIds(scope, memberContacts, search));
+  const contactIds = nameIds && (await findCandidateIds(scope, memberContacts, contact));
   const unitIds = await findCandidateIds(scope, units, search);
   const matchingUnit = selectLinks(scope)
     .leftJoin('units', 'units.id', 'unitId')
@@ -61,8 +64,7 @@ export async function buildMemberSearch(
     [nameIds, contactIds, contactIds && (await listLinkedIds(scope, 'unitId', unitIds))],
     [
       matchesSearch(memberNames, search),
-      // Addresses are stored in lowercase, and compared exactly.
-      matchesSearch(memberContacts, search.toLowerCase()),
+      matchesSearch(memberContacts, contact),
       unitIds?.length === 0 ? sql`false` : sql`${matchingUnit} is not null`,
     ],
   );

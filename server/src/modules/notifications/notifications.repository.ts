@@ -1,5 +1,6 @@
 import type { NotificationRecord, Page } from '@gatefold/contract';
 import type { OrganizationScope, UserContext } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit } from '../../database/queries';
 import type { Database } from '../../database/tables';
@@ -38,7 +39,9 @@ export async function listNotifications(
   filter: RequestQuery<'listNotifications'>,
 ): Promise<Page<NotificationRecord>> {
   const { isRead, isMuted } = filter;
-  let query = selectInbox(context);
+  let query = selectInbox(context).modifyFront(
+    buildIndexHint('notifications', isRead === false ? 'unread' : 'inbox'),
+  );
   if (isRead !== undefined) query = query.where('readAt', isRead ? 'is not' : 'is', null);
   if (isMuted !== undefined) query = query.where('isMuted', '=', isMuted);
   const page = await paginate(query, filter, 'desc', { createdAt: 'instant', id: 'id' });

@@ -1,4 +1,4 @@
-import { searchIndexJob } from '../../database/search/indexBacklog';
+import { searchIndexJob } from '../../database/search/searchIndexJob';
 import type { ServerModule } from '../serverModule';
 import { organizationHandlers } from './organization.handlers';
 import { getSetupChecklist } from './organization.service';

@@ -6,6 +6,7 @@ import {
 } from '@gatefold/contract';
 import { expressionBuilder, type Insertable, type Updateable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit, insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
@@ -75,12 +76,20 @@ function selectReadableReservations(context: MemberContext, filter: ListFilter) 
   return query.where(period === 'upcoming' ? isUpcoming : where.not(isUpcoming));
 }
 
+function chooseListIndex({ member }: MemberContext, filter: ListFilter): string {
+  if (filter.memberId || !hasPermission(member, 'reservations:admin')) return 'member';
+  if (filter.areaId) return 'area';
+  return filter.status ? 'status' : 'start';
+}
+
 export async function listReservations(
   context: MemberContext,
   query: RequestQuery<'listReservations'>,
 ): Promise<Page<ReservationRecord>> {
   const page = await paginate(
-    selectReadableReservations(context, query),
+    selectReadableReservations(context, query).modifyFront(
+      buildIndexHint('reservations', chooseListIndex(context, query)),
+    ),
     query,
     query.period === 'upcoming' ? 'asc' : 'desc',
     { 'reservations.start': 'instant', 'reservations.id': 'id' },

@@ -1,6 +1,7 @@
 import { hasPermission, type Page, type RoundRunStatus } from '@gatefold/contract';
 import type { NotNull, Updateable } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit } from '../../database/queries';
 import type { Database, Tables } from '../../database/tables';
@@ -33,6 +34,12 @@ export function listRuns(
   let query = selectReadableRuns(context);
   if (filter.status) query = query.where('roundRuns.status', '=', filter.status);
   if (filter.isFlagged !== undefined) query = query.where('isFlagged', '=', filter.isFlagged);
+  if (filter.status || filter.isFlagged) {
+    const prefix = hasPermission(context.member, 'rounds:admin') ? '' : 'guard_';
+    query = query.modifyFront(
+      buildIndexHint('round_runs', prefix + (filter.status ? 'status' : 'flagged')),
+    );
+  }
   return paginate(query, filter, 'desc', {
     'roundRuns.startedAt': 'instant',
     'roundRuns.id': 'id',

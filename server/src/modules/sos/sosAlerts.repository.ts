@@ -1,9 +1,10 @@
 import { addMilliseconds, DAY_MS, hasPermission, type Page } from '@gatefold/contract';
-import type { Insertable } from 'kysely';
+import { expressionBuilder, type Insertable } from 'kysely';
 import type { MemberContext, OrganizationContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
 import { prepareQuery, type Placeholders, type QueryScope } from '../../database/prepareQuery';
-import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import { countRowsUpToLimit, insertRows, selectIdUnion } from '../../database/queries';
+import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
 import type { SosAlertRow, StoredSosAlert } from './sos.tables';
 
@@ -28,28 +29,38 @@ function selectAlerts({ database, organizationId }: QueryScope) {
     .where('sosAlerts.organizationId', '=', organizationId);
 }
 
+function listResponderConditions(context: MemberContext) {
+  const where = expressionBuilder<Tables, 'sosAlerts'>();
+  return [
+    where('sosAlerts.memberId', '=', context.member.id),
+    where('sosAlerts.isOnConsole', '=', true),
+    where('sosAlerts.closedAt', '>=', getRecentPeriodStart(context)),
+  ];
+}
+
 /** Own alerts; with `sos:read` also the console and the last seven days; with `sos:admin` all. */
 function selectReadableAlerts(context: MemberContext) {
   const { member } = context;
   const query = selectAlerts(context);
   if (hasPermission(member, 'sos:admin')) return query;
   if (!hasPermission(member, 'sos:read')) return query.where('sosAlerts.memberId', '=', member.id);
-  return query.where(expression =>
-    expression.or([
-      expression('sosAlerts.memberId', '=', member.id),
-      expression('sosAlerts.isOnConsole', '=', true),
-      expression('sosAlerts.closedAt', '>=', getRecentPeriodStart(context)),
-    ]),
-  );
+  return query.where(({ or }) => or(listResponderConditions(context)));
 }
 
 export function listReadableAlerts(
   context: MemberContext,
   filter: RequestQuery<'listSosAlerts'>,
 ): Promise<Page<StoredSosAlert>> {
+  const { member } = context;
   const { view, status } = filter;
   let query = selectReadableAlerts(context);
-  if (view === 'own') query = query.where('sosAlerts.memberId', '=', context.member.id);
+  if (!view && hasPermission(member, 'sos:read') && !hasPermission(member, 'sos:admin')) {
+    const idQueries = listResponderConditions(context).map(condition =>
+      selectAlertRows(context).select('id').where(condition),
+    );
+    query = query.where('sosAlerts.id', 'in', selectIdUnion(context.database, idQueries));
+  }
+  if (view === 'own') query = query.where('sosAlerts.memberId', '=', member.id);
   else if (view) query = query.where('sosAlerts.isOnConsole', '=', view === 'console');
   if (view === 'recent')
     query = query.where('sosAlerts.createdAt', '>=', getRecentPeriodStart(context));

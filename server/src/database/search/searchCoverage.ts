@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { OrganizationScope } from '../../context';
+import type { Tables } from '../tables';
+import type { SearchSource } from './searchSources';
+
+type Coverage = Pick<Tables['searchCoverage'], 'indexedFrom' | 'indexedUntil'>;
+
+export function findCoverage(
+  { database, organizationId }: OrganizationScope,
+  source: SearchSource,
+): Promise<Coverage | undefined> {
+  return database
+    .selectFrom('searchCoverage')
+    .select(['indexedFrom', 'indexedUntil'])
+    .where(({ and }) => and({ organizationId, source: source.name }))
+    .executeTakeFirst();
+}
+
+/** `addition` must adjoin or overlap the stored coverage. */
+export async function extendCoverage(
+  { database, organizationId }: OrganizationScope,
+  source: SearchSource,
+  addition: Coverage,
+): Promise<void> {
+  await database
+    .insertInto('searchCoverage')
+    .values({ organizationId, source: source.name, ...addition })
+    .onDuplicateKeyUpdate({ indexedUntil: addition.indexedUntil })
+    .execute();
+}
+
+export async function truncateCoverage(
+  { database, organizationId }: OrganizationScope,
+  source: SearchSource,
+  indexedFrom: Date,
+): Promise<void> {
+  await database
+    .updateTable('searchCoverage')
+    .set({ indexedFrom, indexedUntil: sql`greatest(indexed_until, ${indexedFrom})` })
+    .where(({ and }) => and({ organizationId, source: source.name }))
+    .where('indexedFrom', '<', indexedFrom)
+    .execute();
+}
