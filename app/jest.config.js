@@ -28,7 +28,5 @@ module.exports = {
   globalSetup: '<rootDir>/__tests__/support/startServer.js',
   globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
   projects: ['android', 'ios'].map(createProject),
-  // Keep-alive connections and animation timers outlive the last test.
-  forceExit: true,
   testTimeout: 180_000,
 };
