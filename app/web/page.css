@@ -51,18 +51,15 @@ button:focus-visible,
 /*
  * The stack navigator hides a covered screen with `display: none`. A list there would measure its
  * rows as zero pixels, render and fetch all of them, and lose its scroll position.
+ * `content-visibility` is faster, but with it Chromium leaves a screen blank whose elements change
+ * in the update that uncovers it.
  */
 main [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
-
-  /* `visibility` is inherited, so it restyles every element of the screen. */
-  @supports not (content-visibility: hidden) {
-    visibility: hidden;
-  }
+  visibility: hidden;
 }
 
 /* The tab navigator leaves an inactive tab under the active one, painted and focusable. */
 main [style*='z-index: -1'] > [aria-hidden='true'] {
-  content-visibility: hidden;
+  visibility: hidden;
 }
