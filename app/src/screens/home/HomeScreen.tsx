@@ -58,13 +58,17 @@ const BottomSections = memo(function BottomSections({ summary }: HomeSlotProps):
   );
 });
 
+/** The sections under the tiles are mostly outside the viewport, so they render after the others. */
+function DeferredBottomSections({ summary }: Partial<HomeSlotProps>): ReactElement | undefined {
+  const deferredSummary = useDeferredValue(summary);
+  return deferredSummary && <BottomSections summary={deferredSummary} />;
+}
+
 /** The SOS button and the tiles need no request, so they show at once and offline. */
 export function HomeScreen(): ReactElement {
   const { t, describeError } = useLocalization();
   const { modules } = useAppModules();
   const { data: summary, error, refetch } = useHomeSummary();
-  // The sections under the tiles are mostly outside the viewport, so they render after the others.
-  const deferredSummary = useDeferredValue(summary);
   const dayPeriod = getDayPeriod(useCurrentTime(MINUTE_MS));
 
   const header = (
@@ -94,7 +98,7 @@ export function HomeScreen(): ReactElement {
           )}
         {summary && <FirstHighlight summary={summary} />}
         <ModuleTiles summary={summary} />
-        {deferredSummary && <BottomSections summary={deferredSummary} />}
+        <DeferredBottomSections summary={summary} />
       </ScrollContent>
     </ScreenFrame>
   );
