@@ -158,6 +158,20 @@ test('finds new units and members, by name, contact details and link', async () 
   expect(await listAllIds(gate.guard, 'listUnits', { search: 'laura' })).toEqual([]);
 });
 
+test('finds units that are added in bulk, also while the job runs', async () => {
+  const addTower = tower =>
+    gate.admin.call('createUnitRange', {
+      body: { firstLabel: `${tower}-1`, lastLabel: `${tower}-150` },
+    });
+  for (const tower of ['U', 'V', 'W', 'Y']) {
+    await Promise.all([addTower(tower), runSearchIndexJob(server)]);
+    expect(await search('listUnits', `${tower}150`)).toHaveLength(1);
+  }
+  await runSearchIndexJob(server);
+  expect(await listIndexedSources(server)).toContain('units');
+  expect(await search('listUnits', '150')).toHaveLength(4);
+});
+
 test('indexes an announcement when it is published, edited and deleted', async () => {
   const body = { title: 'Water', body: 'Outage on Monday', category: 'general' };
   const { id } = await gate.admin.call('createAnnouncement', { body });

@@ -5,7 +5,7 @@ import { listIds } from '../../utils/collections';
 import { iteratePages, paginate } from '../paginate';
 import { deleteInBatches } from '../queries';
 import { INDEX_BATCH_SIZE, indexRecords, selectAnyTerm, selectRecords } from './indexRecords';
-import { extendCoverage, findCoverage, truncateCoverage } from './searchCoverage';
+import { extendCoverage, findCoverage, revokeCoverage, truncateCoverage } from './searchCoverage';
 import { getPeriod, type HistorySource, type SearchSource } from './searchSources';
 
 /** A record is indexed once it is this old, when no open transaction can add an older one. */
@@ -17,14 +17,11 @@ const MINIMUM_BACKLOG_SIZE = 20;
 /** Each step commits one batch, and yields its number of records. */
 type IndexingSteps = AsyncGenerator<number, void>;
 
-function commitBatch(
+function commitStep(
   { database, organizationId }: OrganizationScope,
-  source: SearchSource,
-  rows: readonly { id: string }[],
+  action: (scope: OrganizationScope) => Promise<void>,
 ): Promise<void> {
-  return database
-    .transaction()
-    .execute(database => indexRecords({ database, organizationId }, source, listIds(rows)));
+  return database.transaction().execute(database => action({ database, organizationId }));
 }
 
 async function pruneTerms(
@@ -66,33 +63,38 @@ async function* indexHistory(
   )) {
     const [indexedFrom, indexedUntil] = [rows[0]?.time, rows.at(-1)?.time];
     if (rows.length < MINIMUM_BACKLOG_SIZE || !indexedFrom || !indexedUntil) return;
-    await commitBatch(scope, source, rows);
+    await commitStep(scope, scope => indexRecords(scope, source, listIds(rows)));
     await extendCoverage(scope, source, { indexedFrom, indexedUntil });
     // A run that stopped among the records of one instant would repeat them.
     if (indexedUntil > start) yield rows.length;
   }
 }
 
-/** Runs once for an organization, since the repositories index every later change. */
+function selectUnindexedRecords(scope: OrganizationScope, source: SearchSource) {
+  return selectRecords(scope, source.table).where(selectAnyTerm(scope, source), 'is', null);
+}
+
+/** While the source has coverage, the repositories index every change. */
 async function* indexTable(
   scope: OrganizationScope,
   source: SearchSource,
   now: Date,
 ): IndexingSteps {
   if (await findCoverage(scope, source)) return;
-  const backlog = selectRecords(scope, source.table).where(
-    selectAnyTerm(scope, source),
-    'is',
-    null,
-  );
+  const backlog = selectUnindexedRecords(scope, source);
   for await (const rows of iteratePages(
     page => paginate(backlog, page, 'asc', { id: 'id' }),
     INDEX_BATCH_SIZE,
   )) {
-    await commitBatch(scope, source, rows);
+    await commitStep(scope, scope => indexRecords(scope, source, listIds(rows)));
     yield rows.length;
   }
-  await extendCoverage(scope, source, { indexedFrom: new Date(0), indexedUntil: now });
+  await commitStep(scope, async scope => {
+    await extendCoverage(scope, source, { indexedFrom: new Date(0), indexedUntil: now });
+    // An import can have committed since the first batch.
+    if (await selectUnindexedRecords(scope, source).limit(1).executeTakeFirst())
+      await revokeCoverage(scope, source);
+  });
 }
 
 /** Indexes the records of `source` that lack terms. It can stop at any step and start again. */

@@ -4,12 +4,16 @@ import { listIds, splitIntoChunks } from '../../utils/collections';
 import { buildIndexHint } from '../buildIndexHint';
 import { insertRows } from '../queries';
 import type { Tables } from '../tables';
+import { revokeCoverage } from './searchCoverage';
 import { getPeriod, searchSources, type IndexedTable, type SearchSource } from './searchSources';
 import { compactText, listRecordTerms } from './searchTerms';
 
 // Every function of this file runs in the transaction that changes the records.
 
 export const INDEX_BATCH_SIZE = 500;
+
+/** Indexing takes longer than inserting, so an import leaves its rows to `searchIndexJob`. */
+const IMMEDIATE_ROW_LIMIT = 100;
 
 /** Each term repeats the text, so without a limit a record's terms would grow quadratically. */
 const RECORD_TEXT_LENGTH_LIMIT = 160;
@@ -73,6 +77,20 @@ function buildTermRows(
   }));
 }
 
+async function deleteTerms(
+  { database, organizationId }: OrganizationScope,
+  source: SearchSource,
+  ids: readonly string[],
+): Promise<void> {
+  for (const batchIds of splitIntoChunks(ids, INDEX_BATCH_SIZE)) {
+    await database
+      .deleteFrom('searchTerms')
+      .where(({ and }) => and({ organizationId, source: source.name }))
+      .where('recordId', 'in', batchIds)
+      .execute();
+  }
+}
+
 /** Replaces the terms of the records `ids`. A deleted record is left with none. */
 export async function indexRecords(
   scope: OrganizationScope,
@@ -82,11 +100,7 @@ export async function indexRecords(
   const { database, organizationId } = scope;
   for (const batchIds of splitIntoChunks(ids, INDEX_BATCH_SIZE)) {
     const rows = await lockSourceRows(scope, source, batchIds);
-    await database
-      .deleteFrom('searchTerms')
-      .where(({ and }) => and({ organizationId, source: source.name }))
-      .where('recordId', 'in', batchIds)
-      .execute();
+    await deleteTerms(scope, source, batchIds);
     await insertRows(
       database,
       'searchTerms',
@@ -129,8 +143,14 @@ export async function indexTableRows(
   table: IndexedTable,
   ids: readonly string[],
 ): Promise<void> {
-  for (const source of searchSources)
-    if (source.table === table) await indexRecords(scope, source, ids);
+  for (const source of searchSources.filter(source => source.table === table)) {
+    if (source.history || ids.length <= IMMEDIATE_ROW_LIMIT) {
+      await indexRecords(scope, source, ids);
+    } else {
+      await revokeCoverage(scope, source);
+      await deleteTerms(scope, source, ids);
+    }
+  }
 }
 
 /** Updates the rows `ids`, and the terms of every record that has one of the changed columns. */

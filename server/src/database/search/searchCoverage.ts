@@ -41,3 +41,16 @@ export async function truncateCoverage(
     .where('indexedFrom', '<', indexedFrom)
     .execute();
 }
+
+/** Makes searches scan `source`. Requires a transaction, until whose end `extendCoverage` waits. */
+export async function revokeCoverage(
+  scope: OrganizationScope,
+  source: SearchSource,
+): Promise<void> {
+  // Deleting a missing row would lock nothing.
+  await extendCoverage(scope, source, { indexedFrom: new Date(0), indexedUntil: new Date(0) });
+  await scope.database
+    .deleteFrom('searchCoverage')
+    .where(({ and }) => and({ organizationId: scope.organizationId, source: source.name }))
+    .execute();
+}
