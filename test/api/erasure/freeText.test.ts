@@ -146,4 +146,15 @@ describe('invitations', () => {
     const rows = listRowsContaining(await readAllRows(server.database), [organization.id]);
     expect(listRowsContaining(rows, [email, OTHER_PERSON.phone])).toEqual([]);
   });
+
+  test('deleting an account clears its address from a cancelled invitation that still holds it', async () => {
+    const { email } = resident.user;
+    const { id } = await inviteOtherPerson();
+    await admin.call('removeMember', { params: { id } });
+    await server.database.updateTable('members').set({ email }).where('id', '=', id).execute();
+
+    await eraseMember(organization, resident);
+
+    expect(listRowsContaining(await readAllRows(server.database), [email])).toEqual([]);
+  });
 });

@@ -50,8 +50,4 @@ export async function up(database: MigrationDatabase): Promise<void> {
         where m.full_name = d.${sql.ref(nameColumn)}`.execute(database);
     }
   }
-
-  // No route reads the contact details of a cancelled invitation.
-  await sql`update members set email = null, phone = null
-    where status = 'removed' and former_user_id is null`.execute(database);
 }

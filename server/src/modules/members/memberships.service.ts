@@ -44,7 +44,7 @@ export async function endMembership(
     inviteExpiresAt: null,
     importKey: null,
     joinNote: null,
-    // No account is tied to an invitation, so no deletion request would reach its contact details.
+    // The invitee may have no account, and so no way to request the deletion of these.
     ...(member.status === 'invited' && { email: null, phone: null }),
   });
   await runDeactivationHooks(context, id, 'removed');

@@ -66,6 +66,16 @@ export function listMembershipHistory(
     .execute();
 }
 
+export function listCancelledInvitations(database: Database, email: string): Promise<MemberRow[]> {
+  return database
+    .selectFrom('members')
+    .selectAll()
+    .where('email', '=', email)
+    .where('status', '=', 'removed')
+    .where('formerUserId', 'is', null)
+    .execute();
+}
+
 /** Deletes the `type` jobs whose payload has `email` as a whole value. A finished job has no payload. */
 export async function deletePendingJobsByEmail(
   database: Database,

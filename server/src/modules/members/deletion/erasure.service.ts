@@ -21,6 +21,7 @@ import { updateJoinCode } from '../memberSettings.repository';
 import { endMembership } from '../memberships.service';
 import {
   deletePendingJobsByEmail,
+  listCancelledInvitations,
   listMembershipHistory,
   listOverdueUsers,
 } from './deletion.repository';
@@ -63,6 +64,9 @@ async function eraseAccount(context: ServerContext, user: UserRecord): Promise<v
   const rows = await listMembershipHistory(context.database, [user.id]);
   for (const organizationId of new Set(rows.map(row => row.organizationId)))
     await eraseFromOrganization({ ...serverContext, organizationId }, user);
+  // No route reads the contact details of a cancelled invitation, so a wrong match loses nothing.
+  for (const { id, organizationId } of await listCancelledInvitations(context.database, user.email))
+    await updateMemberRow({ ...context, organizationId }, id, { email: null, phone: null });
   await deletePendingJobsByEmail(context.database, resetMailJob.type, user.email);
   await deleteUser(context.database, user.id);
   publishProfileChange(context, { userIds: [user.id] });
