@@ -43,6 +43,7 @@ async function seedWorker(
   const [location] = (await caller.call('listLocationOptions', { query: { search: locationName } }))
     .items;
   if (!location) throw new Error(`The sample location ${locationName} is missing`);
+  clock.setTime(getInstant(Math.min(...WORKED_DAY_OFFSETS) - 1, startTime));
   await manager.call('updateMember', {
     params: { id: caller.memberId },
     body: { locationIds: [location.id] },

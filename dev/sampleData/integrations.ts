@@ -6,6 +6,8 @@ const DECISION_AGES_IN_HOURS = [
   141, 139, 122, 118, 116, 113, 97, 90, 74, 71, 70, 66, 64, 49, 44, 27, 22, 20, 6, 3,
 ];
 
+const WATER_LEVELS_IN_PERCENT = [92, 81, 64, 88];
+
 export async function seedIntegrations({
   members: { admin },
   rewindClock,
@@ -29,7 +31,17 @@ export async function seedIntegrations({
       accessPointId: findAccessPointId('Vehicle gate'),
     },
   });
-  await admin.call('createIntegration', { body: { name: 'Water tank sensor', type: 'sensor' } });
+  const sensor = await admin.call('createIntegration', {
+    body: { name: 'Water tank sensor', type: 'sensor' },
+  });
+
+  for (const [index, percent] of WATER_LEVELS_IN_PERCENT.entries()) {
+    rewindClock(((WATER_LEVELS_IN_PERCENT.length - index) * 6 - 5) * HOUR_MS);
+    await admin.call('createEquipmentEvent', {
+      headers: { 'x-api-key': sensor.apiKey ?? '' },
+      body: { type: 'water_level', percent },
+    });
+  }
 
   for (const [index, hourCount] of DECISION_AGES_IN_HOURS.entries()) {
     rewindClock((hourCount + index / 7) * HOUR_MS);

@@ -53,7 +53,11 @@ async function walkRoute(
   return { id };
 }
 
-async function seedHistory(context: SampleContext, route: RoundRoute): Promise<void> {
+async function seedHistory(
+  context: SampleContext,
+  route: RoundRoute,
+  scheduleId: string,
+): Promise<void> {
   const { server, members, getInstant } = context;
   const startTimesMs = Array.from(
     { length: HISTORY_DAY_COUNT + 1 },
@@ -64,7 +68,15 @@ async function seedHistory(context: SampleContext, route: RoundRoute): Promise<v
 
   for (const [index, timeMs] of startTimesMs.entries()) {
     const { [index]: visits = route.checkpoints.map(() => ({})) } = IRREGULAR_ROUNDS;
-    if (!visits) continue;
+    if (!visits) {
+      server.clock.setTime(new Date(timeMs + (ALLOWANCE_MINUTES + 1) * MINUTE_MS));
+      // An edit records the missed round at once, where the job would on its next run.
+      await members.supervisor.call('updateRoundSchedule', {
+        params: { id: scheduleId },
+        body: { guardId: members.guard.memberId },
+      });
+      continue;
+    }
     server.clock.setTime(new Date(timeMs + (index % 5) * MINUTE_MS));
     const params = await walkRoute(context, members.guard, route, visits);
     if (visits.length < route.checkpoints.length)
@@ -92,11 +104,7 @@ async function seedCommunityRounds(context: SampleContext): Promise<void> {
       guardId: guard.memberId,
     },
   });
-  await seedHistory(context, perimeter);
 
-  rewindClock(3 * VISIT_INTERVAL_MS);
-  // An edit records the missed rounds at once, where the job would on its next run.
-  await supervisor.call('updateRoundSchedule', { params: { id }, body: { guardId: null } });
   const commonAreas = await supervisor.call('createRoundRoute', {
     body: {
       name: 'Common areas',
@@ -108,7 +116,6 @@ async function seedCommunityRounds(context: SampleContext): Promise<void> {
       ],
     },
   });
-  await walkRoute(context, supervisor, commonAreas, [{}, {}]);
 
   const basements = await supervisor.call('createRoundRoute', {
     body: {
@@ -120,6 +127,11 @@ async function seedCommunityRounds(context: SampleContext): Promise<void> {
       ],
     },
   });
+  await seedHistory(context, perimeter, id);
+
+  rewindClock(3 * VISIT_INTERVAL_MS);
+  await supervisor.call('updateRoundSchedule', { params: { id }, body: { guardId: null } });
+  await walkRoute(context, supervisor, commonAreas, [{}, {}]);
   await supervisor.call('createRoundSchedule', {
     body: {
       routeId: basements.id,

@@ -1,4 +1,4 @@
-import { MODULE_KEYS, PROPOSED_MODULES } from '@gatefold/contract';
+import { foldText, MODULE_KEYS, PROPOSED_MODULES } from '@gatefold/contract';
 import {
   createTestMember,
   createTestOrganization,
@@ -46,6 +46,12 @@ export async function createSampleOrganizations(
     signUpUser(server, {
       email: `${key}@${TEST_EMAIL_DOMAIN}`,
       fullName: TEST_LOGINS[key].fullName,
+    });
+
+  const signUpPerson = (fullName: string): Promise<UserCaller> =>
+    signUpUser(server, {
+      email: `${foldText(fullName).split(' ').slice(0, 2).join('.')}@${TEST_EMAIL_DOMAIN}`,
+      fullName,
     });
 
   // The phone numbers are in the North American range that is reserved for fiction.
@@ -119,7 +125,11 @@ export async function createSampleOrganizations(
     unitId: string,
   ): Promise<UnitMember> =>
     Object.assign(
-      await createTestMember(organization, role, { fullName, unitId, phone: createPhone() }),
+      await createTestMember(organization, role, {
+        user: await signUpPerson(fullName),
+        unitId,
+        phone: createPhone(),
+      }),
       { unitId },
     );
   const neighbors = [];
@@ -144,7 +154,7 @@ export async function createSampleOrganizations(
   };
   const facilityStaff = {
     guard: await createTestMember(facility, 'security', {
-      fullName: 'Rubén Tapia',
+      user: await signUpPerson('Rubén Tapia'),
       phone: createPhone(),
     }),
     operator: await addEmployee(facility, 'Leticia Bravo', 'Dock 1'),

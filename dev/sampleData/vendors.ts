@@ -1,3 +1,4 @@
+import { DAY_MS } from '@gatefold/contract';
 import type { SampleContext } from './sampleContext';
 
 const PLUMBER = {
@@ -31,8 +32,13 @@ const FACILITY_VENDORS = [
   { name: 'Escudo Fire Safety', serviceType: 'Extinguishers', contactPhone: '+12025550177' },
 ];
 
-export async function seedVendors({ members, facility }: SampleContext): Promise<void> {
+export async function seedVendors({
+  members,
+  facility,
+  rewindToDaytime,
+}: SampleContext): Promise<void> {
   const { admin, vendor } = members;
+  rewindToDaytime(68 * DAY_MS);
   const plumber = await admin.call('createVendor', { body: PLUMBER });
   await admin.call('linkVendorMember', { params: { id: plumber.id, memberId: vendor.memberId } });
   for (const body of OTHER_VENDORS) await admin.call('createVendor', { body });
@@ -40,7 +46,8 @@ export async function seedVendors({ members, facility }: SampleContext): Promise
   const painter = await admin.call('createVendor', {
     body: { name: 'Colorín Painters', serviceType: 'Painting' },
   });
-  await admin.call('updateVendor', { params: { id: painter.id }, body: { isArchived: true } });
-
   for (const body of FACILITY_VENDORS) await facility.admin.call('createVendor', { body });
+
+  rewindToDaytime(3.2 * DAY_MS);
+  await admin.call('updateVendor', { params: { id: painter.id }, body: { isArchived: true } });
 }

@@ -135,7 +135,7 @@ test("a resident's day: news, a booking, a repair, a message and an SOS", async 
 
   await raiseSosAlert(residentPage);
   await pressButton(guardPage, 'Acknowledge');
-  await expectText(guardPage, /Within 8 m/);
+  await expectText(guardPage, /Within 8\sm/);
   await expect
     .poll(() => production.sms.messages)
     .toContainEqual(

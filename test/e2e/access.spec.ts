@@ -1,7 +1,7 @@
 import { expect, fillFields, findText, pressButton, selectOption, test } from '../support/e2e';
 import { createEquipmentSender, createGateFixture, createTestReader } from '../support/gate';
 
-test('an administrator issues and edits a Wiegand card, and its holder reports it lost', async ({
+test('an administrator issues and edits a Wiegand card, and replaces it once its holder reports it lost', async ({
   server,
   openApp,
 }) => {
@@ -10,7 +10,7 @@ test('an administrator issues and edits a Wiegand card, and its holder reports i
   const page = await openApp(admin, { path: '/access' });
   await pressButton(page, 'New credential');
   await selectOption(page, 'Holder', 'Ana Ruiz');
-  await pressButton(page, 'Wiegand', 'radio');
+  await pressButton(page, /Wiegand/, 'radio');
   await fillFields(page, { 'Facility code': '21', 'Card number': '15890' });
   await pressButton(page, 'Save');
   await page.getByRole('button', { name: /1392146/ }).click();
@@ -27,6 +27,13 @@ test('an administrator issues and edits a Wiegand card, and its holder reports i
   await pressButton(holderPage, 'Report lost');
   await expect(findText(holderPage, 'no longer opens anything')).toBeVisible();
   expect((await reader.requestDecision('card', '1392146')).reason).toBe('revoked');
+
+  await pressButton(page, 'Issue a replacement');
+  await fillFields(page, { 'Card number': '777' });
+  await pressButton(page, 'Save');
+  await pressButton(page, /777.*Ana Ruiz.*Active/);
+  await expect(findText(page, 'Lobby door')).toBeVisible();
+  expect((await reader.requestDecision('card', '777')).result).toBe('allowed');
 });
 
 test('an administrator registers a reader, copies its key, sees its events and rotates the key', async ({

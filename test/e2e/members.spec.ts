@@ -67,7 +67,7 @@ test('a request by join code gets its role and unit on approval', async ({ serve
   await pressButton(applicant, 'Ask to join');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /Luz Soto/);
+  await pressButton(page, /^Luz Soto/);
   await expect(findText(page, 'I rent A-3')).toBeVisible();
   await pressButton(page, 'Choose a role and approve');
   await selectOption(page, 'Role', 'Resident');

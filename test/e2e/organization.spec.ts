@@ -97,6 +97,35 @@ test('the checklist leads to a range of units, the on-duty phone and a location'
   expect(location.lng).toBeLessThan(-99.25);
 });
 
+test('an empty unit picker leads to adding a unit, and its form keeps the input', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createTestOrganization(server);
+  const page = await openApp(admin, { path: '/deliveries/new' });
+  await fillFields(page, { Carrier: 'Estafeta' });
+  await pressButton(page, 'Unit: Select');
+  await pressButton(page, 'Add your units');
+  await pressButton(page, 'Add one');
+  await fillFields(page, { 'Name or number': 'A-3' });
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^A-3 / })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await selectOption(page, 'Unit', 'A-3');
+  await pressButton(page, /^Log (and notify|parcel)$/);
+  await expect(findText(page, 'Estafeta for A-3 is logged')).toBeVisible();
+});
+
+test('the time zone picker finds a city by its Spanish name', async ({ server, openApp }) => {
+  const { admin } = await createTestOrganization(server);
+  await admin.call('updateProfile', { body: { language: 'es' } });
+  const page = await openApp(admin, { path: '/settings/edit' });
+  await pressButton(page, 'Zona horaria: Ciudad de México');
+  await page.getByPlaceholder('Buscar').fill('nueva york');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Nueva York/]);
+});
+
 test('a disabled module leaves an open app at once, and the type changes the words', async ({
   server,
   openApp,

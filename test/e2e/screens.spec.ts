@@ -1,16 +1,9 @@
-import axe from 'axe-core';
 import { seedSampleData } from '../../dev/sampleData/seedSampleData';
 import { TEST_WEB_DIRECTORY } from '../support/buildTestWebApp';
-import { createTestOrganization, expect, openAppPage, test } from '../support/e2e';
+import { createTestOrganization, expect, test } from '../support/e2e';
+import { checkScreens, DESKTOP, disconnectPage, PHONE } from '../support/screenChecks';
 import { resolveScreenPaths, screenPathTemplates } from '../support/screenPaths';
 import { startTestServer } from '../support/testServer';
-
-/** A translation key, a missing value or a record id. */
-const TECHNICAL_TEXT =
-  /{{|\bundefined\b|\bNaN\b|\[object|Invalid Date|[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-|^[a-z]+(\.[a-zA-Z_]+)+$/m;
-
-const PHONE = { viewport: { width: 360, height: 740 }, colorScheme: 'light' };
-const DESKTOP = { viewport: { width: 1280, height: 800 }, colorScheme: 'dark' };
 
 let server, sample;
 
@@ -20,45 +13,6 @@ test.beforeAll(async () => {
   sample = await seedSampleData(server);
 });
 test.afterAll(() => server.stopServer());
-
-async function listScreenProblems(page) {
-  await expect(
-    page.getByRole('main').getByRole('button').or(page.getByRole('heading')).first(),
-  ).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
-
-  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    globalThis.axe.run({ resultTypes: ['violations'] }),
-  );
-  const technicalText = TECHNICAL_TEXT.exec(await page.getByRole('main').innerText());
-  return [
-    ...violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-    ...(technicalText ? [`technical text: ${technicalText[0]}`] : []),
-  ];
-}
-
-/** Opens the app as `caller`, and fails on what `visitScreens` checks and on any console message. */
-async function checkScreens(browser, caller, { language, ...display }, visitScreens) {
-  await caller.call('updateProfile', { body: { language } });
-  const problems = [];
-  const page = await openAppPage(browser, server.url, caller, {
-    ...display,
-    onProblem: text => problems.push(text),
-  });
-
-  await visitScreens(page, async ({ isOffline = false } = {}) => {
-    const screenProblems = await listScreenProblems(page);
-    const hasFailedQuery =
-      (await page.getByRole('button', { name: /^(Retry|Reintentar)$/ }).count()) > 0;
-    if (hasFailedQuery && !isOffline) screenProblems.push('a query failed');
-    problems.push(...screenProblems.map(problem => `${new URL(page.url()).pathname}: ${problem}`));
-  });
-  await page.context().close();
-  expect(problems).toEqual([]);
-}
 
 const visitPaths = paths => async (page, checkScreen) => {
   for (const path of paths) {
@@ -75,7 +29,11 @@ for (const [description, options] of Object.entries({
     browser,
   }) => {
     const paths = Object.values(await resolveScreenPaths(server.database, sample.community.id));
-    await checkScreens(browser, sample.members.admin, options, visitPaths(paths));
+    await checkScreens(
+      browser,
+      { server, caller: sample.members.admin, ...options },
+      visitPaths(paths),
+    );
   });
 }
 
@@ -86,8 +44,7 @@ test('every screen opens in an empty organization', async ({ browser }) => {
     .filter(path => !path.includes(':'));
   await checkScreens(
     browser,
-    admin,
-    { ...PHONE, colorScheme: 'dark', language: 'es' },
+    { server, caller: admin, ...PHONE, colorScheme: 'dark', language: 'es' },
     visitPaths(paths),
   );
 });
@@ -107,11 +64,10 @@ for (const login of [
   }) => {
     await checkScreens(
       browser,
-      sample.members[login],
-      { ...PHONE, language: 'en' },
+      { server, caller: sample.members[login], ...PHONE, language: 'en' },
       async (page, checkScreen) => {
         await checkScreen();
-        await page.context().setOffline(isOffline);
+        if (isOffline) await disconnectPage(page);
         await page.getByRole('tab', { name: 'Menu' }).click();
         await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
         for (const entry of await page

@@ -32,7 +32,7 @@ test('acceptance check 7: Volume Down puts an open alert with coordinates on the
   await expect(
     consolePage.getByRole('button', { name: /María Gómez · A-3.*Phone button.*Open/ }),
   ).toBeVisible({ timeout: 10_000 });
-  await expectText(consolePage, /Within 8 m/);
+  await expectText(consolePage, /Within 8\sm/);
 
   await pressButton(consolePage, 'Acknowledge');
   await expectText(page, 'Carlos Díaz has seen your alert');

@@ -33,6 +33,9 @@ export type Formatters = {
 
 export const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-MX' };
 
+/** The no-break space keeps `unit` on the line of `value`. */
+const formatQuantity = (value: number | string, unit: string): string => `${value}\u00a0${unit}`;
+
 export function createFormatters(t: Translate, language: Language, timeZone: string): Formatters {
   const formatCalendarDate = (date: string, options: Intl.DateTimeFormatOptions): string =>
     getDateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' })
@@ -69,10 +72,13 @@ export function createFormatters(t: Translate, language: Language, timeZone: str
   }
 
   function formatDuration(durationMs: number): string {
-    if (durationMs < MINUTE_MS) return `${Math.max(0, Math.floor(durationMs / SECOND_MS))} s`;
+    if (durationMs < MINUTE_MS)
+      return formatQuantity(Math.max(0, Math.floor(durationMs / SECOND_MS)), 's');
     const hours = Math.floor(durationMs / HOUR_MS);
     const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-    return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+    return [hours > 0 && formatQuantity(hours, 'h'), minutes > 0 && formatQuantity(minutes, 'min')]
+      .filter(Boolean)
+      .join(' ');
   }
 
   return {
@@ -103,6 +109,8 @@ export function createFormatters(t: Translate, language: Language, timeZone: str
         : formatDateTime(instant);
     },
     formatDistance: meters =>
-      meters < 1000 ? `${Math.round(meters)} m` : `${(meters / 1000).toFixed(1)} km`,
+      meters < 1000
+        ? formatQuantity(Math.round(meters), 'm')
+        : formatQuantity((meters / 1000).toFixed(1), 'km'),
   };
 }

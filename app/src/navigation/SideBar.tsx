@@ -46,8 +46,14 @@ export function SideBar(): ReactElement {
       );
   }
 
+  // A link or a reload opens a module's screen without the module's main screen under it.
+  const allEntries = [...tabs, ...menuGroups.flatMap(group => group.entries)];
+  const activeEntry =
+    allEntries.find(({ screen }) => screen === activeScreen) ??
+    allEntries.find(({ module }) => module && activeScreen && activeScreen in module.screens);
+
   function renderEntry(entry: NavigationEntry): ReactElement {
-    const isActive = entry.screen === activeScreen;
+    const isActive = entry.screen === activeEntry?.screen;
     return (
       <Touchable
         key={entry.screen}

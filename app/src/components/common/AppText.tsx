@@ -4,6 +4,7 @@ import type { Tone } from '@theme/colors';
 import { getTextColorStyle } from '@theme/staticStyles';
 import { textVariants, type TextVariant } from '@theme/typography';
 import { useTheme } from '@theme/useTheme';
+import { preventLabelBreaks } from './preventLabelBreaks';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -19,6 +20,7 @@ export const AppText = memo(function AppText({
   color,
   align,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
@@ -34,12 +36,15 @@ export const AppText = memo(function AppText({
         align && styles[align],
         style,
       ]}
-    />
+    >
+      {preventLabelBreaks(children, props.selectable)}
+    </Text>
   );
 });
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // Without `minWidth`, a browser lets a long word, such as an e-mail address, overflow its row.
+  text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });

@@ -1,33 +1,35 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@hooks/useHasLargeText';
+import { spacing } from '@theme/layout';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Row } from './Stack';
 
 /** A fact without a value is left out. */
 type Fact = { label: string; value: string | false | null | undefined };
 
 export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const isStacked = useHasLargeText();
   return (
     <Card>
       {facts
         .filter(fact => fact.value)
         .map(({ label, value }, index) => (
-          <Row key={index} style={styles.fact}>
-            <AppText variant="caption" tone="secondary" style={styles.label}>
+          <View key={index} style={!isStacked && styles.row}>
+            <AppText variant="caption" tone="secondary" style={!isStacked && styles.label}>
               {label}
             </AppText>
-            <AppText variant="strong" align="right" selectable style={styles.value}>
+            <AppText variant="strong" selectable style={!isStacked && styles.value}>
               {value}
             </AppText>
-          </Row>
+          </View>
         ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: { alignItems: 'baseline' },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.gap },
   label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

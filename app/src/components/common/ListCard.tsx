@@ -23,6 +23,9 @@ export type ListRowProps = {
   /** Replaces the icon, for example with an avatar or a photo. */
   leading?: ReactNode;
   status?: Status;
+  /** An amount or a button, which is placed like the status. */
+  accessory?: ReactNode;
+  /** An icon or a switch, which stays at the end of the row. */
   trailing?: ReactNode;
 };
 
@@ -46,13 +49,14 @@ export const ListRow = memo(function ListRow({
   tone,
   leading,
   status,
+  accessory,
   trailing,
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const lineLimit = hasLargeText ? 6 : 3;
-  // Beside large text, a pill would leave room for little more than a word.
-  const isPillBelow = hasLargeText || isProminent;
-  const pill = status && <StatusPill {...status} />;
+  // Beside large text, an accessory would leave room for little more than a word.
+  const isAccessoryBelow = hasLargeText || isProminent;
+  const shownAccessory = status ? <StatusPill {...status} /> : accessory;
 
   return (
     <Row>
@@ -74,9 +78,11 @@ export const ListRow = memo(function ListRow({
             {footnote}
           </AppText>
         ) : null}
-        {isPillBelow && pill && <Row style={styles.pillRow}>{pill}</Row>}
+        {isAccessoryBelow && shownAccessory ? (
+          <Row style={styles.accessoryRow}>{shownAccessory}</Row>
+        ) : null}
       </Column>
-      {!isPillBelow && pill}
+      {!isAccessoryBelow && shownAccessory}
       {trailing}
     </Row>
   );
@@ -85,7 +91,7 @@ export const ListRow = memo(function ListRow({
 type ListCardProps = ListRowProps & { onPress?: () => void; edgeTone?: Tone; children?: ReactNode };
 
 export function ListCard({ onPress, edgeTone, children, ...row }: ListCardProps): ReactElement {
-  const chevron = onPress && !row.status && rowChevron;
+  const chevron = onPress && !row.status && !row.accessory && rowChevron;
   return (
     <Card onPress={onPress} edgeTone={edgeTone}>
       <ListRow {...row} trailing={row.trailing ?? chevron} />
@@ -94,4 +100,4 @@ export function ListCard({ onPress, edgeTone, children, ...row }: ListCardProps)
   );
 }
 
-const styles = StyleSheet.create({ pillRow: { marginTop: 4 } });
+const styles = StyleSheet.create({ accessoryRow: { marginTop: 4 } });

@@ -31,14 +31,14 @@ export function MapPanel({
     color: tone === 'gold' ? gradients.gold[2] : tones[tone].solid,
   }));
   return (
-    <View style={[styles.panel, { height, borderColor: tones.navy.tint }]}>
+    <View style={[styles.panel, { height }]}>
       <MapView
         {...props}
         markers={markers}
         appearance={{
           isDark,
-          backgroundColor: colors.background,
-          gridColor: tones.navy.tint,
+          backgroundColor: tones.navy.tint,
+          gridColor: isDark ? colors.surface : colors.background,
           textColor: colors.text,
           fontFamily: fontFamilies.bold,
         }}
@@ -53,7 +53,7 @@ export function MapPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { borderWidth: 1, borderRadius: radii.button, overflow: 'hidden' },
+  panel: { borderRadius: radii.button, overflow: 'hidden' },
   emptyMessage: {
     position: 'absolute',
     inset: 0,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { radii, TOUCH_TARGET_SIZE } from '@theme/layout';
@@ -31,8 +32,9 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { tint, text } = useTheme().tones[tone];
+  const isActionBelow = useHasLargeText();
   return (
-    <Row gap={10} style={[styles.notice, { backgroundColor: tint }]}>
+    <Row gap={10} wrap={isActionBelow} style={[styles.notice, { backgroundColor: tint }]}>
       <Icon name={icon} size={20} color={text} />
       <AppText
         role={tone === 'red' ? 'alert' : undefined}
@@ -43,7 +45,10 @@ export function Notice({
         {message}
       </AppText>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+        >
           <AppText variant="rowTitle" tone={tone} align="right">
             {action.label}
           </AppText>
@@ -59,8 +64,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: '35%',
     marginVertical: -10,
     justifyContent: 'center',
   },
+  actionBeside: { maxWidth: '35%' },
+  actionBelow: { width: '100%' },
 });

@@ -10,6 +10,8 @@ type ProgressBarProps = {
   accessibilityLabel: string;
   tone?: Tone;
   threshold?: number;
+  /** A theme color for a bar on a solid or gradient background. */
+  trackColor?: string;
 };
 
 export function ProgressBar({
@@ -17,6 +19,7 @@ export function ProgressBar({
   accessibilityLabel,
   tone = 'gold',
   threshold,
+  trackColor,
 }: ProgressBarProps): ReactElement {
   const { colors, tones } = useTheme();
   const percent = Math.min(100, Math.max(0, fraction * 100 || 0));
@@ -28,7 +31,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.bar, { backgroundColor: tones.navy.tint }]}
+      style={[styles.bar, { backgroundColor: trackColor ?? tones.navy.tint }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
       {threshold !== undefined && (

@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 
 /** The header does not scroll, so it must leave room for the content. */
-const HEADER_FONT_SCALE_LIMIT = 1.4;
+const HEADER_FONT_SCALE_LIMIT = 1.3;
 
 export type ScreenHeaderProps = {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@theme/icons';
-import { radii, TOUCH_TARGET_SIZE } from '@theme/layout';
+import { TOUCH_TARGET_SIZE } from '@theme/layout';
 import { useTheme } from '@theme/useTheme';
 import { formatLimitedCount } from '@utils/text';
 import { Touchable } from '../buttons/Touchable';
@@ -59,11 +59,12 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: 5,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
   },
 });

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { spacing } from '@theme/layout';
@@ -35,24 +37,35 @@ export function ChoiceField<const Value>({
 
 type MultipleBinding<Value> = FieldBinding<readonly Value[] | null | undefined, Value[]>;
 
+type MultipleChoiceProps<Value> = ChoiceProps<Value> &
+  MultipleBinding<Value> & {
+    /** Stretches the chips to fill each line. Default: each fits its label. */
+    minimumChipWidth?: DimensionValue;
+  };
+
 export function MultipleChoiceField<Value>({
   options,
   value,
   onChange,
+  minimumChipWidth,
   ...field
-}: ChoiceProps<Value> & MultipleBinding<Value>): ReactElement {
+}: MultipleChoiceProps<Value>): ReactElement {
   const selectedValues = value ?? [];
   return (
     <FieldFrame {...field}>
       <Row role="group" aria-label={field.label} gap={spacing.small} wrap>
         {options.map(option => (
-          <Chip
+          <View
             key={JSON.stringify([option.value])}
-            role="checkbox"
-            option={option}
-            isSelected={selectedValues.includes(option.value)}
-            onPress={() => onChange(toggleItem(selectedValues, option.value))}
-          />
+            style={minimumChipWidth ? { flexGrow: 1, minWidth: minimumChipWidth } : styles.fitted}
+          >
+            <Chip
+              role="checkbox"
+              option={option}
+              isSelected={selectedValues.includes(option.value)}
+              onPress={() => onChange(toggleItem(selectedValues, option.value))}
+            />
+          </View>
         ))}
       </Row>
     </FieldFrame>
@@ -65,6 +78,7 @@ export function WeekdaysField(props: FieldProps & MultipleBinding<number>): Reac
   return (
     <MultipleChoiceField
       {...props}
+      minimumChipWidth={useIsWideLayout() ? '10%' : '22%'}
       options={[1, 2, 3, 4, 5, 6, 7].map(weekday => ({
         value: weekday,
         label: formatWeekday(weekday),
@@ -72,3 +86,5 @@ export function WeekdaysField(props: FieldProps & MultipleBinding<number>): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ fitted: { maxWidth: '100%' } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { useRuntime } from '@services/RuntimeContext';
@@ -87,6 +87,7 @@ export function DateTimeField({
   ...field
 }: DateTimeFieldProps): ReactElement {
   const { t, timeZone, getLocalDate } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const local = value ? convertToLocalDateTime(value, timeZone) : undefined;
   const changePart = (part: { date: string } | { time: string }): void =>
     onChange(
@@ -96,7 +97,7 @@ export function DateTimeField({
   return (
     <FieldFrame {...field}>
       <Row gap={spacing.small} wrap>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 160 * fontScale }}>
           <DateTimeBox
             mode="date"
             label={`${field.label}: ${t('common.date')}`}
@@ -106,7 +107,7 @@ export function DateTimeField({
             error={field.error}
           />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 2, flexBasis: 128 * fontScale }}>
           <DateTimeBox
             mode="time"
             label={`${field.label}: ${t('common.time')}`}
@@ -121,7 +122,5 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 160 },
-  time: { flexGrow: 2, flexBasis: 128 },
   clearButton: { marginHorizontal: -10 },
 });

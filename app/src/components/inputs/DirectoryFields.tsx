@@ -1,6 +1,9 @@
 import type { LocationOption, MemberOption, Permission, UnitOption } from '@gatefold/contract';
 import type { ReactElement } from 'react';
+import { useAddUnitsAction } from '@hooks/useAddUnitsAction';
+import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
+import { usePermission } from '@hooks/useMembership';
 import { useLocationOptions, useMemberOptions, useUnitOptions } from '@services/lookups.service';
 import { joinDetails } from '@utils/text';
 import { LookupField, type LookupFieldProps } from './LookupField';
@@ -10,6 +13,7 @@ export function UnitField(props: LookupFieldProps<UnitOption>): ReactElement {
   return (
     <LookupField
       icon="home-outline"
+      createAction={useAddUnitsAction()}
       {...props}
       useOptions={useUnitOptions}
       filter={{}}
@@ -48,9 +52,15 @@ export function MemberField({
 }
 
 export function LocationField(props: LookupFieldProps<LocationOption>): ReactElement {
+  const { t } = useLocalization();
+  const { navigate } = useAppNavigation();
+  const createAction = usePermission('organization:write')
+    ? { label: t('organization.locations.new'), onPress: () => navigate('LocationForm') }
+    : undefined;
   return (
     <LookupField
       icon="map-marker-outline"
+      createAction={createAction}
       {...props}
       useOptions={useLocationOptions}
       filter={{}}

@@ -29,6 +29,7 @@ function LookupSheet<Item, Filter>({
 }
 
 export type LookupFieldProps<Item> = PickerProps &
+  Pick<OptionSheetProps<Item>, 'createAction'> &
   FieldBinding<string | null | undefined, string> & {
     /** Receives the whole record, after `onChange` received its id. */
     onSelect?(item: Item): void;
@@ -45,6 +46,7 @@ export function LookupField<Item, Filter>({
   onChange,
   onSelect,
   onClear,
+  createAction,
   ...picker
 }: LookupFieldProps<Item> & LookupSource<Item, Filter>): ReactElement {
   const [chosenItem, setChosenItem] = useState<Item>();
@@ -72,6 +74,7 @@ export function LookupField<Item, Filter>({
           filter={filter}
           describeItem={describeItem}
           selectedValue={value}
+          createAction={createAction}
           onSelect={handleSelect}
           onClear={onClear}
           onClose={closeSheet}

@@ -55,4 +55,4 @@ export function PickerField({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: 6 } });

@@ -43,6 +43,7 @@ export function SelectSheet<Value extends string>({
 }
 
 type SelectFieldProps<Value extends string> = PickerProps &
+  Pick<SelectSheetProps<Value>, 'createAction'> &
   FieldBinding<string | null | undefined, NoInfer<Value>> & {
     options: readonly SelectOption<Value>[];
     onClear?(): void;
@@ -54,6 +55,7 @@ export function SelectField<Value extends string>({
   value,
   onChange,
   onClear,
+  createAction,
   ...picker
 }: SelectFieldProps<Value>): ReactElement {
   return (
@@ -65,6 +67,7 @@ export function SelectField<Value extends string>({
           title={picker.label}
           options={options}
           selectedValue={value}
+          createAction={createAction}
           onSelect={option => onChange(option.value)}
           onClear={onClear}
           onClose={closeSheet}

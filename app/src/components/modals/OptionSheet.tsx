@@ -5,6 +5,7 @@ import type { SearchState } from '@hooks/useSearch';
 import type { ListQuery } from '@services/api.hooks';
 import { spacing } from '@theme/layout';
 import { Button } from '../buttons/Button';
+import type { EmptyStateProps } from '../common/EmptyState';
 import { OptionRow } from '../inputs/OptionRow';
 import { SearchField } from '../inputs/SearchField';
 import { PagedList } from '../layouts/PagedList';
@@ -23,6 +24,8 @@ export type OptionSheetProps<Item> = {
   search?: SearchState;
   describeItem(item: Item): SelectOption;
   selectedValue?: string | null;
+  /** Offered while there is nothing to choose from. */
+  createAction?: EmptyStateProps['action'];
   /** Each is called after `onClose`. */
   onSelect(item: Item): void;
   onClear?(): void;
@@ -35,6 +38,7 @@ export function OptionSheet<Item>({
   search,
   describeItem,
   selectedValue,
+  createAction,
   onSelect,
   onClear,
   onClose,
@@ -82,6 +86,10 @@ export function OptionSheet<Item>({
         empty={{
           icon: 'magnify',
           message: t(search.term ? 'common.noMatches' : 'common.noOptions'),
+          action:
+            createAction && !search.term
+              ? { ...createAction, onPress: () => closeAndRun(createAction.onPress) }
+              : undefined,
         }}
       />
     </BottomSheet>

@@ -2,11 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
 import type { MapViewProps } from '../viewTypes';
-import { createMapProjection, selectScaleLength, type Size } from './mapProjection';
+import { createMapProjection, selectScaleLength, type Point, type Size } from './mapProjection';
 
 const GRID_SPACING_PX = 32;
 const SCALE_BAR_MAXIMUM_PX = 80;
-const LABEL_EDGE_MARGIN_PX = 56;
+const SCALE_BAR_HEIGHT_PX = 26;
+const LABEL_EDGE_MARGIN_PX = 6;
+/** An estimate, because SVG text cannot be measured before it is drawn. */
+const LABEL_CHARACTER_WIDTH_PX = 6.2;
 
 function buildGridPath({ width, height }: Size): string {
   const listOffsets = (length: number): number[] =>
@@ -17,9 +20,14 @@ function buildGridPath({ width, height }: Size): string {
   ].join('');
 }
 
-function selectTextAnchor(x: number, width: number): 'start' | 'middle' | 'end' {
-  if (x < LABEL_EDGE_MARGIN_PX) return 'start';
-  return x > width - LABEL_EDGE_MARGIN_PX ? 'end' : 'middle';
+/** Under the pin, but inside the map and clear of the scale bar. */
+function calculateLabelPosition(pin: Point, label: string, { width, height }: Size): Point {
+  const marginPx = (label.length * LABEL_CHARACTER_WIDTH_PX) / 2 + LABEL_EDGE_MARGIN_PX;
+  const yBelowPin = pin.y + 25;
+  return {
+    x: Math.max(marginPx, Math.min(pin.x, width - marginPx)),
+    y: yBelowPin > height - SCALE_BAR_HEIGHT_PX ? pin.y - 16 : yBelowPin,
+  };
 }
 
 /** A north-up map of pins, radii and a scale bar. It contacts no tile service. */
@@ -78,7 +86,7 @@ export function SchematicMap({
               opacity={0.16}
             />
           ))}
-          {pins.map(({ id, x, y, color, badge, label }) => (
+          {pins.map(({ id, x, y, color, badge, label = '' }) => (
             <G key={id}>
               <Circle
                 cx={x}
@@ -91,7 +99,11 @@ export function SchematicMap({
               <Text {...textProps} x={x} y={y + 4} fill="white" textAnchor="middle">
                 {badge}
               </Text>
-              <Text {...textProps} x={x} y={y + 25} textAnchor={selectTextAnchor(x, size.width)}>
+              <Text
+                {...textProps}
+                {...calculateLabelPosition({ x, y }, label, size)}
+                textAnchor="middle"
+              >
                 {label}
               </Text>
             </G>

@@ -171,6 +171,7 @@ export const accounting = {
     withdraw: 'Withdraw report',
     withdrawTitle: 'Withdraw this report?',
     withdrawMessage: 'The report and its receipt are deleted.',
+    filters: { pending: 'In review', confirmed: 'Confirmed', rejected: 'Rejected' },
     statuses: { pending: 'In review', confirmed: 'Confirmed', rejected: 'Rejected' },
   },
   export: {

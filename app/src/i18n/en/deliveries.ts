@@ -36,6 +36,7 @@ export const deliveries = {
   deleteParcel: 'Delete parcel',
   deleteTitle: 'Logged by mistake?',
   deleteMessage: 'The parcel and its photos will be deleted for good.',
+  filters: { waiting: 'Waiting', collected: 'Collected', returned: 'Returned' },
   statuses: { waiting: 'Waiting', collected: 'Collected', returned: 'Returned' },
   errors: { delivery_not_waiting: 'A parcel was already handed over or returned.' },
   notifications: {

@@ -96,7 +96,7 @@ export const organization = {
       'Per {{term.unit}}, as a percentage or a floor area. It splits costs and weights votes.',
     shareValue: 'Share {{share}}',
     shareTotal: 'Total shares',
-    vacant: 'Nobody yet',
+    vacant: 'Vacant',
     others: '{{name}} and {{otherCount}} more',
     people: 'People',
     invite: 'Invite',
@@ -118,6 +118,7 @@ export const organization = {
     edit: 'Edit {{term.location}}',
     position: 'Position',
     radius: 'Radius in meters',
+    radiusValue: 'Radius of {{distance}}',
     radiusHint: 'Someone within this distance counts as being there.',
     archiveMessage: 'It can no longer be chosen. Its history is kept, and you can restore it.',
   },
@@ -161,7 +162,7 @@ export const organization = {
     gate: {
       read: 'the log and who is on site',
       write: 'check passes, log entries and exits',
-      admin: 'blocked visitors, conflicts and exports',
+      admin: 'the blocked list, flagged entries and exports',
     },
     visitors: {
       read: 'their own passes',

@@ -97,7 +97,7 @@ export const sos = {
     recent: 'Last 7 days',
     ownEmergency: 'Need help yourself?',
   },
-  statistics: { alerts: 'Alerts', responseTime: 'To respond', responders: 'Responders' },
+  statistics: { alerts: 'Alerts', responseTime: 'Response time', responders: 'Responders' },
   resolve: {
     title: 'Resolve alert',
     note: 'What happened?',
@@ -120,6 +120,7 @@ export const sos = {
   },
   history: {
     title: 'SOS history',
+    filters: { all: 'All', resolved: 'Resolved', cancelled: 'Cancelled' },
     empty: 'No alerts here. Each one is kept with its response time.',
     responseTime: 'answered in {{duration}}',
   },

@@ -39,6 +39,7 @@ export const visitors = {
   decline: 'Decline',
   answered: 'The guard has your answer',
   types: { guest: 'Guest', vendor: 'Vendor', delivery: 'Delivery' },
+  filters: { active: 'Active', used: 'Used', expired: 'Expired', revoked: 'Revoked' },
   statuses: { active: 'Active', used: 'Used', expired: 'Expired', revoked: 'Revoked' },
   codeHints: {
     active: 'Show this code at the gate',

@@ -173,6 +173,7 @@ export const accounting: typeof english = {
     withdraw: 'Retirar reporte',
     withdrawTitle: '¿Retirar este reporte?',
     withdrawMessage: 'Se eliminan el reporte y su comprobante.',
+    filters: { pending: 'En revisión', confirmed: 'Confirmados', rejected: 'Rechazados' },
     statuses: { pending: 'En revisión', confirmed: 'Confirmado', rejected: 'Rechazado' },
   },
   export: {

@@ -3,7 +3,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   add: 'Agregar',
-  all: 'Todo',
+  all: 'Todos',
   back: 'Volver',
   call: 'Llamar',
   cancel: 'Cancelar',

@@ -38,6 +38,7 @@ export const deliveries: typeof english = {
   deleteParcel: 'Eliminar paquete',
   deleteTitle: '¿Se registró por error?',
   deleteMessage: 'El paquete y sus fotos se eliminarán para siempre.',
+  filters: { waiting: 'En espera', collected: 'Entregados', returned: 'Devueltos' },
   statuses: { waiting: 'En espera', collected: 'Entregado', returned: 'Devuelto' },
   errors: { delivery_not_waiting: 'Un paquete ya se había entregado o devuelto.' },
   notifications: {

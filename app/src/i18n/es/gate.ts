@@ -2,7 +2,7 @@ import type { gate as english } from '../en/gate';
 
 export const gate: typeof english = {
   code: 'Código',
-  codePlaceholder: 'Escribe o escanea el código',
+  codePlaceholder: 'Código del pase',
   scan: 'Escanear un pase',
   notAPass: 'Este código QR no es un pase de visita.',
   direction: 'Entrada o salida',

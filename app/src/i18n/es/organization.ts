@@ -121,6 +121,7 @@ export const organization: typeof english = {
     edit: 'Editar {{term.location}}',
     position: 'Posición',
     radius: 'Radio en metros',
+    radiusValue: 'Radio de {{distance}}',
     radiusHint: 'Quien esté dentro de esta distancia cuenta como presente.',
     archiveMessage: 'Ya no se podrá elegir. Su historial se conserva y puedes restaurarlo.',
   },
@@ -132,7 +133,7 @@ export const organization: typeof english = {
     new: 'Nuevo rol',
     builtIn: 'Predefinido',
     custom: 'Personalizado',
-    template: 'O parte de',
+    template: 'O usa una plantilla',
     templates: { accountant: 'Contador', vendorContact: 'Proveedor', frontDesk: 'Recepción' },
     permissions: 'Permisos',
     levelsHint: 'Cada nivel incluye los anteriores. Todos pueden enviar un SOS.',
@@ -161,7 +162,7 @@ export const organization: typeof english = {
     gate: {
       read: 'la bitácora y quién está dentro',
       write: 'revisar pases, registrar entradas y salidas',
-      admin: 'visitantes bloqueados, conflictos y exportación',
+      admin: 'lista de restricción, entradas por revisar y exportación',
     },
     visitors: {
       read: 'sus propios pases',

@@ -124,6 +124,7 @@ export const sos: typeof english = {
   },
   history: {
     title: 'Historial SOS',
+    filters: { all: 'Todas', resolved: 'Resueltas', cancelled: 'Canceladas' },
     empty: 'No hay alertas aquí. Cada una se guarda con su tiempo de respuesta.',
     responseTime: 'atendida en {{duration}}',
   },

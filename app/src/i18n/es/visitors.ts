@@ -41,6 +41,7 @@ export const visitors: typeof english = {
   decline: 'Rechazar',
   answered: 'La caseta recibió tu respuesta',
   types: { guest: 'Invitado', vendor: 'Proveedor', delivery: 'Entrega' },
+  filters: { active: 'Activos', used: 'Usados', expired: 'Vencidos', revoked: 'Revocados' },
   statuses: { active: 'Activo', used: 'Usado', expired: 'Vencido', revoked: 'Revocado' },
   codeHints: {
     active: 'Muestra este código en la caseta',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@apptypes/navigation';
-import { ActionButton } from '@components/buttons';
+import { ActionButton, Button } from '@components/buttons';
 import { FactList, Notice, SummaryPanel } from '@components/common';
 import { DetailLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -17,12 +17,13 @@ import { describeCredentialStatus } from './credentialAppearance';
 export function CredentialDetailScreen({ route }: ScreenProps<'CredentialDetail'>): ReactElement {
   const localization = useLocalization();
   const { t, formatDateTime } = localization;
-  const { navigate } = useAppNavigation();
+  const { navigate, replace } = useAppNavigation();
   const params = { id: route.params.credentialId };
   const query = useCredential({ params });
   const isActive = query.data?.status === 'active';
   const canReportLost = usePermission('access:write') && isActive;
-  const canEdit = usePermission('access:admin') && isActive;
+  const isAdmin = usePermission('access:admin');
+  const canEdit = isAdmin && isActive;
   const reportLost = useReportCredentialLost();
   const updateCredential = useUpdateCredential();
 
@@ -39,18 +40,26 @@ export function CredentialDetailScreen({ route }: ScreenProps<'CredentialDetail'
       ]}
       query={query}
       renderFooter={() =>
-        canReportLost && (
-          <ActionButton
-            variant="red"
-            icon="alert-outline"
-            label={t('access.reportLost')}
-            successMessage={t('access.blocked')}
-            confirmation={{
-              title: t('access.reportLostTitle'),
-              message: t('access.reportLostMessage'),
-            }}
-            onPress={() => reportLost({ params })}
+        isAdmin && !isActive ? (
+          <Button
+            icon="plus"
+            label={t('access.issueReplacement')}
+            onPress={() => replace('CredentialForm', { sourceCredentialId: params.id })}
           />
+        ) : (
+          canReportLost && (
+            <ActionButton
+              variant="red"
+              icon="alert-outline"
+              label={t('access.reportLost')}
+              successMessage={t('access.blocked')}
+              confirmation={{
+                title: t('access.reportLostTitle'),
+                message: t('access.reportLostMessage'),
+              }}
+              onPress={() => reportLost({ params })}
+            />
+          )
         )
       }
     >

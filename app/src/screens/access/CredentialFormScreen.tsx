@@ -28,7 +28,13 @@ const formSchema = z
   .transform(buildCredentialBody)
   .pipe(createCredentialSchema);
 
-function CredentialForm({ credential }: { credential?: Credential }): ReactElement {
+type CredentialFormProps = {
+  credential?: Credential;
+  /** Supplies the holder and the limits. Default: `credential`. */
+  source?: Credential;
+};
+
+function CredentialForm({ credential, source = credential }: CredentialFormProps): ReactElement {
   const { t } = useLocalization();
   const { goBack } = useAppNavigation();
   const createCredential = useCreateCredential();
@@ -37,16 +43,16 @@ function CredentialForm({ credential }: { credential?: Credential }): ReactEleme
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: {
-      memberId: credential?.memberId ?? '',
-      kind: credential?.kind ?? 'card',
+      memberId: source?.memberId ?? '',
+      kind: source?.kind ?? 'card',
       value: credential?.value ?? '',
       label: credential?.label ?? '',
-      validFrom: credential?.validFrom ?? null,
-      validTo: credential?.validTo ?? null,
-      schedule: credential?.schedule ?? null,
+      validFrom: source?.validFrom ?? null,
+      validTo: source?.validTo ?? null,
+      schedule: source?.schedule ?? null,
       isWiegand: false,
       wiegand: {},
-      accessPointIds: credential?.accessPoints.map(({ id }) => id) ?? [],
+      accessPointIds: source?.accessPoints.map(({ id }) => id) ?? [],
     },
     async onSubmit(values, id) {
       const body = buildCredentialBody(values);
@@ -95,8 +101,18 @@ function CredentialForm({ credential }: { credential?: Credential }): ReactEleme
   );
 }
 
-export function CredentialFormScreen(): ReactElement {
-  return <CredentialForm />;
+/** With `sourceCredentialId`, the form issues a replacement for that credential. */
+export function CredentialFormScreen({ route }: ScreenProps<'CredentialForm'>): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <RecordFormLoader
+      title={t('access.newCredential')}
+      id={route.params?.sourceCredentialId}
+      useRecord={useCredential}
+    >
+      {source => <CredentialForm source={source} />}
+    </RecordFormLoader>
+  );
 }
 
 export function CredentialEditScreen({ route }: ScreenProps<'CredentialEdit'>): ReactElement {

@@ -20,8 +20,8 @@ export function CredentialsScreen(): ReactElement {
   const search = useSearch();
   const credentials = useCredentials({ query: { status, search: search.term } });
   const statusOptions = [
-    { value: undefined, label: t('common.all') },
-    ...CREDENTIAL_STATUSES.map(value => ({ value, label: t(`access.statuses.${value}`) })),
+    { value: undefined, label: t('access.filters.all') },
+    ...CREDENTIAL_STATUSES.map(value => ({ value, label: t(`access.filters.${value}`) })),
   ];
 
   return (

@@ -1,6 +1,6 @@
 export type AccessParams = {
   Credentials: undefined;
-  CredentialForm: undefined;
+  CredentialForm: { sourceCredentialId?: string } | undefined;
   CredentialEdit: { credentialId: string };
   CredentialDetail: { credentialId: string };
   AccessPoints: undefined;

@@ -10,12 +10,14 @@ import {
   StatusPill,
 } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import { useLocalization } from '@hooks/useLocalization';
 import { CATEGORY_ICONS } from './announcementAppearance';
 
 export function UnreadAnnouncements({ summary }: HomeSlotProps): ReactElement | null {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const announcements = summary.announcements?.unreadItems ?? [];
   if (announcements.length === 0) return null;
 
@@ -37,7 +39,7 @@ export function UnreadAnnouncements({ summary }: HomeSlotProps): ReactElement | 
                 {body}
               </AppText>
             </Column>
-            <StatusPill label={t('announcements.new')} tone="gold" />
+            {!hasLargeText && <StatusPill label={t('announcements.new')} tone="gold" />}
           </Row>
         </Card>
       ))}

@@ -35,7 +35,7 @@ export function DeliveriesScreen(): ReactElement {
   const statusOptions = [
     ...DELIVERY_STATUSES.map(value => ({
       value,
-      label: t(`deliveries.statuses.${value}`),
+      label: t(`deliveries.filters.${value}`),
       count: value === 'waiting' ? waitingCount : undefined,
     })),
     { value: undefined, label: t('common.all') },

@@ -31,11 +31,8 @@ export function describeDeliveryRow(
 ): ListRowProps {
   return {
     title: joinDetails(unitLabel, carrier),
-    subtitle: joinDetails(
-      recipientName,
-      formatDateTime(loggedAt),
-      status === 'waiting' && storageLocation,
-    ),
+    subtitle: joinDetails(recipientName, formatDateTime(loggedAt)),
+    footnote: (status === 'waiting' && storageLocation) || undefined,
     icon: moduleIcons.deliveries,
     tone: STATUS_TONES[status],
     leading: photoId ? <PhotoThumbnail photoId={photoId} /> : undefined,

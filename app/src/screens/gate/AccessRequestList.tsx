@@ -73,7 +73,7 @@ function AccessRequestCard({
       ))}
       <EqualColumns>
         <ActionButton
-          variant={status === 'pending' ? 'redText' : 'outline'}
+          variant="outline"
           isCompact
           label={t('gate.deny')}
           onPress={() => recordDecision('deny')}

@@ -93,7 +93,7 @@ export function DenylistScreen(): ReactElement {
             tone="red"
             title={entry.value}
             subtitle={entry.note}
-            trailing={canEdit && <RemoveButton key={entry.id} entry={entry} />}
+            accessory={canEdit && <RemoveButton key={entry.id} entry={entry} />}
           />
         )}
       />

@@ -24,14 +24,15 @@ function VisitorCard({ visitor, nowMs }: { visitor: OnSiteVisitor; nowMs: number
       tone={overstayTone}
       edgeTone={overstayTone}
       title={name}
-      subtitle={joinDetails(visitor.unitLabel, visitor.plate, formatDateTime(visitor.at))}
-      trailing={
+      subtitle={joinDetails(visitor.unitLabel, formatDateTime(visitor.at))}
+      footnote={visitor.plate ?? undefined}
+      accessory={
         canWrite && (
           <ActionButton
             key={visitor.id}
             variant="outline"
             isCompact
-            label={t('gate.directions.out')}
+            label={t('gate.logExit')}
             accessibilityLabel={`${t('gate.logExit')}: ${name}`}
             onPress={() =>
               recordEvent(

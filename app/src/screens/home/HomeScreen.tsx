@@ -8,6 +8,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useLocalization } from '@hooks/useLocalization';
 import { useHomeSummary } from '@services/home.service';
+import { useAppSelector } from '@store/useAppSelector';
 import { AccountHeader } from './AccountHeader';
 import { FirstHighlight, OtherHighlights } from './HomeHighlights';
 import { ModuleTiles } from './ModuleTiles';
@@ -58,9 +59,7 @@ const BottomSections = memo(function BottomSections({ summary }: HomeSlotProps):
   );
 });
 
-/** The sections under the tiles are mostly outside the viewport, so they render after the others. */
 function DeferredBottomSections({ summary }: Partial<HomeSlotProps>): ReactElement | undefined {
-  const deferredSummary = useDeferredValue(summary);
   return deferredSummary && <BottomSections summary={deferredSummary} />;
 }
 
@@ -69,6 +68,8 @@ export function HomeScreen(): ReactElement {
   const { t, describeError } = useLocalization();
   const { modules } = useAppModules();
   const { data: summary, error, refetch } = useHomeSummary();
+  // Offline, the screen's banner is the warning.
+  const isOnline = useAppSelector(state => state.connection.isOnline);
   const dayPeriod = getDayPeriod(useCurrentTime(MINUTE_MS));
 
   const header = (
@@ -84,7 +85,7 @@ export function HomeScreen(): ReactElement {
     <ScreenFrame header={header}>
       <ScrollContent refetch={refetch}>
         <StaticSections />
-        {error && (
+        {error && isOnline && (
           <Notice
             tone="gold"
             message={describeError(error)}

@@ -10,6 +10,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useCreateIncident } from '@services/incidents.service';
 import { showToast } from '@utils/showToast';
+import { useSosButton } from '../sos/useSosButton';
 import { INCIDENT_CATEGORY_ICONS } from './incidentAppearance';
 
 const parseNumber = (text: string | undefined): number | undefined =>
@@ -19,6 +20,7 @@ export function IncidentFormScreen({ route }: ScreenProps<'IncidentForm'>): Reac
   const { sosAlertId, roundRunId, checkpointIndex, lat, lng } = route.params ?? {};
   const { t } = useLocalization();
   const { replace } = useAppNavigation();
+  const sosButton = useSosButton();
   const createIncident = useCreateIncident();
   const form = useSchemaForm({
     schema: createIncidentSchema,
@@ -61,7 +63,11 @@ export function IncidentFormScreen({ route }: ScreenProps<'IncidentForm'>): Reac
           message={t(sosAlertId ? 'incidents.fromSosAlert' : 'incidents.fromRound')}
         />
       ) : (
-        <Notice tone="gold" message={t('incidents.emergencyHint')} />
+        <Notice
+          tone="gold"
+          message={t('incidents.emergencyHint')}
+          action={{ label: t('incidents.sendSos'), onPress: sosButton.onPress }}
+        />
       )}
       <ChoiceField
         label={t('incidents.category')}

@@ -20,7 +20,7 @@ import { describeIntegrationType, INTEGRATION_TYPES } from './integrationAppeara
 
 function IntegrationForm({ integration }: { integration?: Integration }): ReactElement {
   const { t } = useLocalization();
-  const { replace, goBack } = useAppNavigation();
+  const { navigate, replace, goBack } = useAppNavigation();
   const { randomSource } = useRuntime().device;
   const canSetAccessPoint = usePermission('access:admin');
   const accessPointOptions = useAccessPointOptions(canSetAccessPoint);
@@ -73,6 +73,10 @@ function IntegrationForm({ integration }: { integration?: Integration }): ReactE
           hint={t('integrations.accessPointHint')}
           isOptional
           options={accessPointOptions}
+          createAction={{
+            label: t('access.addAccessPoints'),
+            onPress: () => navigate('AccessPoints'),
+          }}
           onClear={() => form.setValue('accessPointId', null)}
           {...form.bindField('accessPointId')}
         />

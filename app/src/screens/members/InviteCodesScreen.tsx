@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@components/buttons';
 import { AppText, ListCard } from '@components/common';
 import { ListLayout } from '@components/layouts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useExportInviteCodes, useMembers } from '@services/members.service';
 import { InvitationActions } from './MemberActions';
@@ -16,6 +17,7 @@ import {
 export function InviteCodesScreen(): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
+  const { navigate } = useAppNavigation();
   const invitations = useMembers({ query: { status: 'invited', hasEmail: false } });
   const exportCodes = useExportInviteCodes();
 
@@ -24,7 +26,11 @@ export function InviteCodesScreen(): ReactElement {
       title={t('members.codes.title')}
       subtitle={t('members.codes.summary')}
       query={invitations}
-      empty={{ icon: 'key-outline', message: t('members.codes.empty') }}
+      empty={{
+        icon: 'key-outline',
+        message: t('members.codes.empty'),
+        action: { label: t('members.invitation.title'), onPress: () => navigate('InviteMember') },
+      }}
       footer={
         Boolean(invitations.data?.length) && (
           <ActionButton
@@ -41,7 +47,7 @@ export function InviteCodesScreen(): ReactElement {
             title={getMemberName(member, t)}
             subtitle={describeAssignment(member, localization)}
             status={code ? undefined : describeMemberStatus(member, t)}
-            trailing={
+            accessory={
               code ? (
                 <AppText variant="header" numberOfLines={1} maxFontSizeMultiplier={1.2} selectable>
                   {formatCode(code)}

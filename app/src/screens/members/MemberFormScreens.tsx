@@ -58,6 +58,7 @@ function AccessFields({ form }: MemberFieldsProps): ReactElement {
   const canCreateRole = usePermission('organization:admin');
   const hasRelations = hasUnitRelations(useMembership().organization);
   const roleOptions = useRoleOptions().filter(option => option.isGrantable);
+  const lacksCustomRoles = roleOptions.length > 0 && roleOptions.every(option => option.key);
   const getDefaultRelation = (roleId: string): UnitRelation =>
     roleOptions.find(option => option.value === roleId)?.key === 'owner' ? 'owner' : 'tenant';
 
@@ -84,7 +85,7 @@ function AccessFields({ form }: MemberFieldsProps): ReactElement {
         {...form.bindField('roleId')}
         onChange={selectRole}
       />
-      {canCreateRole && !form.values.roleId && roleOptions.every(option => option.key) && (
+      {canCreateRole && !form.values.roleId && lacksCustomRoles && (
         <Notice
           message={t('members.invitation.roleHint')}
           action={{ label: t('organization.roles.new'), onPress: () => navigate('RoleForm') }}

@@ -31,9 +31,7 @@ function ThreadCard({ thread }: { thread: MessageThread }): ReactElement {
         )}
         <Column gap={1} fill>
           {side === 'administration' && (
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {describeCorrespondent(thread, t)}
-            </AppText>
+            <AppText variant="rowTitle">{describeCorrespondent(thread, t)}</AppText>
           )}
           <Row gap={spacing.small} style={styles.line}>
             <AppText variant={side === 'member' ? 'rowTitle' : 'strongCaption'} numberOfLines={2}>

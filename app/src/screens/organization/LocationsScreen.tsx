@@ -6,8 +6,6 @@ import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
 import { useSearch } from '@hooks/useSearch';
 import { useLocations } from '@services/organization.service';
-import { formatCoordinateText } from '@utils/coordinateText';
-import { joinDetails } from '@utils/text';
 import { ArchiveFilter } from './ArchiveControls';
 import { createLocationPin } from './locationPins';
 
@@ -49,7 +47,9 @@ export function LocationsScreen(): ReactElement {
         <ListCard
           icon="map-marker-radius-outline"
           title={location.name}
-          subtitle={joinDetails(formatCoordinateText(location), formatDistance(location.radiusM))}
+          subtitle={t('organization.locations.radiusValue', {
+            distance: formatDistance(location.radiusM),
+          })}
           onPress={
             canEdit ? () => navigate('LocationEdit', { locationId: location.id }) : undefined
           }

@@ -56,7 +56,7 @@ function ModuleSettings({ isDisabled }: { isDisabled: boolean }): ReactElement {
 }
 
 export function OrganizationSettingsScreen(): ReactElement {
-  const { t } = useLocalization();
+  const { t, language } = useLocalization();
   const { navigate } = useAppNavigation();
   const membership = useMembership();
   const { organization } = membership;
@@ -88,7 +88,10 @@ export function OrganizationSettingsScreen(): ReactElement {
       <SummaryPanel
         label={t(`organization.types.${organization.type}`)}
         title={organization.name}
-        subtitle={joinDetails(formatTimeZone(organization.timeZone), organization.currency)}
+        subtitle={joinDetails(
+          formatTimeZone(organization.timeZone, language),
+          organization.currency,
+        )}
       />
       <MenuGroup
         rows={sections.map(({ key, screen, icon }) => ({

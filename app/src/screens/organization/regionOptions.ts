@@ -1,14 +1,24 @@
-import type { Language } from '@gatefold/contract';
+import { foldText, type Language } from '@gatefold/contract';
 // Hermes has no Intl.supportedValuesOf or Intl.DisplayNames, so the IANA and CLDR names ship as data.
 import countries from '@assets/regions/countries.json';
 import currencies from '@assets/regions/currencies.json';
+import spanishCityNames from '@assets/regions/spanishCityNames.json';
 import type { SelectOption } from '@components/modals';
 
 const FALLBACK_CURRENCY = 'USD';
 
-/** "Mexico City" for America/Mexico_City. */
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+/** Only the names that differ from the time zone's identifier. */
+const CITY_NAMES: Record<Language, Partial<Record<string, string>>> = {
+  en: {},
+  es: spanishCityNames,
+};
+
+/** "Mexico City" or "Ciudad de México" for America/Mexico_City. */
+export function formatTimeZone(timeZone: string, language: Language): string {
+  return (
+    CITY_NAMES[language][timeZone] ??
+    timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ')
+  );
 }
 
 /** The server accepts values that the data lacks, such as UTC or a time zone's former name. */
@@ -24,12 +34,15 @@ export function listTimeZoneOptions(language: Language, selectedZone: string): S
     .flatMap(country =>
       country.zones.map(value => ({
         value,
-        label: formatTimeZone(value),
+        label: formatTimeZone(value, language),
         description: country[language],
       })),
     )
-    .sort((first, second) => (first.label < second.label ? -1 : 1));
-  return moveSelectedFirst(options, { value: selectedZone, label: formatTimeZone(selectedZone) });
+    .sort((first, second) => (foldText(first.label) < foldText(second.label) ? -1 : 1));
+  return moveSelectedFirst(options, {
+    value: selectedZone,
+    label: formatTimeZone(selectedZone, language),
+  });
 }
 
 export function listCurrencyOptions(language: Language, selectedCode: string): SelectOption[] {

@@ -22,7 +22,7 @@ export function MembershipCard({ membership }: { membership: Membership }): Reac
         role ? formatRoleName(role) : t(`home.membershipStatuses.${status}`),
         units.map(unit => unit.label).join(', '),
       )}
-      trailing={
+      accessory={
         <ActionButton
           variant="redText"
           label={t('profile.leave')}

@@ -73,7 +73,7 @@ export function AreaClosures({ areaId, closures }: AreaClosuresProps): ReactElem
               : t('common.range', { start: formatDate(startDate), end: formatDate(endDate) })
           }
           subtitle={reason}
-          trailing={
+          accessory={
             <ActionButton
               variant="text"
               label={t('reservations.reopen')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@components/buttons';
 import { AppText, Icon, Row } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { useLocalization } from '@hooks/useLocalization';
 import type { IconName } from '@theme/icons';
@@ -74,11 +75,11 @@ function SlotTile({
 }
 
 export function SlotGrid({ slots, ...tile }: SlotGridProps): ReactElement {
-  const width = useIsWideLayout() ? '25%' : '50%';
+  const columnCount = (useIsWideLayout() ? 4 : 2) / (useHasLargeText() ? 2 : 1);
   return (
     <View style={styles.grid}>
       {slots.map(slot => (
-        <View key={slot.start} style={[styles.cell, { width }]}>
+        <View key={slot.start} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <SlotTile slot={slot} {...tile} />
         </View>
       ))}

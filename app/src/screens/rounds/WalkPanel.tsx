@@ -52,6 +52,7 @@ export function WalkPanel({ run }: { run: LocalRun }): ReactElement {
       <ProgressBar
         fraction={run.visits.length / run.checkpoints.length}
         accessibilityLabel={progress}
+        trackColor={brandColors.translucentWhite}
       />
       <Row>
         <Column fill>

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { ListCard, Notice, QueryStateView, SectionHeading } from '@components/common';
 import { ScreenLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useDisclosure } from '@hooks/useDisclosure';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
 import { useSosAlerts } from '@services/sos.service';
 import { useAppSelector } from '@store/useAppSelector';
 import { joinDetails } from '@utils/text';
+import { EmergencyPhonesSheet } from '../organization/EmergencyPhonesSheet';
 import { SosAlertCard } from './SosAlertCard';
 import { SosAlertRow } from './SosAlertRow';
 import { SosHomeCard } from './SosHomeCard';
@@ -23,6 +25,7 @@ export function SosConsole(): ReactElement {
   const { platform } = useRuntime().device.environment;
   const { organization } = useMembership();
   const canSeeHistory = usePermission('sos:admin');
+  const phonesSheet = useDisclosure();
   const canEditSettings = usePermission('organization:admin');
   const socketStatus = useAppSelector(state => state.connection.socketStatus);
   const silenceAction = useSilenceAction();
@@ -68,9 +71,10 @@ export function SosConsole(): ReactElement {
         <Notice
           tone="gold"
           message={t('sos.console.noOnDutyPhone')}
-          action={{ label: t('common.add'), onPress: () => navigate('OrganizationSettings') }}
+          action={{ label: t('common.add'), onPress: phonesSheet.open }}
         />
       )}
+      {phonesSheet.isOpen && <EmergencyPhonesSheet onClose={phonesSheet.close} />}
       {platform === 'ios' && <Notice message={t('notifications.limits.ios')} />}
       <SectionHeading
         title={t('sos.console.recent')}

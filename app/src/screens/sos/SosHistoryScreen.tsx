@@ -17,7 +17,7 @@ export function SosHistoryScreen(): ReactElement {
   const alerts = useSosAlerts({ query: { status } });
   const options = STATUS_FILTERS.map(value => ({
     value,
-    label: t(value ? `sos.statuses.${value}` : 'common.all'),
+    label: t(`sos.history.filters.${value ?? 'all'}`),
   }));
 
   return (

@@ -28,7 +28,7 @@ export function SosLocationStatus({ alert }: { alert: SosAlert | null }): ReactE
         tone="gold"
         title={t('sos.position.unavailable')}
         subtitle={t('sos.position.deniedHint')}
-        trailing={
+        accessory={
           <ActionButton
             isCompact
             variant="navy"

@@ -26,7 +26,7 @@ export function SosPermissionRow({ permission }: SosPermissionRowProps): ReactEl
       tone={isGranted ? 'green' : 'gold'}
       title={title}
       subtitle={t(`sos.permissions.${permission}.reason`)}
-      trailing={
+      accessory={
         isGranted ? (
           <StatusPill label={t('sos.settings.granted')} tone="green" />
         ) : (

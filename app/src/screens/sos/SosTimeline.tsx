@@ -1,4 +1,4 @@
-import { isActiveSosStatus, type SosAlert } from '@gatefold/contract';
+import { isActiveSosStatus, SECOND_MS, type SosAlert } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import { StatusHistoryList, type StatusHistoryStep } from '@components/common';
 import { useLocalization } from '@hooks/useLocalization';
@@ -23,7 +23,9 @@ export function SosTimeline({ alert }: { alert: SosAlert | null }): ReactElement
   }
 
   const triggerTime =
-    alert && t('sos.timeline.triggeredAt', { time: formatTimeWithSeconds(alert.triggeredAt) });
+    alert && Date.parse(alert.createdAt) - Date.parse(alert.triggeredAt) >= SECOND_MS
+      ? t('sos.timeline.triggeredAt', { time: formatTimeWithSeconds(alert.triggeredAt) })
+      : null;
   const steps: StatusHistoryStep[] = [
     buildStep('sos.timeline.delivered', alert?.createdAt, triggerTime),
     ...(alert?.openedAt === alert?.createdAt

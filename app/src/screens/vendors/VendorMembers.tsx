@@ -31,7 +31,7 @@ export function VendorMembers({ vendor: { id, members } }: { vendor: VendorDetai
               key={memberId}
               leading={<Avatar name={name} />}
               title={name}
-              trailing={
+              accessory={
                 <ActionButton
                   variant="redText"
                   label={t('common.remove')}

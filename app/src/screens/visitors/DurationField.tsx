@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { FieldFrame, FilterOptionGroup } from '@components/inputs';
+import { ChoiceField } from '@components/inputs';
 import { useLocalization } from '@hooks/useLocalization';
 
 export const DEFAULT_DURATION_MS = 2 * HOUR_MS;
@@ -34,13 +34,11 @@ export function DurationField({ label, start, end, onChange }: DurationFieldProp
       value < DAY_MS ? formatDuration(value) : t('visitors.dayCount', { count: value / DAY_MS }),
   }));
   return (
-    <FieldFrame label={label}>
-      <FilterOptionGroup
-        label={label}
-        options={options}
-        value={Date.parse(end) - Date.parse(start)}
-        onChange={durationMs => onChange(addDuration(start, durationMs))}
-      />
-    </FieldFrame>
+    <ChoiceField
+      label={label}
+      options={options}
+      value={Date.parse(end) - Date.parse(start)}
+      onChange={durationMs => onChange(addDuration(start, durationMs))}
+    />
   );
 }

@@ -27,8 +27,8 @@ function PassCard({ pass }: { pass: Pass }): ReactElement {
       subtitle={joinDetails(
         !isOwnPass && (pass.unitLabel ?? pass.hostName),
         formatPassValidity(pass, localization),
-        formatCode(pass.code).replace(' ', '\u00a0'),
       )}
+      footnote={formatCode(pass.code)}
       status={describePassStatus(pass, localization.t)}
       edgeTone={pass.isOnSite ? 'navy' : activeTone}
       onPress={() => navigate('PassDetail', { passId: pass.id })}
@@ -50,7 +50,7 @@ export function PassesScreen(): ReactElement {
   const statusOptions = [
     ...PASS_STATUSES.map(value => ({
       value,
-      label: t(`visitors.statuses.${value}`),
+      label: t(`visitors.filters.${value}`),
       count: counts?.[value],
     })),
     { value: undefined, label: t('common.all') },

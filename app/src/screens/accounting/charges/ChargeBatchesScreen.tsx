@@ -36,9 +36,7 @@ export function ChargeBatchesScreen(): ReactElement {
               t('accounting.unitCount', { count: batch.unitCount }),
             )}
             status={batch.reversedAt ? describeReversedStatus(t) : undefined}
-            trailing={
-              !batch.reversedAt && <AppText variant="rowTitle">{formatAmount(batch.total)}</AppText>
-            }
+            accessory={<AppText variant="rowTitle">{formatAmount(batch.total)}</AppText>}
             onPress={() => setSelectedId(batch.id)}
           />
         )}

@@ -58,7 +58,7 @@ export function ChargePreviewSheet({
                 ? t('accounting.charges.share', { share: Number(item.ownershipShare) })
                 : null
             }
-            trailing={<AppText variant="rowTitle">{formatAmount(item.amount)}</AppText>}
+            accessory={<AppText variant="rowTitle">{formatAmount(item.amount)}</AppText>}
           />
         )}
       />

@@ -1,9 +1,11 @@
 import { formatAmount, type UnitLedger } from '@gatefold/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, IconBadge, ListCard, Row } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import { useLocalization } from '@hooks/useLocalization';
+import { spacing } from '@theme/layout';
 import { joinDetails } from '@utils/text';
 import { describeEntry } from '../accountingAppearance';
 
@@ -12,25 +14,28 @@ export function LedgerEntryCard({ entry }: { entry: UnitLedger['items'][number] 
   const { navigate } = useAppNavigation();
   const { label, signedAmount, icon, tone } = describeEntry(entry, t);
   const isReversed = entry.reversedById !== null;
+  const isStacked = useHasLargeText();
+  const lineStyle = !isStacked && styles.line;
+  const amountStyle = !isStacked && styles.amount;
 
   return (
     <Card onPress={() => navigate('LedgerEntryDetail', { entryId: entry.id })}>
       <Row>
         <IconBadge icon={icon} tone={tone} />
         <Column gap={1} fill>
-          <Row style={styles.line}>
+          <View style={lineStyle}>
             <AppText variant="rowTitle" numberOfLines={3}>
               {entry.description}
             </AppText>
             <AppText
               variant="rowTitle"
               tone={tone === 'green' ? tone : 'navy'}
-              style={[styles.amount, isReversed && styles.reversed]}
+              style={[amountStyle, isReversed && styles.reversed]}
             >
               {signedAmount}
             </AppText>
-          </Row>
-          <Row style={styles.line}>
+          </View>
+          <View style={lineStyle}>
             <AppText variant="caption" tone="secondary">
               {joinDetails(
                 formatDate(entry.date),
@@ -38,12 +43,12 @@ export function LedgerEntryCard({ entry }: { entry: UnitLedger['items'][number] 
                 entry.reversalOfId && label,
               )}
             </AppText>
-            <AppText variant="caption" tone="secondary" align="right" style={styles.amount}>
+            <AppText variant="caption" tone="secondary" style={amountStyle}>
               {t('accounting.ledger.runningBalance', {
                 amount: formatAmount(entry.runningBalance),
               })}
             </AppText>
-          </Row>
+          </View>
         </Column>
       </Row>
     </Card>
@@ -63,13 +68,18 @@ export function OpeningBalanceCard({
       icon="flag-outline"
       title={t('accounting.ledger.openingBalance')}
       subtitle={t('accounting.ledger.openingBalanceHint', { date: formatDate(date) })}
-      trailing={<AppText variant="rowTitle">{formatAmount(balance)}</AppText>}
+      accessory={<AppText variant="rowTitle">{formatAmount(balance)}</AppText>}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'space-between', alignItems: 'flex-start' },
-  amount: { flexShrink: 0, maxWidth: '60%' },
+  line: {
+    flexDirection: 'row',
+    gap: spacing.gap,
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+  },
+  amount: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
   reversed: { textDecorationLine: 'line-through' },
 });

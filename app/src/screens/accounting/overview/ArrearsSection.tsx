@@ -30,7 +30,8 @@ export function ArrearsSection({ arrears }: Pick<LedgerSummary, 'arrears'>): Rea
           tone: AGE_TONES[age],
           title: t(`accounting.arrears.ages.${age}`),
           subtitle: t('accounting.unitCount', { count: unitCount }),
-          trailing: <AppText variant="rowTitle">{formatAmount(owed)}</AppText>,
+          accessory: <AppText variant="rowTitle">{formatAmount(owed)}</AppText>,
+          trailing: null,
           onPress: () => navigate('UnitBalances', { arrears: age }),
         }))}
       />

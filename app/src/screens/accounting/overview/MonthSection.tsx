@@ -17,6 +17,7 @@ export function MonthSection({
   const { t, formatMonth } = useLocalization();
   const lastTotals = months[months.length - 1];
   if (!lastTotals) return null;
+  const hasEntries = months.some(({ charged, collected }) => Number(charged) || Number(collected));
   const chargedLabel = t('accounting.overview.charged');
   const collectedLabel = t('accounting.overview.collected');
 
@@ -33,17 +34,19 @@ export function MonthSection({
           { label: collectedLabel, value: formatAmount(lastTotals.collected), tone: 'green' },
         ]}
       />
-      <BarChart
-        series={[
-          { label: chargedLabel, tone: 'navy' },
-          { label: collectedLabel, tone: 'gold' },
-        ]}
-        groups={months.map(({ month, charged, collected }) => ({
-          label: formatMonth(`${month}-01`, 'short'),
-          values: [Number(charged), Number(collected)],
-        }))}
-        formatValue={value => formatAmount(value.toFixed(2))}
-      />
+      {hasEntries && (
+        <BarChart
+          series={[
+            { label: chargedLabel, tone: 'navy' },
+            { label: collectedLabel, tone: 'gold' },
+          ]}
+          groups={months.map(({ month, charged, collected }) => ({
+            label: formatMonth(`${month}-01`, 'short'),
+            values: [Number(charged), Number(collected)],
+          }))}
+          formatValue={value => formatAmount(value.toFixed(2))}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ScreenProps } from '@apptypes/navigation';
 import { AppText, ListCard } from '@components/common';
 import { FilterOptionGroup } from '@components/inputs';
 import { ListLayout } from '@components/layouts';
+import { useAddUnitsAction } from '@hooks/useAddUnitsAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useSearch } from '@hooks/useSearch';
@@ -20,6 +21,7 @@ export function UnitBalancesScreen({ route }: ScreenProps<'UnitBalances'>): Reac
   const [arrears, setArrears] = useState(
     ARREARS_FILTERS.find(filter => filter === route.params?.arrears),
   );
+  const addUnitsAction = useAddUnitsAction();
   const search = useSearch();
   const balances = useUnitBalances({ query: { arrears, search: search.term } });
   const options = [
@@ -39,6 +41,7 @@ export function UnitBalancesScreen({ route }: ScreenProps<'UnitBalances'>): Reac
       empty={{
         icon: 'home-outline',
         message: t(arrears ? 'accounting.arrears.empty' : 'accounting.balances.empty'),
+        action: arrears ? undefined : addUnitsAction,
       }}
       footer={canRemind && <ReminderButton arrears={arrears} />}
       getKey={unit => unit.unitId}
@@ -58,7 +61,7 @@ export function UnitBalancesScreen({ route }: ScreenProps<'UnitBalances'>): Reac
                 )
               : describeBalance(balance, 'other', t)
           }
-          trailing={
+          accessory={
             <AppText variant="rowTitle" tone={getBalanceTone(balance)}>
               {formatAmount(balance)}
             </AppText>

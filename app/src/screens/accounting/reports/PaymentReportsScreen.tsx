@@ -19,7 +19,7 @@ export function PaymentReportsScreen(): ReactElement {
   const reports = usePaymentReports({ query: { status } });
   const options = [undefined, ...PAYMENT_REPORT_STATUSES].map(value => ({
     value,
-    label: t(value ? `accounting.reports.statuses.${value}` : 'common.all'),
+    label: t(value ? `accounting.reports.filters.${value}` : 'common.all'),
   }));
 
   return (
