@@ -59,7 +59,9 @@ const BottomSections = memo(function BottomSections({ summary }: HomeSlotProps):
   );
 });
 
+/** The sections under the tiles are mostly outside the viewport, so they render after the others. */
 function DeferredBottomSections({ summary }: Partial<HomeSlotProps>): ReactElement | undefined {
+  const deferredSummary = useDeferredValue(summary);
   return deferredSummary && <BottomSections summary={deferredSummary} />;
 }
 
