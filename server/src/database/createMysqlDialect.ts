@@ -9,6 +9,13 @@ const DEFAULT_CONNECTION_LIMIT = 20;
 /** Per connection. By default MySQL allows 151 connections and 16,382 statements in total. */
 const PREPARED_STATEMENT_LIMIT = 100;
 
+const SESSION_STATEMENTS = [
+  'set session transaction isolation level read committed',
+  // A join buffer, which the optimizer can choose for a tiny table, loses the index order, and a page
+  // then sorts the whole history. MySQL runs the first versioned comment, and MariaDB the second.
+  "set session /*!80018 optimizer_switch = 'block_nested_loop=off' */ /*M! join_cache_level = 0 */",
+];
+
 /** Query parameters: `socketPath`, `connectionLimit`, `sslCa` (a file) and `ssl=disabled`. */
 export function parseDatabaseUrl(databaseUrl: string): PoolOptions {
   const { hostname, port, username, password, pathname, searchParams } = new URL(databaseUrl);
@@ -47,9 +54,8 @@ export function createMysqlDialect(databaseUrl: string): Dialect {
         }),
       ),
     async onCreateConnection(connection) {
-      await connection.executeQuery(
-        CompiledQuery.raw('set session transaction isolation level read committed'),
-      );
+      for (const statement of SESSION_STATEMENTS)
+        await connection.executeQuery(CompiledQuery.raw(statement));
     },
   });
 }
