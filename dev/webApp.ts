@@ -4,7 +4,6 @@ import {
   build,
   createServer,
   mergeConfig,
-  normalizePath,
   type InlineConfig,
   type Plugin,
   type ViteDevServer,
@@ -18,12 +17,12 @@ const resolvePath = (path: string): string => fileURLToPath(new URL(path, import
 const fontScalePlugin: Plugin = {
   name: 'font-scale',
   enforce: 'pre',
-  resolveId: {
-    filter: { id: /^react-native-web$/ },
-    handler: (_source, importer) =>
-      importer?.startsWith(normalizePath(resolvePath('../app/src/')))
-        ? normalizePath(resolvePath('web/scaledReactNative.tsx'))
-        : null,
+  transform: {
+    filter: { id: /\/app\/src\/.*\.tsx?$/, code: "from 'react-native'" },
+    handler: code => ({
+      code: code.replaceAll("from 'react-native'", "from '/scaledReactNative.tsx'"),
+      map: null,
+    }),
   },
 };
 

@@ -60,10 +60,10 @@ test('every screen fits long names on a desktop, light, in English', async ({ br
   );
 });
 
-test('every screen opens offline in large text, in English', async ({ browser }) => {
+test('every screen opens offline in the largest text, in English', async ({ browser }) => {
   await checkScreens(
     browser,
-    { server, caller: members.admin, ...LARGE_TEXT, colorScheme: 'light', language: 'en' },
+    { server, caller: members.admin, ...PHONE, language: 'en', simulator: { fontScale: 2 } },
     visitPaths(screenPaths, { isOffline: true }),
   );
 });

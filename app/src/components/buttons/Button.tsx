@@ -65,6 +65,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     paddingHorizontal: 12,
     paddingVertical: 6,
     flexDirection: 'row',

@@ -14,6 +14,14 @@ type AppTextProps = TextProps & {
   align?: 'center' | 'right';
 };
 
+/** Beyond these scales, one long word of a title is wider than a phone. */
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.5,
+  heading: 1.6,
+  rowTitle: 1.7,
+};
+
 export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'navy',
@@ -27,7 +35,7 @@ export const AppText = memo(function AppText({
   const toneColor = tone === 'secondary' ? colors.secondaryText : tones[tone].text;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? 2}
       {...props}
       style={[
         textVariants[variant],

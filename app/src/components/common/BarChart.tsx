@@ -29,7 +29,7 @@ export function BarChart({ series, groups, formatValue = String }: BarChartProps
     <Card>
       <Row wrap>
         {series.map(({ label, tone }) => (
-          <Row key={label} gap={6}>
+          <Row key={label} gap={6} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: tones[tone].solid }]} />
             <AppText variant="strongCaption">{label}</AppText>
           </Row>
@@ -91,6 +91,7 @@ export function BarChart({ series, groups, formatValue = String }: BarChartProps
 }
 
 const styles = StyleSheet.create({
+  legendItem: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   maximum: { borderBottomWidth: 1 },
   bars: { alignItems: 'flex-end', justifyContent: 'center' },

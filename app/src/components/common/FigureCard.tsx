@@ -8,6 +8,9 @@ import { Card } from './Card';
 
 export type Figure = { label: string; value: string | number; tone?: Tone; onPress?: () => void };
 
+/** The largest scale at which an amount fits half of a phone's card. */
+const FONT_SCALE_LIMIT = 1.5;
+
 /** Headline numbers, three to a line, or two in large text. */
 export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactElement {
   const hasLargeText = useHasLargeText();
@@ -20,10 +23,16 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactEl
               variant={String(value).length > 6 ? 'header' : 'title'}
               tone={tone}
               align="center"
+              maxFontSizeMultiplier={FONT_SCALE_LIMIT}
             >
               {value}
             </AppText>
-            <AppText variant="caption" tone="secondary" align="center">
+            <AppText
+              variant="caption"
+              tone="secondary"
+              align="center"
+              maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+            >
               {label}
             </AppText>
           </>

@@ -9,7 +9,7 @@ type SectionHeadingProps = { title: string; action?: { label: string; onPress: (
 
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactElement {
   return (
-    <Row style={styles.heading}>
+    <Row wrap style={styles.heading}>
       <AppText role="heading" variant="sectionLabel" tone="red">
         {title}
       </AppText>

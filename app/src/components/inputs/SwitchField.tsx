@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { brandColors } from '@theme/colors';
 import type { IconName } from '@theme/icons';
@@ -27,6 +28,7 @@ export function SwitchField({
   isDisabled,
 }: SwitchFieldProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="switch"
@@ -40,7 +42,7 @@ export function SwitchField({
       <ListRow
         title={label}
         subtitle={hint}
-        icon={icon}
+        icon={hasLargeText ? undefined : icon}
         trailing={
           <View
             style={[

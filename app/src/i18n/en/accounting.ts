@@ -22,7 +22,7 @@ export const accounting = {
   },
   balances: {
     title: 'Balances by {{term.unit}}',
-    empty: 'There are no {{term.units}} yet. An administrator adds them in {{term.Units}}.',
+    empty: 'There are no {{term.units}} yet. Each one gets its own account.',
     own: {
       debt: 'You owe {{amount}}',
       settled: 'You are up to date',

@@ -24,7 +24,7 @@ export const accounting: typeof english = {
   },
   balances: {
     title: 'Saldos por {{term.unit}}',
-    empty: 'Aún no hay {{term.units}}. La administración los agrega en {{term.Units}}.',
+    empty: 'Aún no hay {{term.units}}. Cada uno tendrá su estado de cuenta.',
     own: {
       debt: 'Debes {{amount}}',
       settled: 'Estás al corriente',

@@ -41,7 +41,12 @@ export function FirstHighlight({ summary }: HomeSlotProps): ReactElement | null 
             <Icon name={first.icon} color={brandColors.gold} />
           </View>
           <Column gap={0} fill>
-            <AppText variant="button" color={brandColors.navy} numberOfLines={2}>
+            <AppText
+              variant="button"
+              color={brandColors.navy}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {first.title}
             </AppText>
             {first.subtitle ? (

@@ -36,7 +36,13 @@ const ModuleTile = memo(function ModuleTile({
     <View style={[styles.cell, getCellWidthStyle(columnCount)]}>
       <Card onPress={() => navigate(tile.screen)} style={styles.tile}>
         <IconBadge icon={tile.icon} tone={tone} />
-        <AppText variant="strongCaption" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="strongCaption"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.5}
+        >
           {t(tile.titleKey)}
         </AppText>
         <CountBadge count={badgeCount} style={styles.badge} />

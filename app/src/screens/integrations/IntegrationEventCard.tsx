@@ -15,6 +15,13 @@ const decisionPayloadSchema = accessDecisionSchema
   .omit({ value: true })
   .extend(accessOutcomeSchema.shape);
 
+function describePayload(payload: IntegrationEvent['payload']): string {
+  const fields = Object.entries(payload).map(
+    ([name, value]) => `${name}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
+  );
+  return joinDetails(...fields).slice(0, PREVIEW_LENGTH);
+}
+
 export function IntegrationEventCard({
   event: { payload, at },
   onPress,
@@ -26,13 +33,7 @@ export function IntegrationEventCard({
   const decision = decisionPayloadSchema.safeParse(payload).data;
   const row = { title: formatDateTime(at), onPress };
   if (!decision)
-    return (
-      <ListCard
-        {...row}
-        icon="code-json"
-        subtitle={JSON.stringify(payload, null, 1).replace(/\s+/g, ' ').slice(0, PREVIEW_LENGTH)}
-      />
-    );
+    return <ListCard {...row} icon="access-point" subtitle={describePayload(payload)} />;
 
   const { kind, direction, result, reason } = decision;
   return (

@@ -28,7 +28,9 @@ export function DayPicker({ value, minimumDate, onChange }: DayPickerProps): Rea
     <Card style={styles.card}>
       <Row gap={0}>
         <Column fill style={styles.inset}>
-          <AppText variant="sectionLabel">{formatMonth(value)}</AppText>
+          <AppText variant="sectionLabel" maxFontSizeMultiplier={1.5}>
+            {formatMonth(value)}
+          </AppText>
         </Column>
         <IconButton
           icon="calendar-search-outline"
