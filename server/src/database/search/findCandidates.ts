@@ -28,8 +28,11 @@ function selectTerms(
     .orderBy('period', 'desc');
 }
 
-/** The group whose latest `CANDIDATE_LIMIT` terms reach furthest back. A count would not be bounded. */
-async function findRarestPrefixes(
+/**
+ * The group whose latest `CANDIDATE_LIMIT` terms reach furthest back. A count would not be bounded.
+ * Undefined if the search has no letter or digit.
+ */
+export async function findRarestPrefixes(
   scope: OrganizationScope,
   termQuery: TermQuery,
 ): Promise<string[] | undefined> {
@@ -52,16 +55,12 @@ async function findRarestPrefixes(
   return groups[ranks.indexOf(Math.min(...ranks))];
 }
 
-/**
- * Up to `CANDIDATE_LIMIT` terms of the records that can match, from the latest period back.
- * Undefined if the search has no letter or digit.
- */
-export async function findCandidates(
+/** Up to `CANDIDATE_LIMIT` terms of the records that can match, from the latest period back. */
+export function listCandidates(
   scope: OrganizationScope,
   termQuery: TermQuery,
-): Promise<Candidate[] | undefined> {
-  const prefixes = await findRarestPrefixes(scope, termQuery);
-  if (!prefixes) return undefined;
+  prefixes: readonly string[],
+): Promise<Candidate[]> {
   const patterns = parseSearch(termQuery.search).map(word => `%${compactText(word.text)}%`);
   return selectTerms(scope, termQuery, prefixes)
     .select(['recordId', 'period'])
@@ -81,7 +80,9 @@ export async function findCandidateIds(
   search: string,
 ): Promise<string[] | undefined> {
   if (!(await findCoverage(scope, source))) return undefined;
-  const candidates = await findCandidates(scope, { source, search, periods: [0] });
+  const termQuery = { source, search, periods: [0] };
+  const prefixes = await findRarestPrefixes(scope, termQuery);
+  const candidates = prefixes && (await listCandidates(scope, termQuery, prefixes));
   return candidates && candidates.length < CANDIDATE_LIMIT
     ? candidates.map(candidate => candidate.recordId)
     : undefined;

@@ -4,7 +4,7 @@ import type { OrganizationScope } from '../../context';
 import { listIds } from '../../utils/collections';
 import { buildPage, paginate, resolvePageBounds, selectPage } from '../paginate';
 import { isOneOf } from '../queries';
-import { CANDIDATE_LIMIT, findCandidates } from './findCandidates';
+import { CANDIDATE_LIMIT, findRarestPrefixes, listCandidates } from './findCandidates';
 import { selectRecords } from './indexRecords';
 import { matchesSearch } from './searchCondition';
 import { findCoverage } from './searchCoverage';
@@ -46,29 +46,33 @@ async function listExactKeyIds(
   return listIds(rows);
 }
 
-/** The latest part of the indexed time from `start` to before `end` that one look-up covers. */
-async function findNextSegment(
+/** Divides the indexed time from `start` to before `end`, latest first, with one look-up a segment. */
+async function* iterateSegments(
   scope: OrganizationScope,
   source: HistorySource,
   search: string,
   { start, end }: { start: Date; end: Date },
-): Promise<Segment> {
+): AsyncGenerator<Segment, void> {
   const lastPeriod = getPeriod(source, addMilliseconds(end, -1));
   const periodCount = lastPeriod - getPeriod(source, start) + 1;
-  const periods = Array.from({ length: periodCount }, (_, index) => lastPeriod - index);
-  const candidates = await findCandidates(scope, { source, search, periods });
-  if (!candidates) return { start };
+  let periods = Array.from({ length: periodCount }, (_, index) => lastPeriod - index);
+  const [prefixes, exactKeyIds] = await Promise.all([
+    findRarestPrefixes(scope, { source, search, periods }),
+    listExactKeyIds(scope, source, search),
+  ]);
 
-  const incompletePeriod = candidates[CANDIDATE_LIMIT - 1]?.period ?? -1;
-  if (incompletePeriod === lastPeriod)
-    return { start: getLatest(start, getPeriodStart(source, lastPeriod)) };
-  return {
-    start: getLatest(start, getPeriodStart(source, incompletePeriod + 1)),
-    ids: [
-      ...candidates.flatMap(({ recordId, period }) => (period > incompletePeriod ? recordId : [])),
-      ...(await listExactKeyIds(scope, source, search)),
-    ],
-  };
+  while (prefixes && periods.length > 0) {
+    const candidates = await listCandidates(scope, { source, search, periods }, prefixes);
+    const incompletePeriod = candidates[CANDIDATE_LIMIT - 1]?.period ?? -1;
+    const isScanned = incompletePeriod === periods[0];
+    const firstPeriod = isScanned ? incompletePeriod : incompletePeriod + 1;
+    const ids = candidates.filter(({ period }) => period >= firstPeriod).map(term => term.recordId);
+    yield {
+      start: getLatest(start, getPeriodStart(source, firstPeriod)),
+      ids: isScanned ? undefined : [...ids, ...exactKeyIds],
+    };
+    periods = periods.filter(period => period < firstPeriod);
+  }
 }
 
 /**
@@ -112,10 +116,15 @@ export async function paginateHistory<Tables, Table extends keyof Tables, Row>(
   if (coverage) {
     await loadSegment({ start: coverage.indexedUntil });
     const indexedStart = getLatest(start, coverage.indexedFrom);
-    while (end && needsRowsFrom(indexedStart)) {
-      const segment = await findNextSegment(scope, source, search, { start: indexedStart, end });
+    const segments =
+      end && needsRowsFrom(indexedStart)
+        ? iterateSegments(scope, source, search, { start: indexedStart, end })
+        : [];
+    for await (const segment of segments) {
       const candidateCount = segment.ids?.length ?? CANDIDATE_LIMIT;
-      if ((await loadSegment(segment)) < Math.floor(candidateCount * MINIMUM_MATCH_RATIO)) break;
+      const matchCount = await loadSegment(segment);
+      if (!needsRowsFrom(indexedStart)) break;
+      if (matchCount < Math.floor(candidateCount * MINIMUM_MATCH_RATIO)) break;
     }
   }
   await loadSegment({ start });

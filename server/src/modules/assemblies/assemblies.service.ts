@@ -48,26 +48,32 @@ async function getQuorum(context: MemberContext, assembly: AssemblyRow): Promise
   return calculateQuorum(await listUnitGroups(context, assembly.id), assembly);
 }
 
+async function getParticipation(
+  context: MemberContext,
+  { id, status }: AssemblyRow,
+): Promise<Pick<AssemblyRecord, 'representedUnits' | 'isAttending' | 'motions'>> {
+  const [motionRows, representedUnits] = await Promise.all([
+    listMotions(context, id),
+    status === 'closed' ? [] : listRepresentatives(context, id, { memberId: context.member.id }),
+  ]);
+  return {
+    representedUnits,
+    isAttending: representedUnits.some(unit => unit.isAttending),
+    motions: await buildMotions(context, motionRows, representedUnits),
+  };
+}
+
 export async function findAssemblyDetail(
   context: MemberContext,
   id: string,
 ): Promise<AssemblyRecord | undefined> {
   const assembly = await findAssembly(context, id);
   if (!assembly) return undefined;
-  const [quorum, motionRows, representedUnits] = await Promise.all([
+  const [quorum, participation] = await Promise.all([
     getQuorum(context, assembly),
-    listMotions(context, id),
-    assembly.status === 'closed'
-      ? []
-      : listRepresentatives(context, id, { memberId: context.member.id }),
+    getParticipation(context, assembly),
   ]);
-  return {
-    ...assembly,
-    quorum,
-    representedUnits,
-    isAttending: representedUnits.some(unit => unit.isAttending),
-    motions: await buildMotions(context, motionRows, representedUnits),
-  };
+  return { ...assembly, ...participation, quorum };
 }
 
 export async function getAssembly(context: MemberContext, id: string): Promise<AssemblyRecord> {
