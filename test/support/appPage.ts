@@ -4,6 +4,9 @@ import { buildStoredSession } from '../../dev/storedSession';
 /** Chromium logs every refused or failed request, which the app handles. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
+/** A banner repeats the text of a list row, and whether it is showing depends on timing. */
+const OUTSIDE_BANNER_SELECTOR = ':not([data-testid="notification-banner"] *)';
+
 /** Opens `path` in a new browser context. `onProblem` receives each console error and warning. */
 export async function openMonitoredPage(
   browser: Browser,
@@ -55,7 +58,10 @@ export function callSimulator(page: Page, method, ...args) {
 /** Searches the top sheet if one is open, otherwise the page. Screens under the top one are hidden. */
 export async function pressButton(page: Page, name, role = 'button') {
   const activeLayer = page.locator('body, [aria-modal="true"]').last();
-  await activeLayer.getByRole(role, { name, exact: true }).click();
+  await activeLayer
+    .getByRole(role, { name, exact: true })
+    .and(page.locator(OUTSIDE_BANNER_SELECTOR))
+    .click();
 }
 
 /** Fills text, date and time inputs, by label. */

@@ -23,7 +23,7 @@ export function InAppNotification({ notification, onClose }: InAppNotificationPr
   return (
     <TopOverlay zIndex={1} avoidsBackButton>
       <Card isElevated edgeTone={row.tone} style={styles.card}>
-        <Column fill aria-live="polite">
+        <Column fill aria-live="polite" testID="notification-banner">
           <Touchable onPress={handlePress}>
             <ListRow {...row} icon={undefined} />
           </Touchable>
