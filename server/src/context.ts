@@ -1,6 +1,5 @@
 import type { MemberAccess, ModuleKey, PushSender } from '@gatefold/contract';
 import type { Logger } from 'pino';
-import type { GroupCommitter } from './database/groupCommit';
 import type { Database } from './database/tables';
 import type { FileStorage, Mailer, SmsGateway } from './gateways/types';
 import type { RateLimiters } from './http/rateLimits';
@@ -11,6 +10,8 @@ import type { AnyServerModule } from './modules/serverModule';
 import type { Realtime } from './realtime/createRealtime';
 
 export type Clock = { now(): Date };
+
+export type RowInserter<Row> = (database: Database, rows: readonly Row[]) => Promise<void>;
 
 export type ServerContext = {
   /** Inside `runInTransaction` this is the transaction. */
@@ -27,11 +28,16 @@ export type ServerContext = {
   /** Base of links in mail and shared passes, without a trailing slash. */
   publicUrl: string;
   modules: readonly AnyServerModule[];
-  runWithGroupCommit: GroupCommitter;
+  runWithGroupCommit<Context extends ServerContext, Result>(
+    context: Context,
+    action: (context: Context) => Promise<Result>,
+  ): Promise<Result>;
   loadSession: SessionLoader;
   getQueueWorker(queue: JobQueue): QueueWorker;
   /** Present inside a transaction. */
   commitCallbacks?: (() => unknown)[];
+  /** Present inside a group commit. */
+  deferredRows?: Map<RowInserter<never>, unknown[]>;
 };
 
 export type OrganizationContext = ServerContext & { organizationId: string };

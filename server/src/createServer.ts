@@ -17,6 +17,7 @@ export type ServerOptions = Omit<
   | 'loadSession'
   | 'getQueueWorker'
   | 'commitCallbacks'
+  | 'deferredRows'
 > & {
   /** Default: counters in the memory of this process. */
   createRateLimiter?: RateLimiterFactory;

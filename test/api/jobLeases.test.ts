@@ -1,8 +1,8 @@
-import { SECOND_MS } from '@gatefold/contract';
+import { HOUR_MS, SECOND_MS } from '@gatefold/contract';
 import { runInTransaction } from '@gatefold/server/database/transaction';
 import { notifyRecipients } from '@gatefold/server/modules/notifications/notifications.service';
 import { expect, test } from 'vitest';
-import { createTestOrganization, setUpTestServer } from '../support/api';
+import { createTestOrganization, runConcurrently, setUpTestServer } from '../support/api';
 
 const server = setUpTestServer();
 
@@ -54,4 +54,28 @@ test('runs each job once when a backlog exceeds the concurrency limit of its que
 
   const pushIds = (await listPushes()).map(push => push.id);
   expect([pushIds.length, new Set(pushIds).size]).toEqual([300, 300]);
+});
+
+test('concurrent gate entries each store and push one notification, and a refused repeat none', async () => {
+  const { admin } = await createTestOrganization(server);
+  const validFrom = server.clock.now().toISOString();
+  const validTo = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
+  const passes = await runConcurrently(20, index =>
+    admin.call('createPass', {
+      body: { visitorName: `Guest ${index}`, type: 'guest', multiUse: true, validFrom, validTo },
+    }),
+  );
+
+  // A repeated id fails its insert after its notification was queued, which also fails its group.
+  await Promise.all(
+    [...passes, ...passes.slice(-3)].map(({ id, code }) =>
+      admin.call('createAccessEvent', { body: { id, code, direction: 'in', decision: 'allow' } }),
+    ),
+  );
+  await server.runDueJobs();
+
+  const expectedIds = passes.map(pass => pass.id).sort();
+  const listRecordIds = notifications => notifications.map(({ recordId }) => recordId).sort();
+  expect(listRecordIds(server.pushGateway.listPushes(admin.user.id))).toEqual(expectedIds);
+  expect(listRecordIds((await admin.call('listNotifications')).items)).toEqual(expectedIds);
 });

@@ -1,23 +1,29 @@
-import type { ServerContext } from '../context';
+import type { RowInserter, ServerContext } from '../context';
 import { batchConcurrentCalls } from '../utils/batchCalls';
 import { runInTransaction } from './transaction';
 
-/** The actions of a group run in sequence, so a larger group adds latency and no throughput. */
-const GROUP_SIZE_LIMIT = 4;
+const GROUP_SIZE_LIMIT = 8;
+
+/** While other actions are in progress, a group waits this long for more. */
+const GROUP_DELAY_MS = 3;
 
 type GroupedAction = {
   context: ServerContext;
   run(transaction: ServerContext): Promise<unknown>;
 };
 
-export type GroupCommitter = typeof runInTransaction;
-
 async function runGroup(actions: readonly GroupedAction[]): Promise<unknown[]> {
   let results: unknown[] = [];
   try {
     await runInTransaction((actions[0] as GroupedAction).context, async transaction => {
       results = [];
-      for (const action of actions) results.push(await action.run(transaction));
+      const deferredRows: ServerContext['deferredRows'] = new Map();
+      const actionResults = [];
+      transaction.deferredRows = deferredRows;
+      for (const action of actions) actionResults.push(await action.run(transaction));
+      for (const [insert, rows] of deferredRows)
+        await insert(transaction.database, rows as never[]);
+      results = actionResults;
     });
     return results;
   } catch (error) {
@@ -32,11 +38,34 @@ async function runGroup(actions: readonly GroupedAction[]): Promise<unknown[]> {
  * `runInTransaction` for a short action on a hot path, called outside a transaction. Concurrent
  * actions run in sequence and share a commit. If one fails, each is repeated on its own.
  */
-export function createGroupCommitter(): GroupCommitter {
-  const runGroupedAction = batchConcurrentCalls(runGroup, GROUP_SIZE_LIMIT);
+export function createGroupCommitter(): ServerContext['runWithGroupCommit'] {
+  let activeGroupCount = 0;
+  const runGroupedAction = batchConcurrentCalls<GroupedAction, unknown>(
+    actions => {
+      activeGroupCount++;
+      return runGroup(actions).finally(() => activeGroupCount--);
+    },
+    GROUP_SIZE_LIMIT,
+    startGroup =>
+      activeGroupCount > 0 ? setTimeout(startGroup, GROUP_DELAY_MS) : setImmediate(startGroup),
+  );
   return (context, action) =>
     runGroupedAction({
       context,
-      run: ({ database, commitCallbacks }) => action({ commitCallbacks, ...context, database }),
+      run: ({ database, commitCallbacks, deferredRows }) =>
+        action({ commitCallbacks, deferredRows, ...context, database }),
     }) as ReturnType<typeof action>;
+}
+
+/**
+ * For rows that a grouped action does not read back. A group calls each `insert` once, before its
+ * commit, with the rows of all its actions. Outside a group, `insert` runs at once.
+ */
+export async function insertBeforeCommit<Row>(
+  { database, deferredRows }: ServerContext,
+  insert: RowInserter<Row>,
+  rows: readonly Row[],
+): Promise<void> {
+  if (deferredRows) deferredRows.set(insert, [...(deferredRows.get(insert) ?? []), ...rows]);
+  else await insert(database, rows);
 }

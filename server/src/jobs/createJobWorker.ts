@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import { createId } from '../utils/ids';
 import { createQueueWorker, type QueueWorker } from './createQueueWorker';
 import { JOB_QUEUES, type JobQueue } from './defineJob';
 import { listRecurringJobs } from './executeJob';
@@ -42,7 +43,9 @@ export function createJobWorker(context: ServerContext): JobWorker {
       await insertJobs(
         context.database,
         listRecurringJobs(context).map(({ type }) => ({
+          id: createId(),
           type,
+          attemptCount: 0,
           queue: 'default',
           deduplicationKey: type,
           runAt: context.clock.now(),

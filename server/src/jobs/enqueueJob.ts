@@ -1,6 +1,8 @@
 import type * as z from 'zod';
 import type { ServerContext } from '../context';
+import { insertBeforeCommit } from '../database/groupCommit';
 import { runAfterCommit } from '../database/transaction';
+import { createId } from '../utils/ids';
 import type { JobDefinition, JobQueue } from './defineJob';
 import { insertJobs } from './jobs.repository';
 
@@ -26,16 +28,16 @@ export async function enqueueJobs<Schema extends z.ZodType>(
   const { runAt = context.clock.now(), queue = job.queue, deduplicationKey, runAtCommit } = options;
   const worker = context.getQueueWorker(queue);
   const leaseEnd = runAtCommit && worker.offerLease(payloads.length);
-  const storedJobs = await insertJobs(
-    context.database,
-    payloads.map(payload => ({
-      type: job.type,
-      queue,
-      runAt: leaseEnd ?? runAt,
-      deduplicationKey,
-      payload: JSON.stringify(payload),
-    })),
-  );
+  const storedJobs = payloads.map(payload => ({
+    id: createId(),
+    attemptCount: 0,
+    type: job.type,
+    queue,
+    runAt: leaseEnd ?? runAt,
+    deduplicationKey,
+    payload: JSON.stringify(payload),
+  }));
+  await insertBeforeCommit(context, insertJobs, storedJobs);
   runAfterCommit(context, () => {
     if (leaseEnd) {
       for (const [index, storedJob] of storedJobs.entries())

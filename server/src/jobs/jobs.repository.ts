@@ -2,7 +2,6 @@ import { sql, type Insertable, type Updateable } from 'kysely';
 import { prepareQuery, type Placeholders } from '../database/prepareQuery';
 import type { Database } from '../database/tables';
 import { splitIntoChunks } from '../utils/collections';
-import { createId } from '../utils/ids';
 import type { JobQueue } from './defineJob';
 import type { JobsTables } from './jobs.tables';
 
@@ -17,20 +16,12 @@ const insertNewJobs = prepareQuery(
       .onDuplicateKeyUpdate({ type: sql.ref('type') }),
 );
 
-/** Resolves to the jobs with their ids, in the order of `jobs`. */
 export async function insertJobs(
   database: Database,
-  jobs: readonly Omit<Insertable<JobRow>, 'id' | 'status' | 'attemptCount'>[],
-): Promise<ClaimedJob[]> {
-  const rows = jobs.map(job => ({
-    id: createId(),
-    status: 'pending' as const,
-    attemptCount: 0,
-    payload: null,
-    ...job,
-  }));
-  for (const chunk of splitIntoChunks(rows, 1000)) await insertNewJobs(database, { rows: chunk });
-  return rows;
+  jobs: readonly Omit<Insertable<JobRow>, 'status'>[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(jobs, 1000))
+    await insertNewJobs(database, { rows: chunk.map(job => ({ status: 'pending', ...job })) });
 }
 
 /** Takes no locks: a locking range scan also locks rows of other queues, whose claims would skip them. */

@@ -20,17 +20,18 @@ export function batchSequentialCalls<Item, Result>(
 }
 
 /**
- * The calls of one event loop iteration form batches of at most `sizeLimit` items, which run side
- * by side. `processBatch` resolves to a result for each item.
+ * The calls until `scheduleBatch` calls back form batches of at most `sizeLimit` items, which run
+ * side by side. `processBatch` resolves to a result for each item.
  */
 export function batchConcurrentCalls<Item, Result>(
   processBatch: (items: readonly Item[]) => Promise<Result[]>,
   sizeLimit: number,
+  scheduleBatch: (startBatch: () => void) => void = setImmediate,
 ): (item: Item) => Promise<Result> {
   const loader = new DataLoader(processBatch, {
     cache: false,
     maxBatchSize: sizeLimit,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: scheduleBatch,
   });
   return item => loader.load(item);
 }

@@ -1,10 +1,18 @@
 import type { NotificationRecord, Page } from '@gatefold/contract';
+import type { Insertable } from 'kysely';
 import type { OrganizationScope, UserContext } from '../../context';
 import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
-import { countRowsUpToLimit } from '../../database/queries';
-import type { Database } from '../../database/tables';
+import { countRowsUpToLimit, insertRows } from '../../database/queries';
+import type { Database, Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';
+
+export function insertNotifications(
+  database: Database,
+  rows: readonly Insertable<Tables['notifications']>[],
+): Promise<void> {
+  return insertRows(database, 'notifications', rows);
+}
 
 function selectNotifications(database: Database) {
   return database

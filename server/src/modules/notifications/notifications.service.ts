@@ -6,12 +6,12 @@ import {
 } from '@gatefold/contract';
 import * as z from 'zod';
 import type { OrganizationContext, ServerContext } from '../../context';
-import { insertRows } from '../../database/queries';
+import { insertBeforeCommit } from '../../database/groupCommit';
 import { defineJob } from '../../jobs/defineJob';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 import { splitIntoChunks } from '../../utils/collections';
 import { createId } from '../../utils/ids';
-import { findNotification } from './notifications.repository';
+import { findNotification, insertNotifications } from './notifications.repository';
 import {
   listRecipients,
   type Addressee,
@@ -71,9 +71,9 @@ export async function notifyRecipients(
     .filter(({ mutedModule }) => !mutedModule)
     .map(({ userId }) => userId);
 
-  await insertRows(
-    context.database,
-    'notifications',
+  await insertBeforeCommit(
+    context,
+    insertNotifications,
     recipients.map(({ userId, mutedModule }) => ({
       id,
       organizationId,
