@@ -30,8 +30,8 @@ const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
 /** The default on a phone. A browser's default is twice as far. */
 const DRAW_DISTANCE = 250;
 
-/** Until the first rows are painted, so that rows far outside the viewport delay no visible update. */
-const FIRST_DRAW_DISTANCE = 50;
+/** Until the first rows are painted, so that rows outside the viewport delay no visible update. */
+const FIRST_DRAW_DISTANCE = 0;
 
 const getItemId = (item: unknown): string => (item as { id: string }).id;
 

@@ -1,15 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 import type { MapViewProps } from '../viewTypes';
+import { positionLabels } from './mapLabels';
 import { createMapProjection, selectScaleLength, type Point, type Size } from './mapProjection';
 
 const GRID_SPACING_PX = 32;
 const SCALE_BAR_MAXIMUM_PX = 80;
-const SCALE_BAR_HEIGHT_PX = 26;
-const LABEL_EDGE_MARGIN_PX = 6;
-/** An estimate, because SVG text cannot be measured before it is drawn. */
-const LABEL_CHARACTER_WIDTH_PX = 6.2;
 
 function buildGridPath({ width, height }: Size): string {
   const listOffsets = (length: number): number[] =>
@@ -18,16 +15,6 @@ function buildGridPath({ width, height }: Size): string {
     ...listOffsets(width).map(x => `M${x} 0V${height}`),
     ...listOffsets(height).map(y => `M0 ${y}H${width}`),
   ].join('');
-}
-
-/** Under the pin, but inside the map and clear of the scale bar. */
-function calculateLabelPosition(pin: Point, label: string, { width, height }: Size): Point {
-  const marginPx = (label.length * LABEL_CHARACTER_WIDTH_PX) / 2 + LABEL_EDGE_MARGIN_PX;
-  const yBelowPin = pin.y + 25;
-  return {
-    x: Math.max(marginPx, Math.min(pin.x, width - marginPx)),
-    y: yBelowPin > height - SCALE_BAR_HEIGHT_PX ? pin.y - 16 : yBelowPin,
-  };
 }
 
 /** A north-up map of pins, radii and a scale bar. It contacts no tile service. */
@@ -86,8 +73,8 @@ export function SchematicMap({
               opacity={0.16}
             />
           ))}
-          {pins.map(({ id, x, y, color, badge, label = '' }) => (
-            <G key={id}>
+          {pins.map(({ id, x, y, color, badge }) => (
+            <Fragment key={id}>
               <Circle
                 cx={x}
                 cy={y}
@@ -96,17 +83,17 @@ export function SchematicMap({
                 stroke="white"
                 strokeWidth={2.5}
               />
-              <Text {...textProps} x={x} y={y + 4} fill="white" textAnchor="middle">
-                {badge}
-              </Text>
-              <Text
-                {...textProps}
-                {...calculateLabelPosition({ x, y }, label, size)}
-                textAnchor="middle"
-              >
-                {label}
-              </Text>
-            </G>
+              {badge ? (
+                <Text {...textProps} x={x} y={y + 4} fill="white" textAnchor="middle">
+                  {badge}
+                </Text>
+              ) : null}
+            </Fragment>
+          ))}
+          {positionLabels(pins, size).map(({ id, x, y, label }) => (
+            <Text key={id} {...textProps} x={x} y={y} textAnchor="middle">
+              {label}
+            </Text>
           ))}
           <Path
             d={`M${size.width - 12} ${size.height - 10}h${-scaleM / metersPerPixel}`}
