@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, ToastHost } from '@components/common';
+import { ManualFontScaleContext } from '@hooks/useFontScale';
 import { LocalizationContext, useLocalizationSubscription } from '@hooks/useLocalization';
 import { RootNavigator } from '@navigation/RootNavigator';
 import type { AppRuntime } from '@services/createAppRuntime';
@@ -60,7 +61,9 @@ export function App({ runtime, initialMetrics = initialWindowMetrics }: AppProps
         <StoreProvider store={runtime.store}>
           <QueryClientProvider client={runtime.queryClient}>
             <SafeAreaProvider initialMetrics={initialMetrics}>
-              <ThemedApp />
+              <ManualFontScaleContext value={runtime.device.environment.manualFontScale ?? 1}>
+                <ThemedApp />
+              </ManualFontScaleContext>
             </SafeAreaProvider>
           </QueryClientProvider>
         </StoreProvider>

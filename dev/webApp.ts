@@ -13,25 +13,11 @@ import type { CapturedMessage } from './capturedMessage';
 
 const resolvePath = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
-/** Gives the app's own modules the `react-native` that applies the simulator's font scale. */
-const fontScalePlugin: Plugin = {
-  name: 'font-scale',
-  enforce: 'pre',
-  transform: {
-    filter: { id: /\/app\/src\/.*\.tsx?$/, code: "from 'react-native'" },
-    handler: code => ({
-      code: code.replaceAll("from 'react-native'", "from '/scaledReactNative.tsx'"),
-      map: null,
-    }),
-  },
-};
-
 function createConfig(isDevelopment: boolean, overrides: InlineConfig): InlineConfig {
   return mergeConfig(createBrowserConfig(resolvePath('web'), isDevelopment), {
     configFile: false,
     logLevel: 'warn',
     ...overrides,
-    plugins: [fontScalePlugin, overrides.plugins],
   });
 }
 

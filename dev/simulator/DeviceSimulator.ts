@@ -16,7 +16,8 @@ import type {
 export type SimulatorState = {
   isAirplaneModeOn: boolean;
   /** The text size in the phone's settings, as a multiple of the default. */
-  fontScale: number;
+  /** The app reads it at start-up. Null leaves the device's own. */
+  fontScale: number | null;
   /** Null simulates a receiver that never gets a fix. */
   position: Omit<Position, 'timestampMs'> | null;
   permissions: Record<DevicePermission, PermissionStatus>;
@@ -30,7 +31,7 @@ export type SimulatorState = {
 
 const DEFAULT_STATE: SimulatorState = {
   isAirplaneModeOn: false,
-  fontScale: 1,
+  fontScale: null,
   position: { lat: 19.432608, lng: -99.133209, accuracyM: 8, isMocked: false },
   permissions: {
     notifications: 'granted',
@@ -99,6 +100,10 @@ export class DeviceSimulator {
   wrapDeviceServices(device: DeviceServices): DeviceServices {
     return {
       ...device,
+      environment: {
+        ...device.environment,
+        manualFontScale: this.state.fontScale ?? device.environment.manualFontScale,
+      },
       networkMonitor: this.createNetworkMonitor(device.networkMonitor),
       locationProvider: this.createLocationProvider(device),
       permissionManager: this.createPermissionManager(),

@@ -102,8 +102,11 @@ function SimulatorPanel({ simulator }: { simulator: DeviceSimulator }): ReactEle
       />
       <Checkbox
         label="Large text"
-        isChecked={state.fontScale > 1}
-        onChange={isLarge => simulator.updateState({ fontScale: isLarge ? LARGE_FONT_SCALE : 1 })}
+        isChecked={state.fontScale !== null}
+        onChange={isLarge => {
+          simulator.updateState({ fontScale: isLarge ? LARGE_FONT_SCALE : null });
+          location.reload();
+        }}
       />
       <Checkbox
         label="Accessibility service"

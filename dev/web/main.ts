@@ -1,8 +1,14 @@
 import { createBrowserDeviceServices } from '@device/browser/createBrowserDeviceServices';
 import { mountApp } from '../../app/web/mountApp';
 import '../../app/web/page.css';
-import { deviceSimulator } from './deviceSimulator';
+import { DeviceSimulator } from '../simulator/DeviceSimulator';
 
+const STORAGE_KEY = 'simulator';
+
+const deviceSimulator = new DeviceSimulator(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'));
+deviceSimulator.subscribe(() =>
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(deviceSimulator.state)),
+);
 // Browser tests drive the simulator through this global.
 Object.assign(globalThis, { deviceSimulator });
 

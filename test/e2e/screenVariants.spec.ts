@@ -92,6 +92,14 @@ test('the sign-in screens fit large text', async ({ browser }) => {
   );
 });
 
+test("text follows the browser's font size setting", async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 20 } });
+  await page.goto(server.url);
+  await expect(page.getByText('Sign in', { exact: true })).toHaveCSS('font-size', '20px');
+});
+
 test('a unit label never wraps at its hyphen, and copied text keeps its characters', async ({
   browser,
 }) => {

@@ -165,6 +165,8 @@ export type DeviceEnvironment = {
   /** False in a browser, which uses the server that served the page. */
   isServerUrlEditable: boolean;
   allowsCleartextServer: boolean;
+  /** The user's text size where the renderer ignores it, as in a browser. Default: 1. */
+  manualFontScale?: number;
 };
 
 export type DeviceServices = {

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useScaledTextStyle } from '@hooks/useFontScale';
 import type { Tone } from '@theme/colors';
 import { getTextColorStyle } from '@theme/staticStyles';
 import { textVariants, type TextVariant } from '@theme/typography';
@@ -29,22 +30,25 @@ export const AppText = memo(function AppText({
   align,
   style,
   children,
+  allowFontScaling,
+  maxFontSizeMultiplier = FONT_SCALE_LIMITS[variant] ?? 2,
   ...props
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
   const toneColor = tone === 'secondary' ? colors.secondaryText : tones[tone].text;
+  const scalingProps = { allowFontScaling, maxFontSizeMultiplier };
+  const textStyle = useScaledTextStyle(
+    [
+      textVariants[variant],
+      styles.text,
+      getTextColorStyle(color ?? toneColor),
+      align && styles[align],
+      style,
+    ],
+    scalingProps,
+  );
   return (
-    <Text
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? 2}
-      {...props}
-      style={[
-        textVariants[variant],
-        styles.text,
-        getTextColorStyle(color ?? toneColor),
-        align && styles[align],
-        style,
-      ]}
-    >
+    <Text {...props} {...scalingProps} style={textStyle}>
       {preventLabelBreaks(children, props.selectable)}
     </Text>
   );

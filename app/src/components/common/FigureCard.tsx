@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import type { Tone } from '@theme/colors';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { radii, TOUCH_TARGET_SIZE } from '@theme/layout';

@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useFontScale } from '@hooks/useFontScale';
 import { spacing } from '@theme/layout';
 import { createStyleLookup } from '@theme/staticStyles';
 
@@ -35,7 +36,7 @@ export function EqualColumns({
   children: ReactNode;
   minimumWidth?: number;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.columns}>
       {Children.toArray(children)

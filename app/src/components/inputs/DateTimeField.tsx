@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@hooks/useFontScale';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { useRuntime } from '@services/RuntimeContext';
@@ -87,7 +88,7 @@ export function DateTimeField({
   ...field
 }: DateTimeFieldProps): ReactElement {
   const { t, timeZone, getLocalDate } = useLocalization();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const local = value ? convertToLocalDateTime(value, timeZone) : undefined;
   const changePart = (part: { date: string } | { time: string }): void =>
     onChange(

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import { brandColors } from '@theme/colors';
 import type { IconName } from '@theme/icons';

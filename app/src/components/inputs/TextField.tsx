@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useScaledTextStyle } from '@hooks/useFontScale';
 import { useLocalization } from '@hooks/useLocalization';
 import type { FieldBinding } from '@hooks/useSchemaForm';
 import type { IconName } from '@theme/icons';
@@ -54,6 +55,16 @@ export function TextBox({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'password' || kind === 'newPassword';
+  const inputStyle = useScaledTextStyle(
+    [
+      styles.input,
+      kind === 'multiline' && styles.multiline,
+      !value && styles.placeholder,
+      { color: colors.text },
+      style,
+    ],
+    inputProps,
+  );
 
   return (
     <View style={useInputBoxStyle(error, isFocused)}>
@@ -70,13 +81,7 @@ export function TextBox({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          kind === 'multiline' && styles.multiline,
-          !value && styles.placeholder,
-          { color: colors.text },
-          style,
-        ]}
+        style={inputStyle}
       />
       {isPassword && (
         <IconButton

@@ -65,6 +65,14 @@ function describeBrowser(): string {
   return systemName ? `${browserName} (${systemName})` : browserName;
 }
 
+const DEFAULT_FONT_SIZE_PX = 16;
+
+/** The browser's font size setting. The smallest captions would be unreadable below the default. */
+function readFontScale(): number {
+  const fontSizePx = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  return fontSizePx > DEFAULT_FONT_SIZE_PX ? fontSizePx / DEFAULT_FONT_SIZE_PX : 1;
+}
+
 export function createBrowserDeviceServices(): DeviceServices {
   const permissionManager = createPermissionManager();
   return {
@@ -75,6 +83,7 @@ export function createBrowserDeviceServices(): DeviceServices {
       defaultServerUrl: location.origin,
       isServerUrlEditable: false,
       allowsCleartextServer: false,
+      manualFontScale: readFontScale(),
     },
     secureStorage: localStorageAdapter,
     keyValueStorage: localStorageAdapter,

@@ -10,7 +10,7 @@ import {
   StatusPill,
 } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import { useLocalization } from '@hooks/useLocalization';
 import { CATEGORY_ICONS } from './announcementAppearance';
 

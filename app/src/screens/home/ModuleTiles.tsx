@@ -4,6 +4,7 @@ import type { HomeSlotProps } from '@apptypes/appModule';
 import { AppText, Card, CountBadge, IconBadge, SectionHeading } from '@components/common';
 import { useAppModules, type NavigationEntry } from '@hooks/useAppModules';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useFontScale } from '@hooks/useFontScale';
 import { useLocalization } from '@hooks/useLocalization';
 import type { Tone } from '@theme/colors';
 import { createStyleLookup } from '@theme/staticStyles';
@@ -55,7 +56,8 @@ export function ModuleTiles({ summary }: Partial<HomeSlotProps>): ReactElement |
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
   const { tiles } = useAppModules();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const columnCount = Math.min(
     MAXIMUM_COLUMN_COUNT,
     Math.max(2, Math.floor(width / (MINIMUM_TILE_WIDTH * fontScale))),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@components/buttons';
 import { AppText, Icon, Row } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { useLocalization } from '@hooks/useLocalization';
 import type { IconName } from '@theme/icons';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, IconBadge, ListCard, Row } from '@components/common';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useHasLargeText } from '@hooks/useHasLargeText';
+import { useHasLargeText } from '@hooks/useFontScale';
 import { useLocalization } from '@hooks/useLocalization';
 import { spacing } from '@theme/layout';
 import { joinDetails } from '@utils/text';
