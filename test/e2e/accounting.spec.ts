@@ -141,7 +141,7 @@ test('the accountant previews and posts a split, reminds the units and reverses 
 test('the accountant creates, edits and pauses monthly dues', async ({ server, openApp }) => {
   const { accountant, getLedger } = await createLedgerFixture(server);
   const page = await openApp(accountant, { path: '/accounts/dues' });
-  await pressButton(page, 'New monthly dues');
+  await pressButton(page, 'New monthly charge');
   await fillFields(page, { Description: 'Maintenance', 'Amount per unit': '850' });
   await page.getByRole('radiogroup', { name: 'First month' }).getByRole('radio').first().click();
   await pressButton(page, 'Preview');

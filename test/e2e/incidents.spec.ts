@@ -1,4 +1,12 @@
-import { createTestMember, expect, fillFields, findText, pressButton, test } from '../support/e2e';
+import {
+  createTestMember,
+  expect,
+  expectText,
+  fillFields,
+  findText,
+  pressButton,
+  test,
+} from '../support/e2e';
 import { createTestHousehold } from '../support/household';
 
 test('a resident reports an incident and the supervisor closes it with a resolution', async ({
@@ -37,6 +45,21 @@ async function submitIncident(page) {
   await fillFields(page, { 'What happened?': 'A fall on the stairs' });
   await pressButton(page, 'Send report');
 }
+
+test('a partly filled incident form sends an SOS without a question', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, resident } = await createTestHousehold(server);
+  const page = await openApp(resident, { path: '/incidents/new' });
+
+  await fillFields(page, { 'What happened?': 'Someone is forcing the door' });
+  await pressButton(page, 'Send SOS');
+  await expectText(page, 'Alert sent');
+  expect((await admin.call('listSosAlerts')).items).toMatchObject([
+    { memberId: resident.memberId, status: 'open' },
+  ]);
+});
 
 test('an incident opened from an SOS alert links back to the alert', async ({
   server,

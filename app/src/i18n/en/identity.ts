@@ -7,7 +7,7 @@ export const identity = {
   fullName: 'Full name',
   signIn: 'Sign in',
   signInTitle: 'Welcome back',
-  signInHint: 'Sign in to your community',
+  signInHint: 'Sign in to your community or workplace',
   forgotPassword: 'Forgot password?',
   newHere: 'New here?',
   signUpTitle: 'Create an account',

@@ -107,7 +107,7 @@ export const organization = {
     ledger: 'Account',
     ledgerHint: 'Balance, charges and payments',
     archiveMessage:
-      'It leaves the lists and gets no new dues or votes. Its people and history are kept, and you can restore it.',
+      'It leaves the lists and gets no new monthly charges or votes. Its people and history are kept, and you can restore it.',
   },
   locations: {
     title: '{{term.Locations}}',
@@ -192,7 +192,7 @@ export const organization = {
     accounting: {
       read: 'the account of their own {{term.units}}',
       write: 'see, post to and export any account',
-      admin: 'reversals and monthly dues',
+      admin: 'reversals and monthly charges',
     },
     announcements: {
       read: 'the news for their role',

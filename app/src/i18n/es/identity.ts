@@ -9,7 +9,7 @@ export const identity: typeof english = {
   fullName: 'Nombre completo',
   signIn: 'Iniciar sesión',
   signInTitle: 'Hola de nuevo',
-  signInHint: 'Entra a tu comunidad',
+  signInHint: 'Entra a tu comunidad o lugar de trabajo',
   forgotPassword: '¿Olvidaste tu contraseña?',
   newHere: '¿Es tu primera vez?',
   signUpTitle: 'Crear una cuenta',
