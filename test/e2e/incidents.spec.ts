@@ -1,12 +1,4 @@
-import {
-  createTestMember,
-  expect,
-  expectText,
-  fillFields,
-  findText,
-  pressButton,
-  test,
-} from '../support/e2e';
+import { createTestMember, expect, fillFields, findText, pressButton, test } from '../support/e2e';
 import { createTestHousehold } from '../support/household';
 
 test('a resident reports an incident and the supervisor closes it with a resolution', async ({
@@ -55,7 +47,7 @@ test('a partly filled incident form sends an SOS without a question', async ({
 
   await fillFields(page, { 'What happened?': 'Someone is forcing the door' });
   await pressButton(page, 'Send SOS');
-  await expectText(page, 'Alert sent');
+  await expect(findText(page, 'Alert sent')).toBeVisible();
   expect((await admin.call('listSosAlerts')).items).toMatchObject([
     { memberId: resident.memberId, status: 'open' },
   ]);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 import type { MapViewProps } from '../viewTypes';
 import { positionLabels } from './mapLabels';
-import { createMapProjection, selectScaleLength, type Point, type Size } from './mapProjection';
+import { createMapProjection, selectScaleLength, type Size } from './mapProjection';
 
 const GRID_SPACING_PX = 32;
 const SCALE_BAR_MAXIMUM_PX = 80;
