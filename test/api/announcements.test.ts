@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@gatefold/contract';
+import { enqueueJobs } from '@gatefold/server/jobs/enqueueJob';
+import { fanOutJob } from '@gatefold/server/modules/announcements/fanOutJob';
 import { beforeEach, expect, test } from 'vitest';
-import { insertJobs } from '../../server/src/jobs/jobs.repository';
 import {
   createTestMember,
   createTestOrganization,
@@ -57,13 +58,8 @@ test("an announcement for owners is absent from a tenant's feed, push, count and
 test('notifies each member once when the request and the job are repeated', async () => {
   const { id } = await publishAnnouncement({ id: randomUUID() });
   expect((await admin.send('createAnnouncement', { body: { ...CONTENT, id } })).status).toBe(200);
-  const job = {
-    type: 'announcements.fan_out',
-    queue: 'default',
-    runAt: server.clock.now(),
-    payload: JSON.stringify({ organizationId: organization.id, announcementId: id }),
-  };
-  await insertJobs(server.database, [job, job]);
+  const payload = { organizationId: organization.id, announcementId: id };
+  await enqueueJobs(server.context, fanOutJob, [payload, payload]);
   await server.runDueJobs();
 
   for (const caller of [owner, tenant])
