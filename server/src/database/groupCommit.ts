@@ -13,23 +13,21 @@ type GroupedAction = {
 };
 
 async function runGroup(actions: readonly GroupedAction[]): Promise<unknown[]> {
-  let results: unknown[] = [];
+  let isCommitting = false;
   try {
-    await runInTransaction((actions[0] as GroupedAction).context, async transaction => {
-      results = [];
-      const deferredRows: ServerContext['deferredRows'] = new Map();
-      const actionResults = [];
-      transaction.deferredRows = deferredRows;
-      for (const action of actions) actionResults.push(await action.run(transaction));
-      for (const [insert, rows] of deferredRows)
+    return await runInTransaction((actions[0] as GroupedAction).context, async transaction => {
+      isCommitting = false;
+      transaction.deferredRows = new Map();
+      const results = [];
+      for (const action of actions) results.push(await action.run(transaction));
+      for (const [insert, rows] of transaction.deferredRows)
         await insert(transaction.database, rows as never[]);
-      results = actionResults;
+      isCommitting = true;
+      return results;
     });
-    return results;
   } catch (error) {
     // A commit that reports an error can still have succeeded, so its actions are not repeated.
-    const isCommitError = results.length === actions.length;
-    if (isCommitError || actions.length === 1) throw error;
+    if (isCommitting || actions.length === 1) throw error;
     return actions.map(({ context, run }) => runInTransaction(context, run));
   }
 }

@@ -26,7 +26,7 @@ type ViewerGestures = {
 };
 
 /** A pinch or a double tap zooms. A drag moves a zoomed photo, and otherwise turns the page. */
-export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGestures {
+export function useViewerGestures(onIndexStep: (step: 1 | -1) => void): ViewerGestures {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -40,7 +40,7 @@ export function useViewerGestures(onTurnPage: (step: 1 | -1) => void): ViewerGes
   }
 
   function changePhotoIndex(step: 1 | -1): void {
-    onTurnPage(step);
+    onIndexStep(step);
     offsetX.set(step * width);
     animateToScale(1);
   }

@@ -2,6 +2,7 @@ import { foldText } from '@gatefold/contract';
 import type { OrganizationScope } from '../../context';
 import { insertRows } from '../../database/queries';
 import type { Tables } from '../../database/tables';
+import { selectUnitLinks } from '../members/memberLinks.repository';
 import type { MemberRow } from '../members/members.tables';
 
 export type NameLink = Omit<Tables['deliveryNameLinks'], 'organizationId'>;
@@ -11,15 +12,13 @@ function isSameName(first: string | null, second: string | null): boolean {
 }
 
 export async function listUnitMembersByName(
-  { database, organizationId }: OrganizationScope,
+  scope: OrganizationScope,
   unitId: string,
   name: string,
 ): Promise<Pick<MemberRow, 'id' | 'status'>[]> {
-  const members = await database
-    .selectFrom('memberUnits')
+  const members = await selectUnitLinks(scope)
     .innerJoin('members', 'members.id', 'memberUnits.memberId')
     .select(['members.id', 'fullName', 'status'])
-    .where('memberUnits.organizationId', '=', organizationId)
     .where('unitId', '=', unitId)
     .execute();
   return members.filter(member => isSameName(member.fullName, name));

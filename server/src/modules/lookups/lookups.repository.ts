@@ -7,14 +7,13 @@ import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { groupBy } from '../../utils/collections';
 import { buildUnitSearch } from '../members/directorySearch.repository';
+import { selectUnitLinks } from '../members/memberLinks.repository';
 import { listRoleIdsWithPermission } from '../notifications/recipients.repository';
 import type { RequestQuery } from '../serverModule';
 
-function selectActiveUnitLinks({ database, organizationId }: OrganizationScope) {
-  return database
-    .selectFrom('memberUnits')
+function selectActiveUnitLinks(scope: OrganizationScope) {
+  return selectUnitLinks(scope)
     .innerJoin('members', 'members.id', 'memberUnits.memberId')
-    .where('memberUnits.organizationId', '=', organizationId)
     .where('members.status', '=', 'active');
 }
 

@@ -5,6 +5,7 @@ import { isOneOf } from '../../database/queries';
 import { findCandidateIds } from '../../database/search/findCandidates';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
+import { selectUnitLinks } from './memberLinks.repository';
 
 // A member is also found by their units, and a unit by its members. The links are tested in scalar
 // subqueries, because MySQL runs `in` and `exists` by materializing the whole directory.
@@ -13,19 +14,13 @@ const { memberNames, memberContacts, units } = SEARCH_SOURCES;
 
 type CandidateIds = string[] | undefined;
 
-function selectLinks({ database, organizationId }: OrganizationScope) {
-  return database
-    .selectFrom('memberUnits')
-    .where('memberUnits.organizationId', '=', organizationId);
-}
-
 async function listLinkedIds(
   scope: OrganizationScope,
   column: 'memberId' | 'unitId',
   ids: CandidateIds,
 ): Promise<CandidateIds> {
   if (!ids?.length) return ids;
-  const links = await selectLinks(scope)
+  const links = await selectUnitLinks(scope)
     .select(column === 'memberId' ? 'unitId as id' : 'memberId as id')
     .where(column, 'in', ids)
     .execute();
@@ -53,7 +48,7 @@ export async function buildMemberSearch(
   const nameIds = await findCandidateIds(scope, memberNames, search);
   const contactIds = nameIds && (await findCandidateIds(scope, memberContacts, contact));
   const unitIds = await findCandidateIds(scope, units, search);
-  const matchingUnit = selectLinks(scope)
+  const matchingUnit = selectUnitLinks(scope)
     .leftJoin('units', 'units.id', 'unitId')
     .select('unitId')
     .where('memberId', '=', sql.ref<string>('members.id'))
@@ -78,7 +73,7 @@ export async function buildUnitSearch(
 ): Promise<RawBuilder<SqlBool>> {
   const labelIds = await findCandidateIds(scope, units, search);
   const memberIds = await findCandidateIds(scope, memberNames, search);
-  const matchingMember = selectLinks(scope)
+  const matchingMember = selectUnitLinks(scope)
     .innerJoin('members', 'members.id', 'memberId')
     .select('memberId')
     .where('unitId', '=', sql.ref<string>('units.id'))

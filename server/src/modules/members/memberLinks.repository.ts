@@ -1,4 +1,5 @@
 import type { MemberLocation, MemberUnit } from '@gatefold/contract';
+import type { SelectQueryBuilder } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { prepareQuery, type Placeholders } from '../../database/prepareQuery';
 import { insertRows } from '../../database/queries';
@@ -8,6 +9,15 @@ type UnitLink = MemberUnit & { memberId: string };
 export type NewUnitLink = Omit<Tables['memberUnits'], 'organizationId'>;
 
 type UnitLinkFilter = { memberIds?: readonly string[]; unitId?: string };
+
+export function selectUnitLinks({
+  database,
+  organizationId,
+}: OrganizationScope): SelectQueryBuilder<Tables, 'memberUnits', object> {
+  return database
+    .selectFrom('memberUnits')
+    .where('memberUnits.organizationId', '=', organizationId);
+}
 
 const queryUnitLinks = prepareQuery(
   (database, filter: Placeholders<UnitLinkFilter & { organizationId: string }>) => {

@@ -22,6 +22,7 @@ import {
 import type { Tables } from '../../database/tables';
 import { listIds } from '../../utils/collections';
 import { buildUnitSearch } from '../members/directorySearch.repository';
+import { selectUnitLinks } from '../members/memberLinks.repository';
 import type { RequestQuery, ResponseBody } from '../serverModule';
 
 const SORT_KEY_LENGTH = 191;
@@ -69,12 +70,6 @@ export async function insertMissingUnits(
 
 function selectUnits({ database, organizationId }: OrganizationScope) {
   return database.selectFrom('units').where('units.organizationId', '=', organizationId);
-}
-
-function selectUnitLinks({ database, organizationId }: OrganizationScope) {
-  return database
-    .selectFrom('memberUnits')
-    .where('memberUnits.organizationId', '=', organizationId);
 }
 
 function selectLinkedMembers(scope: OrganizationScope) {

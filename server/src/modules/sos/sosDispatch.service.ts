@@ -7,7 +7,7 @@ import { scheduleEscalation, smsJob, testExpiryJob } from './sos.jobs';
 import type { SosAlertRow, StoredSosAlert } from './sos.tables';
 import { listAssignedResponderIds, lockActiveAlerts } from './sosAlerts.repository';
 import { applyAlertChanges } from './sosChanges';
-import { enqueueNotifications, type DispatchNotificationType } from './sosNotificationJob';
+import { enqueueAlertNotifications, type DispatchNotificationType } from './sosNotificationJob';
 import { summarizeResponders } from './sosResponders.repository';
 
 const TEST_ALERT_LIFETIME_MS = 10 * MINUTE_MS;
@@ -44,7 +44,7 @@ export async function dispatchAlert(
     if (!onDutyPhone) notificationTypes.push('sos.no_on_duty_phone');
     if (!responders.hasSecurityStaff) notificationTypes.push('sos.no_responder');
   }
-  await enqueueNotifications(context, alert, notificationTypes);
+  await enqueueAlertNotifications(context, alert, notificationTypes);
 
   return applyAlertChanges(context, alert.id, {
     ...changes,

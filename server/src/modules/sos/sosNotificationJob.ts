@@ -47,7 +47,7 @@ export const notificationJob = defineOrganizationJob({
   },
 });
 
-export function enqueueNotifications(
+export function enqueueAlertNotifications(
   context: OrganizationContext,
   { id: alertId, memberId: senderId }: { id: string; memberId: string },
   types: readonly DispatchNotificationType[],

@@ -18,12 +18,12 @@ async function eraseVendorContact(
   vendor: VendorRow,
   linkedAt: Date,
 ): Promise<void> {
-  const colleagues = await listVendorMembers(context, vendor.id);
-  const confirmed = omitSharedIdentifiers(getIdentifiersAt(history, linkedAt), colleagues);
+  const linkedMembers = await listVendorMembers(context, vendor.id);
+  const confirmed = omitSharedIdentifiers(getIdentifiersAt(history, linkedAt), linkedMembers);
   const isContactPerson = matchesIdentifier(vendor.contactName, confirmed);
   const versions = isContactPerson ? [...history.former, history.current] : [confirmed];
   const identifierSets = versions.map(version =>
-    omitSharedIdentifiers({ ...version, fullName: confirmed.fullName }, colleagues),
+    omitSharedIdentifiers({ ...version, fullName: confirmed.fullName }, linkedMembers),
   );
   const eraseField = (value: string | null): string | null =>
     identifierSets.some(identifiers => matchesIdentifier(value, identifiers)) ? null : value;
