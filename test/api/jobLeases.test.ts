@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SECOND_MS } from '@gatefold/contract';
 import { runInTransaction } from '@gatefold/server/database/transaction';
+import { claimJobs, insertJobs, updateJobs } from '@gatefold/server/jobs/jobs.repository';
 import { notifyRecipients } from '@gatefold/server/modules/notifications/notifications.service';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createTestOrganization, runConcurrently, setUpTestServer } from '../support/api';
+import { createTestOrganization, hasMysql, runConcurrently, setUpTestServer } from '../support/api';
 
 const server = setUpTestServer();
 
@@ -78,4 +81,45 @@ test('concurrent gate entries each store and push one notification, and a refuse
   const listRecordIds = notifications => notifications.map(({ recordId }) => recordId).sort();
   expect(listRecordIds(server.pushGateway.listPushes(admin.user.id))).toEqual(expectedIds);
   expect(listRecordIds((await admin.call('listNotifications')).items)).toEqual(expectedIds);
+});
+
+test.skipIf(!hasMysql).each([
+  ['claimJobs', (id, now, runAt) => claimJobs(server.database, [id], { now, leaseEnd: runAt })],
+  ['updateJobs', (id, _now, runAt) => updateJobs(server.database, [id], { runAt })],
+])('%s is repeated after a deadlock with a scan of the job index', async (_name, writeJob) => {
+  const [dueAt, expectedRunAt] = [new Date('2090-01-01'), new Date('2090-01-02')];
+  const buildJob = () => ({
+    id: randomUUID(),
+    type: 'test',
+    queue: 'mail',
+    attemptCount: 0,
+    runAt: dueAt,
+  });
+  const job = buildJob();
+  await insertJobs(server.database, [job]);
+
+  let write;
+  await server.database.transaction().execute(async database => {
+    // InnoDB rolls back the transaction that has written fewer rows.
+    await insertJobs(database, Array.from({ length: 20 }, buildJob));
+    await sql`select id from jobs where status = 'pending' and queue = 'mail' lock in share mode`.execute(
+      database,
+    );
+    write = writeJob(job.id, dueAt, expectedRunAt);
+    const lockWaits = sql`select 1 from information_schema.innodb_trx
+      where trx_state = 'LOCK WAIT' and trx_query like ${`%${job.id}%`}`;
+    // InnoDB refreshes this table only after 100 ms without a read.
+    await expect
+      .poll(async () => (await lockWaits.execute(server.database)).rows, {
+        interval: 200,
+        timeout: 10_000,
+      })
+      .toHaveLength(1);
+    await database.selectFrom('jobs').selectAll().where('id', '=', job.id).forUpdate().execute();
+  });
+
+  await write;
+  expect(
+    await server.database.selectFrom('jobs').select('runAt').where('id', '=', job.id).execute(),
+  ).toEqual([{ runAt: expectedRunAt }]);
 });

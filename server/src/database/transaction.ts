@@ -1,9 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../context';
-import { isDeadlockError } from './errors';
-
-const DEADLOCK_ATTEMPT_LIMIT = 5;
-const DEADLOCK_BACKOFF_MS = 20;
+import { retryDeadlocks } from './retryDeadlocks';
 
 /** The change is already committed, so a failure here must not fail the request. */
 async function runCommitCallback(context: ServerContext, callback: () => unknown): Promise<void> {
@@ -24,19 +20,15 @@ export async function runInTransaction<Context extends ServerContext, Result>(
 ): Promise<Result> {
   if (context.commitCallbacks) return action(context);
 
-  for (let attempt = 1; ; attempt++) {
-    const commitCallbacks: (() => unknown)[] = [];
-    try {
-      const result = await context.database
-        .transaction()
-        .execute(database => action({ ...context, database, commitCallbacks }));
-      for (const callback of commitCallbacks) await runCommitCallback(context, callback);
-      return result;
-    } catch (error) {
-      if (!isDeadlockError(error) || attempt === DEADLOCK_ATTEMPT_LIMIT) throw error;
-      await setTimeout(Math.random() * DEADLOCK_BACKOFF_MS * attempt);
-    }
-  }
+  const commitCallbacks: (() => unknown)[] = [];
+  const result = await retryDeadlocks(context.database, () => {
+    commitCallbacks.length = 0;
+    return context.database
+      .transaction()
+      .execute(database => action({ ...context, database, commitCallbacks }));
+  });
+  for (const callback of commitCallbacks) await runCommitCallback(context, callback);
+  return result;
 }
 
 /** Outside a transaction, `callback` runs at once. */

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { prepareQuery, type Placeholders } from '../database/prepareQuery';
+import { retryDeadlocks } from '../database/retryDeadlocks';
 import type { Database } from '../database/tables';
 import { splitIntoChunks } from '../utils/collections';
 import type { JobQueue } from './defineJob';
@@ -47,7 +48,7 @@ export function claimJobs(
   ids: readonly string[],
   { now, leaseEnd }: { now: Date; leaseEnd: Date },
 ): Promise<ClaimedJob[]> {
-  return database.transaction().execute(async transaction => {
+  async function leaseDueJobs(transaction: Database): Promise<ClaimedJob[]> {
     const rows = await transaction
       .selectFrom('jobs')
       .select(['id', 'type', 'payload', 'attemptCount', 'status', 'runAt'])
@@ -62,7 +63,8 @@ export function claimJobs(
       { runAt: leaseEnd },
     );
     return jobs;
-  });
+  }
+  return retryDeadlocks(database, () => database.transaction().execute(leaseDueJobs));
 }
 
 export async function updateJobs(
@@ -70,6 +72,6 @@ export async function updateJobs(
   ids: readonly string[],
   changes: Updateable<JobRow>,
 ): Promise<void> {
-  if (ids.length > 0)
-    await database.updateTable('jobs').set(changes).where('id', 'in', ids).execute();
+  const update = database.updateTable('jobs').set(changes).where('id', 'in', ids);
+  if (ids.length > 0) await retryDeadlocks(database, () => update.execute());
 }

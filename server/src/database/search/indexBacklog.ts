@@ -4,6 +4,7 @@ import type { OrganizationContext, OrganizationScope } from '../../context';
 import { listIds } from '../../utils/collections';
 import { iteratePages, paginate } from '../paginate';
 import { deleteInBatches } from '../queries';
+import { retryDeadlocks } from '../retryDeadlocks';
 import { INDEX_BATCH_SIZE, indexRecords, selectAnyTerm, selectRecords } from './indexRecords';
 import { extendCoverage, findCoverage, revokeCoverage, truncateCoverage } from './searchCoverage';
 import { getPeriod, type HistorySource, type SearchSource } from './searchSources';
@@ -21,7 +22,9 @@ function commitStep(
   { database, organizationId }: OrganizationScope,
   action: (scope: OrganizationScope) => Promise<void>,
 ): Promise<void> {
-  return database.transaction().execute(database => action({ database, organizationId }));
+  return retryDeadlocks(database, () =>
+    database.transaction().execute(database => action({ database, organizationId })),
+  );
 }
 
 async function pruneTerms(
