@@ -1,4 +1,5 @@
 import {
+  expressionBuilder,
   sql,
   type DeleteQueryBuilder,
   type DeleteResult,
@@ -27,7 +28,8 @@ export function containsText(column: string, text: string): RawBuilder<SqlBool> 
 
 /** `in` for any number of `values`, including none. */
 export function isOneOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
-  return values.length > 0 ? sql`${sql.ref(column)} in (${sql.join(values)})` : sql`false`;
+  // `sql.join` would make the plugins and the compiler visit two nodes for each value.
+  return sql`${values.length > 0 ? expressionBuilder().eb(sql.ref(column), 'in', values) : sql`false`}`;
 }
 
 /** For `id in`. MySQL scans a table for an `or` of several columns, but uses an index for each part. */

@@ -5,7 +5,7 @@ import type { Tables } from '../tables';
 import { matchesSearch } from './searchCondition';
 import { findCoverage } from './searchCoverage';
 import type { SearchSource } from './searchSources';
-import { compactText, listPrefixGroups, parseSearch } from './searchTerms';
+import { compactText, listPairGroups, listPrefixGroups, parseSearch } from './searchTerms';
 
 /** With more matches than this, a scan in the list's order soon fills a page. */
 export const CANDIDATE_LIMIT = 300;
@@ -36,9 +36,11 @@ export async function findRarestPrefixes(
   scope: OrganizationScope,
   termQuery: TermQuery,
 ): Promise<string[] | undefined> {
-  const groups = listPrefixGroups(termQuery.search)
+  const { source, search } = termQuery;
+  const tokenGroups = listPrefixGroups(search)
     .sort(([left = ''], [right = '']) => right.length - left.length)
     .slice(0, COMPARED_TOKEN_LIMIT);
+  const groups = [...(source.hasPairTerms ? listPairGroups(search) : []), ...tokenGroups];
   if (groups.length <= 1) return groups[0];
   const reachedPeriods = await scope.database
     .selectNoFrom(

@@ -6,7 +6,7 @@ import { insertRows } from '../queries';
 import type { Tables } from '../tables';
 import { revokeCoverage } from './searchCoverage';
 import { getPeriod, searchSources, type IndexedTable, type SearchSource } from './searchSources';
-import { compactText, listRecordTerms } from './searchTerms';
+import { compactText, listPairTerms, listRecordTerms } from './searchTerms';
 
 // Every function of this file runs in the transaction that changes the records.
 
@@ -63,6 +63,7 @@ function buildTermRows(
   const values = listColumns(source).map((_, index) => row[`value${index}`] ?? '');
   const textCount = source.texts?.length ?? 0;
   const terms = listRecordTerms(values.slice(0, textCount), values.slice(textCount));
+  if (source.hasPairTerms) terms.push(...listPairTerms(terms));
   const text = [...new Set(values)].map(compactText).join('');
   const recordText = text.length > RECORD_TEXT_LENGTH_LIMIT ? null : text;
   const period = getPeriod(source, row.time);

@@ -19,6 +19,8 @@ type HistoryOptions = {
   end?: Date;
   /** Replaces `matchesSearch` of the source, and must not match more than that does. */
   searchCondition?: Expression<SqlBool>;
+  /** For a query with so few rows that a scan is faster than a look-up in the organization's index. */
+  skipsIndex?: boolean;
 };
 
 /** The records from `start` to the previous segment. Without `ids`, they are scanned. */
@@ -112,7 +114,7 @@ export async function paginateHistory<Tables, Table extends keyof Tables, Row>(
     return segmentRows.length;
   }
 
-  const coverage = await findCoverage(scope, source);
+  const coverage = !options.skipsIndex && (await findCoverage(scope, source));
   if (coverage) {
     await loadSegment({ start: coverage.indexedUntil });
     const indexedStart = getLatest(start, coverage.indexedFrom);

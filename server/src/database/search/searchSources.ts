@@ -27,6 +27,8 @@ export type SearchSource = SearchColumns & {
   references?: Partial<Record<IndexedTable, string>>;
   /** A column with an index of its own, which matches only the whole search. */
   exactKey?: { column: string; normalize(search: string): string };
+  /** For records that are searched by a person's full name. See `listPairTerms`. */
+  hasPairTerms?: boolean;
   /** Without it, the repository indexes a record when it inserts it. */
   history?: {
     /** The list's sort order. A new value must be the current time, unless the writer indexes it. */
@@ -42,7 +44,7 @@ export type SearchSource = SearchColumns & {
 export type HistorySource = SearchSource & Required<Pick<SearchSource, 'history'>>;
 
 export const SEARCH_SOURCES = {
-  memberNames: { name: 'names', table: 'members', texts: ['members.fullName'] },
+  memberNames: { name: 'names', table: 'members', texts: ['members.fullName'], hasPairTerms: true },
   memberContacts: { name: 'contacts', table: 'members', texts: ['email'], identifiers: ['phone'] },
   units: { name: 'units', table: 'units', identifiers: ['units.label'] },
   announcements: { name: 'announcements', table: 'announcements', texts: ['title', 'body'] },
@@ -51,6 +53,7 @@ export const SEARCH_SOURCES = {
     table: 'passes',
     texts: ['visitorName'],
     identifiers: ['plate'],
+    hasPairTerms: true,
     exactKey: { column: 'code', normalize: normalizeCode },
     history: { timeColumn: 'createdAt', periodDays: 28 },
   },
@@ -76,6 +79,7 @@ export const SEARCH_SOURCES = {
     texts: ['label', 'members.fullName'],
     identifiers: ['value'],
     references: { members: 'memberId' },
+    hasPairTerms: true,
     exactKey: { column: 'matchKey', normalize: search => normalizeCredentialValue('card', search) },
     history: { timeColumn: 'createdAt', periodDays: 112 },
   },

@@ -7,6 +7,11 @@ export const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}][^\p{L}\p{N}]*/u;
 
 const TERM_LENGTH_LIMIT = 12;
 const IDENTIFIER_MARK = '#';
+const PAIR_MARK = '+';
+
+/** A record with more stems has `ANY_PAIR_TERM` in place of its pairs, which grow quadratically. */
+const PAIRED_STEM_LIMIT = 6;
+const ANY_PAIR_TERM = '*';
 
 /** The collation equates these letters, and Unicode does not decompose them. */
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ς: 'σ' };
@@ -50,6 +55,24 @@ export function listRecordTerms(
   return [...new Set([...textTerms, ...identifierTerms].map(truncateTerm))];
 }
 
+/** The first four letters of each term that starts with as many. */
+function listStems(terms: readonly string[]): string[] {
+  const stems = terms.flatMap(term => /^[a-z]{4}/.exec(term.replace(IDENTIFIER_MARK, '')) ?? []);
+  return [...new Set(stems)];
+}
+
+function listStemPairs(stems: readonly string[]): string[] {
+  return stems.flatMap(first =>
+    stems.filter(second => first < second).map(second => PAIR_MARK + first + second),
+  );
+}
+
+/** A term for each two words of a record, because a full name is rarer than any of its words. */
+export function listPairTerms(recordTerms: readonly string[]): string[] {
+  const stems = listStems(recordTerms);
+  return stems.length > PAIRED_STEM_LIMIT ? [ANY_PAIR_TERM] : listStemPairs(stems);
+}
+
 /** A record must have `text` in one of its texts, or `identifier` in one of its identifiers. */
 type SearchWord = { text: string; identifier: string };
 
@@ -69,4 +92,10 @@ export function listPrefixGroups(search: string): string[][] {
       .filter(Boolean)
       .map(token => [token, IDENTIFIER_MARK + compactText(identifier)].map(truncateTerm)),
   );
+}
+
+/** `listPrefixGroups` for the terms of `listPairTerms`. It has one group, or none for a single word. */
+export function listPairGroups(search: string): string[][] {
+  const stems = listStems(splitTokens(search).map(compactText)).slice(0, 2);
+  return listStemPairs(stems).map(pair => [pair, ANY_PAIR_TERM]);
 }

@@ -70,7 +70,9 @@ export async function listCredentials(
   const { status } = filter;
   let query = selectReadableCredentials(context);
   if (status) query = query.where('credentials.status', '=', status);
-  const page = await paginateHistory(context, SEARCH_SOURCES.credentials, query, filter);
+  const page = await paginateHistory(context, SEARCH_SOURCES.credentials, query, filter, {
+    skipsIndex: !hasPermission(context.member, 'access:admin'),
+  });
   return { ...page, items: await buildCredentials(context, page.items) };
 }
 

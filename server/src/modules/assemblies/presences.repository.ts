@@ -8,6 +8,7 @@ import { findCandidateIds } from '../../database/search/findCandidates';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
+import { findCopiedLabelCandidateIds } from '../organization/unitLabelChanges.repository';
 import type { RequestQuery } from '../serverModule';
 import type { AssemblyRow } from './assemblies.tables';
 import type { UnitGroup, VotingUnit } from './tally';
@@ -92,11 +93,17 @@ export async function listRoster(
   filter: RequestQuery<'listAssemblyUnits'>,
 ): Promise<Page<RosterRow>> {
   const { database, organizationId } = scope;
+  const { search } = filter;
+  const unitIds =
+    search &&
+    (await (status === 'closed'
+      ? findCopiedLabelCandidateIds(scope, search)
+      : findCandidateIds(scope, SEARCH_SOURCES.units, search)));
   const units =
     status === 'closed'
       ? database
           .selectFrom('assemblyUnitSnapshots')
-          .modifyFront(buildIndexHint('assembly_unit_snapshots', 'roster'))
+          .modifyFront(buildIndexHint('assembly_unit_snapshots', unitIds ? 'primary' : 'roster'))
           .select(['unitId', 'label', 'sortKey'])
           .where(({ and }) => and({ organizationId, assemblyId }))
           .as('roster')
@@ -113,13 +120,8 @@ export async function listRoster(
     .select(['presence', 'memberId', 'fullName']);
   // Starting at the roster gives the sort order. An open assembly can have few units present.
   if (status === 'closed') query = query.modifyFront(sql`straight_join`);
-  if (filter.search) {
-    query = query.where(matchesSearch({ identifiers: ['label'] }, filter.search));
-    // The index has the current labels, which can differ from those of a snapshot.
-    const unitIds =
-      status !== 'closed' && (await findCandidateIds(scope, SEARCH_SOURCES.units, filter.search));
-    if (unitIds) query = query.where(isOneOf('roster.unitId', unitIds));
-  }
+  if (search) query = query.where(matchesSearch({ identifiers: ['label'] }, search));
+  if (unitIds) query = query.where(isOneOf('roster.unitId', unitIds));
   if (filter.isPresent !== undefined)
     query = query.where('presence', filter.isPresent ? 'is not' : 'is', null);
   return paginate(query, filter, 'asc', { 'roster.sortKey': 'text', 'roster.unitId': 'id' });

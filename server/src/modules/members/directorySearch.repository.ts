@@ -1,10 +1,12 @@
 import { phoneSchema } from '@gatefold/contract';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { OrganizationScope } from '../../context';
+import { buildIndexHint } from '../../database/buildIndexHint';
 import { isOneOf } from '../../database/queries';
 import { findCandidateIds } from '../../database/search/findCandidates';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
+import { listIds } from '../../utils/collections';
 import { selectUnitLinks } from './memberLinks.repository';
 
 // A member is also found by their units, and a unit by its members. The links are tested in scalar
@@ -12,30 +14,16 @@ import { selectUnitLinks } from './memberLinks.repository';
 
 const { memberNames, memberContacts, units } = SEARCH_SOURCES;
 
-type CandidateIds = string[] | undefined;
+type SearchedMembers = 'occupants' | 'all';
 
-async function listLinkedIds(
+async function listLinkedMemberIds(
   scope: OrganizationScope,
-  column: 'memberId' | 'unitId',
-  ids: CandidateIds,
-): Promise<CandidateIds> {
-  if (!ids?.length) return ids;
-  const links = await selectUnitLinks(scope)
-    .select(column === 'memberId' ? 'unitId as id' : 'memberId as id')
-    .where(column, 'in', ids)
-    .execute();
-  return links.map(link => link.id);
-}
-
-function matchAny(
-  idColumn: string,
-  candidateLists: readonly CandidateIds[],
-  conditions: readonly Expression<SqlBool>[],
-): RawBuilder<SqlBool> {
-  const condition = sql<SqlBool>`(${sql.join(conditions, sql` or `)})`;
-  return candidateLists.every(ids => ids !== undefined)
-    ? sql`${isOneOf(idColumn, candidateLists.flat())} and ${condition}`
-    : condition;
+  unitIds: readonly string[],
+): Promise<string[]> {
+  if (unitIds.length === 0) return [];
+  return listIds(
+    await selectUnitLinks(scope).select('memberId as id').where('unitId', 'in', unitIds).execute(),
+  );
 }
 
 /** Matches `members` by name, contact details or unit. */
@@ -54,40 +42,58 @@ export async function buildMemberSearch(
     .where('memberId', '=', sql.ref<string>('members.id'))
     .where(matchesSearch(units, search))
     .limit(1);
-  return matchAny(
-    'members.id',
-    [nameIds, contactIds, contactIds && (await listLinkedIds(scope, 'unitId', unitIds))],
-    [
-      matchesSearch(memberNames, search),
-      matchesSearch(memberContacts, contact),
-      unitIds?.length === 0 ? sql`false` : sql`${matchingUnit} is not null`,
-    ],
-  );
+  const condition = sql<SqlBool>`(${matchesSearch(memberNames, search)}
+    or ${matchesSearch(memberContacts, contact)}
+    or ${unitIds?.length === 0 ? sql`false` : sql`${matchingUnit} is not null`})`;
+  if (!nameIds || !contactIds || !unitIds) return condition;
+  const ids = [...nameIds, ...contactIds, ...(await listLinkedMemberIds(scope, unitIds))];
+  return sql`${isOneOf('members.id', ids)} and ${condition}`;
 }
 
-/** Matches `units` by label, or by the name of an active occupant or of any linked member. */
-export async function buildUnitSearch(
+function selectMatchingMemberUnits(
   scope: OrganizationScope,
   search: string,
-  searchedMembers: 'occupants' | 'all',
-): Promise<RawBuilder<SqlBool>> {
-  const labelIds = await findCandidateIds(scope, units, search);
-  const memberIds = await findCandidateIds(scope, memberNames, search);
-  const matchingMember = selectUnitLinks(scope)
+  searchedMembers: SearchedMembers,
+) {
+  return selectUnitLinks(scope)
     .innerJoin('members', 'members.id', 'memberId')
-    .select('memberId')
-    .where('unitId', '=', sql.ref<string>('units.id'))
+    .select('unitId as id')
     .where(matchesSearch(memberNames, search))
     .$if(searchedMembers === 'occupants', query =>
       query.where('isOccupant', '=', true).where('status', '=', 'active'),
-    )
+    );
+}
+
+/** Matches `units` by label, or by the name of an active occupant or of any linked member. */
+export function matchesUnitSearch(
+  scope: OrganizationScope,
+  search: string,
+  searchedMembers: SearchedMembers,
+): RawBuilder<SqlBool> {
+  const matchingLink = selectMatchingMemberUnits(scope, search, searchedMembers)
+    .where('unitId', '=', sql.ref<string>('units.id'))
     .limit(1);
-  return matchAny(
-    'units.id',
-    [labelIds, labelIds && (await listLinkedIds(scope, 'memberId', memberIds))],
-    [
-      matchesSearch(units, search),
-      memberIds?.length === 0 ? sql`false` : sql`${matchingMember} is not null`,
-    ],
-  );
+  return sql`(${matchesSearch(units, search)} or ${matchingLink} is not null)`;
+}
+
+/** `matchesUnitSearch`, limited to its candidates if they are few. */
+export async function buildUnitSearch(
+  scope: OrganizationScope,
+  search: string,
+  searchedMembers: SearchedMembers,
+): Promise<RawBuilder<SqlBool>> {
+  const labelIds = await findCandidateIds(scope, units, search);
+  const memberIds = await findCandidateIds(scope, memberNames, search);
+  if (!memberIds) return matchesUnitSearch(scope, search, searchedMembers);
+
+  const memberUnits = selectMatchingMemberUnits(scope, search, searchedMembers)
+    .modifyFront(buildIndexHint('member_units', 'primary'))
+    .where('members.id', 'in', memberIds);
+  const memberUnitIds = memberIds.length > 0 ? listIds(await memberUnits.execute()) : [];
+  const isMemberUnit = isOneOf('units.id', memberUnitIds);
+  if (labelIds?.length === 0) return isMemberUnit;
+  const condition = sql<SqlBool>`(${isMemberUnit} or ${matchesSearch(units, search)})`;
+  return labelIds
+    ? sql`${isOneOf('units.id', [...labelIds, ...memberUnitIds])} and ${condition}`
+    : condition;
 }

@@ -47,9 +47,8 @@ export async function listNotifications(
   filter: RequestQuery<'listNotifications'>,
 ): Promise<Page<NotificationRecord>> {
   const { isRead, isMuted } = filter;
-  let query = selectInbox(context).modifyFront(
-    buildIndexHint('notifications', isRead === false ? 'unread' : 'inbox'),
-  );
+  const indexName = (isMuted && 'muted') || (isRead === false && 'unread') || 'inbox';
+  let query = selectInbox(context).modifyFront(buildIndexHint('notifications', indexName));
   if (isRead !== undefined) query = query.where('readAt', isRead ? 'is not' : 'is', null);
   if (isMuted !== undefined) query = query.where('isMuted', '=', isMuted);
   const page = await paginate(query, filter, 'desc', { createdAt: 'instant', id: 'id' });

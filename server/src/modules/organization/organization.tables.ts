@@ -31,4 +31,6 @@ export type OrganizationTables = {
     ownershipShare: string | null;
     archivedAt: Date | null;
   };
+  /** One row for each unit that was renamed or deleted. */
+  unitLabelChanges: { organizationId: string; unitId: string };
 };

@@ -21,9 +21,10 @@ import {
 } from '../../database/search/indexRecords';
 import type { Tables } from '../../database/tables';
 import { listIds } from '../../utils/collections';
-import { buildUnitSearch } from '../members/directorySearch.repository';
+import { buildUnitSearch, matchesUnitSearch } from '../members/directorySearch.repository';
 import { selectUnitLinks } from '../members/memberLinks.repository';
 import type { RequestQuery, ResponseBody } from '../serverModule';
+import { recordUnitLabelChange } from './unitLabelChanges.repository';
 
 const SORT_KEY_LENGTH = 191;
 
@@ -139,7 +140,11 @@ export async function listUnits(
   let query = selectReadableUnits(context).where('archivedAt', isArchived ? 'is not' : 'is', null);
   if (search) {
     const members = hasPermission(context.member, 'organization:read') ? 'all' : 'occupants';
-    query = query.where(await buildUnitSearch(context, search, members));
+    query = query.where(
+      hasAnyPermission(context.member, LOOKUP_PERMISSIONS)
+        ? await buildUnitSearch(context, search, members)
+        : matchesUnitSearch(context, search, members),
+    );
   }
   const page = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
   return { ...page, items: page.items.map(parseUnit) };
@@ -197,15 +202,25 @@ export async function listUnitUserIds(scope: OrganizationScope, unitId: string):
   return rows.flatMap(row => row.userId ?? []);
 }
 
-export function updateUnitRow(
+export async function updateUnitRow(
   scope: OrganizationScope,
   id: string,
   changes: Updateable<UnitRow>,
 ): Promise<void> {
-  const sortKey = changes.label && createSortKey(changes.label);
-  return updateIndexedRows(scope, 'units', [id], { ...changes, sortKey });
+  const { label } = changes;
+  const unit = await selectUnits(scope)
+    .select('label')
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  await updateIndexedRows(scope, 'units', [id], {
+    ...changes,
+    sortKey: label && createSortKey(label),
+  });
+  if (unit && label && label !== unit.label) await recordUnitLabelChange(scope, id);
 }
 
-export function deleteUnitRow(scope: OrganizationScope, id: string): Promise<void> {
-  return deleteIndexedRows(scope, 'units', 'id', id);
+export async function deleteUnitRow(scope: OrganizationScope, id: string): Promise<void> {
+  await deleteIndexedRows(scope, 'units', 'id', id);
+  await recordUnitLabelChange(scope, id);
 }

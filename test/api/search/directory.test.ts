@@ -1,0 +1,81 @@
+import { up as runReadsMigration } from '@gatefold/server/database/migrations/026-reads';
+import { expect, test } from 'vitest';
+import {
+  createTestMember,
+  createTestOrganization,
+  createTestUnit,
+  hasMysql,
+  setUpTestServer,
+} from '../../support/api';
+import { createTestAssembly } from '../../support/assemblies';
+import { listAllIds, runSearchIndexJob } from '../../support/search';
+
+const server = setUpTestServer();
+
+test('two words find the members who have both, and their units', async () => {
+  const organization = await createTestOrganization(server);
+  const members = [];
+  for (const [label, fullName] of [
+    ['1', 'Maria Garcia Soto'],
+    ['2', 'Maria Luisa Fernanda Carmen Ortiz Ruiz Lara Garcia'],
+    ['3', 'Mario Garces'],
+    ['4', 'Rosamaria Garcia Marin'],
+    ['Maria Garcia Hall', 'Hugo Medina'],
+  ]) {
+    const unitId = await createTestUnit(organization, label);
+    const member = await createTestMember(organization, 'resident', { unitId, fullName });
+    members.push(Object.assign(member, { unitId }));
+  }
+  const [shortName, longName, otherName, , hallOccupant] = members;
+  const listMatches = (routeName, caller = organization.admin) =>
+    listAllIds(caller, routeName, { search: 'garcia maria' });
+
+  for (const isIndexed of [false, true]) {
+    if (isIndexed) await runSearchIndexJob(server);
+    const memberIds = [shortName.memberId, longName.memberId];
+    expect(await listMatches('listMemberOptions')).toEqual(memberIds);
+    expect(await listMatches('listMembers')).toEqual([hallOccupant.memberId, ...memberIds]);
+    for (const routeName of ['listUnits', 'listUnitOptions'])
+      expect(await listMatches(routeName)).toEqual(
+        [shortName, longName, hallOccupant].map(member => member.unitId),
+      );
+    expect(await listMatches('listUnits', shortName)).toEqual([shortName.unitId]);
+    expect(await listMatches('listUnits', otherName)).toEqual([]);
+  }
+});
+
+/** Closes an assembly of, then renames A-2 and deletes A-3. */
+async function createOutdatedRoster() {
+  const { admin, owners, params, openVote, closeAssembly } = await createTestAssembly(server);
+  await openVote();
+  await closeAssembly();
+  await admin.call('updateUnit', { params: { id: owners[1].unitId }, body: { label: 'Z-9' } });
+  await admin.call('updateMember', { params: { id: owners[2].memberId }, body: { units: [] } });
+  await admin.call('deleteUnit', { params: { id: owners[2].unitId } });
+  await runSearchIndexJob(server);
+  return { admin, params };
+}
+
+async function expectRosterLabels({ admin, params }) {
+  for (const [search, labels] of Object.entries({
+    a1: ['A-1'],
+    a2: ['A-2'],
+    a3: ['A-3'],
+    z9: [],
+  })) {
+    const { items } = await admin.call('listAssemblyUnits', { params, query: { search } });
+    expect(items.map(unit => unit.label)).toEqual(labels);
+  }
+}
+
+test('a closed assembly finds its units by the labels that they had at the time', async () => {
+  await expectRosterLabels(await createOutdatedRoster());
+});
+
+// The stand-in cannot repeat a migration.
+test.skipIf(!hasMysql)('the migration records the units that were changed before it', async () => {
+  const roster = await createOutdatedRoster();
+  await server.database.schema.dropTable('unitLabelChanges').execute();
+  await runReadsMigration(server.database.withoutPlugins());
+  await expectRosterLabels(roster);
+});
