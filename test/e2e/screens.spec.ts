@@ -37,6 +37,29 @@ for (const [description, options] of Object.entries({
   });
 }
 
+test('opening lists after Home repeats no request', async ({ browser }) => {
+  const { admin } = await createTestOrganization(server);
+  await checkScreens(
+    browser,
+    { server, caller: admin, ...PHONE, language: 'en' },
+    async (page, checkScreen) => {
+      await checkScreen();
+      await page.clock.setFixedTime(Date.now());
+      const paths = [];
+      page.on('request', request => paths.push(request.url().split('/').at(-1)));
+      for (const name of ['Visitors', 'Deliveries', 'Members']) {
+        await page.getByRole('tab', { name: 'Menu' }).click();
+        await page.getByRole('button', { name, exact: true }).click();
+        await checkScreen();
+        await page.goBack();
+      }
+      expect(paths).toContain('member-counts');
+      expect(paths).not.toContain('home');
+      expect(paths).toEqual([...new Set(paths)]);
+    },
+  );
+});
+
 test('every screen opens in an empty organization', async ({ browser }) => {
   const { admin } = await createTestOrganization(server, { type: 'facility' });
   const paths = screenPathTemplates

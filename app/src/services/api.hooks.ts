@@ -55,6 +55,7 @@ function createPlaceholderSelector(organizationId: string | undefined, isEnabled
 
 export function createQueryHook<Name extends RouteName>(
   name: Name,
+  { staleTime = 0 } = {},
 ): (...args: HookArguments<Name>) => UseQueryResult<RouteResult<Name>> {
   return function useRouteQuery(
     ...[input = {} as RouteInput<Name>, { keepPreviousData, ...options } = {}]
@@ -63,6 +64,7 @@ export function createQueryHook<Name extends RouteName>(
     const organizationId = useAppSelector(selectOrganizationId);
     return useQuery({
       ...options,
+      staleTime,
       queryKey: [routeTopics[name], organizationId, name, input],
       queryFn: ({ signal }): Promise<unknown> => api.call(name, input, { organizationId, signal }),
       placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),

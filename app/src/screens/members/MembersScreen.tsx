@@ -17,15 +17,14 @@ import { MemberAvatar } from './MemberAvatar';
 import { MemberToolsSheet } from './MemberToolsSheet';
 import { useRoleOptions } from './useRoleOptions';
 
-function MemberNotices(): ReactElement | null {
+function MemberNotices(): ReactElement {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
   const { data: counts } = useMemberCounts();
-  if (!counts) return null;
 
   return (
     <>
-      {counts.pending > 0 && (
+      {counts && counts.pending > 0 && (
         <Notice
           tone="gold"
           icon="account-clock-outline"
