@@ -20,7 +20,7 @@ test('a user changes personal data, theme and language, which survive a reload',
   await pressButton(page, /Personal data/);
   await fillFields(page, { 'Full name': 'Ana Peña', Phone: '+52 55 1234 5678' });
   await pressButton(page, 'Save');
-  await expect(findText(page, '+525512345678')).toBeVisible();
+  await expect(findText(page, '+52 55 1234 5678')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Dark' }).click();
   await pressButton(page, 'Español', 'radio');

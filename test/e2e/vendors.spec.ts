@@ -21,7 +21,7 @@ test('a vendor is created, edited, archived and deleted', async ({ server, openA
   await pressButton(page, 'Edit');
   await fillFields(page, { Phone: '+1 202 555 0172' });
   await pressButton(page, 'Save');
-  await expect(findText(page, '+12025550172')).toBeVisible();
+  await expect(findText(page, '+1 202 555 0172')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
 
   await confirmAction(page, 'Archive');

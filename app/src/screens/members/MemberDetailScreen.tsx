@@ -9,6 +9,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMember, useUpdateMember } from '@services/members.service';
 import { useRuntime } from '@services/RuntimeContext';
+import { formatPhone } from '@utils/formatPhone';
 import { CodeDisplay } from './CodeSharing';
 import { InvitationActions, MemberStatusActions } from './MemberActions';
 import {
@@ -40,7 +41,7 @@ function MemberSummary({ member }: { member: Member }): ReactElement {
       <FactList
         facts={[
           { label: t('identity.email'), value: member.email },
-          { label: t('members.phone'), value: member.phone },
+          { label: t('members.phone'), value: formatPhone(member.phone) },
           {
             label: t('members.locations.title'),
             value: member.locations.map(location => location.name).join(', '),

@@ -13,6 +13,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { useAccount } from '@hooks/useMembership';
 import { brandColors } from '@theme/colors';
+import { formatPhone } from '@utils/formatPhone';
 import { SignOutButton } from '../home/SignOutButton';
 import { EmailSheet, PasswordSheet, PersonalDataSheet } from './AccountSheets';
 import { DeletionNotice } from './DataDeletionScreen';
@@ -37,7 +38,7 @@ export function ProfileScreen(): ReactElement {
               {user.fullName}
             </AppText>
             <AppText variant="caption" color={brandColors.paleNavy}>
-              {user.phone ? `${user.email}\n${user.phone}` : user.email}
+              {user.phone ? `${user.email}\n${formatPhone(user.phone)}` : user.email}
             </AppText>
           </Column>
         </Row>

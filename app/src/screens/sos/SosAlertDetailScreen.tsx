@@ -11,6 +11,7 @@ import { useMembership, usePermission } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
 import { useSosAlert } from '@services/sos.service';
 import { formatCoordinateText } from '@utils/coordinateText';
+import { formatPhone } from '@utils/formatPhone';
 import { FalseAlarmButton } from './FalseAlarmButton';
 import { ReassignSheet } from './ReassignSheet';
 import { SosAlertActions } from './SosAlertActions';
@@ -26,7 +27,7 @@ function SosAlertFacts({ alert }: { alert: SosAlert }): ReactElement {
   return (
     <FactList
       facts={[
-        { label: t('sos.detail.phone'), value: alert.memberPhone },
+        { label: t('sos.detail.phone'), value: formatPhone(alert.memberPhone) },
         {
           label: t('sos.detail.coordinates'),
           value: lat !== null && lng !== null && formatCoordinateText({ lat, lng }),

@@ -8,6 +8,7 @@ import { useLocalization } from '@hooks/useLocalization';
 import { usePermission } from '@hooks/useMembership';
 import { useRuntime } from '@services/RuntimeContext';
 import { useVendor } from '@services/vendors.service';
+import { formatPhone } from '@utils/formatPhone';
 import { VendorArchiveActions } from './VendorArchiveActions';
 import { VendorMembers } from './VendorMembers';
 import { VendorTickets } from './VendorTickets';
@@ -53,7 +54,10 @@ export function VendorDetailScreen({ route }: ScreenProps<'VendorDetail'>): Reac
           <FactList
             facts={[
               { label: t('vendors.contactName'), value: vendor.contactName },
-              { label: t('vendors.phone'), value: vendor.contactPhone ?? t('common.none') },
+              {
+                label: t('vendors.phone'),
+                value: formatPhone(vendor.contactPhone) ?? t('common.none'),
+              },
               { label: t('vendors.email'), value: vendor.contactEmail },
             ]}
           />

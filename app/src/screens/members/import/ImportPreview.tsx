@@ -10,6 +10,7 @@ import { ScreenFrame } from '@components/layouts';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership } from '@hooks/useMembership';
 import { readableWidth, spacing } from '@theme/layout';
+import { formatPhone } from '@utils/formatPhone';
 import { joinDetails } from '@utils/text';
 import { describeRelation, hasUnitRelations } from '../memberAppearance';
 import { ImportFigures } from './ImportOutcome';
@@ -54,7 +55,7 @@ function RowCard({ importRow }: { importRow: ImportRow }): ReactElement {
       }}
     >
       <AppText variant="caption" tone="secondary">
-        {joinDetails(t('members.import.row', { row }), email, phone)}
+        {joinDetails(t('members.import.row', { row }), email, formatPhone(phone))}
       </AppText>
     </ListCard>
   );
