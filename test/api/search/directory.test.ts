@@ -1,4 +1,5 @@
-import { up as runReadsMigration } from '@gatefold/server/database/migrations/026-reads';
+import { SECOND_MS } from '@gatefold/contract';
+import { up as runSearchPairsMigration } from '@gatefold/server/database/migrations/027-search-pairs';
 import { expect, test } from 'vitest';
 import {
   createTestMember,
@@ -8,6 +9,7 @@ import {
   setUpTestServer,
 } from '../../support/api';
 import { createTestAssembly } from '../../support/assemblies';
+import { createGateFixture } from '../../support/gate';
 import { listAllIds, runSearchIndexJob } from '../../support/search';
 
 const server = setUpTestServer();
@@ -76,6 +78,36 @@ test('a closed assembly finds its units by the labels that they had at the time'
 test.skipIf(!hasMysql)('the migration records the units that were changed before it', async () => {
   const roster = await createOutdatedRoster();
   await server.database.schema.dropTable('unitLabelChanges').execute();
-  await runReadsMigration(server.database.withoutPlugins());
+  await runSearchPairsMigration(server.database.withoutPlugins());
   await expectRosterLabels(roster);
+});
+
+test.skipIf(!hasMysql)('the migration rebuilds an index that has no pair terms', async () => {
+  const gate = await createGateFixture(server);
+  const fullName = 'Maria Garcia';
+  const { memberId } = await createTestMember(gate.organization, 'resident', {
+    unitId: gate.unitId,
+    fullName,
+  });
+  for (let index = 0; index < 25; index++) {
+    await gate.createPass({ visitorName: fullName });
+    await gate.admin.call('createCredential', {
+      body: { memberId, kind: 'plate', value: `ABC-${index}` },
+    });
+    server.clock.advanceTime(SECOND_MS);
+  }
+  const countMatches = () =>
+    Promise.all(
+      ['listMembers', 'listPasses', 'listCredentials'].map(
+        async routeName => (await listAllIds(gate.admin, routeName, { search: fullName })).length,
+      ),
+    );
+  await runSearchIndexJob(server);
+  await server.database.deleteFrom('searchTerms').where('term', 'like', '+%').execute();
+  expect(await countMatches()).toEqual([0, 1, 1]);
+
+  await runSearchPairsMigration(server.database.withoutPlugins());
+  expect(await countMatches()).toEqual([1, 25, 25]);
+  await runSearchIndexJob(server);
+  expect(await countMatches()).toEqual([1, 25, 25]);
 });

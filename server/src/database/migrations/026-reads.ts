@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import {
   allowNull,
   column,
@@ -13,7 +12,6 @@ const INDEXES_BY_TABLE: Record<string, Record<string, string[]>> = {
     roster: ['organization_id', 'assembly_id', 'sort_key', 'unit_id', 'label'],
   },
   members: { directory_role_status: ['organization_id', 'role_id', 'status', 'sort_name'] },
-  notifications: { muted: ['user_id', 'is_muted', 'created_at', 'id'] },
   round_runs: {
     guard_status: ['organization_id', 'guard_id', 'status', 'started_at'],
     guard_flagged: ['organization_id', 'guard_id', 'is_flagged', 'started_at'],
@@ -34,13 +32,4 @@ export async function up(database: MigrationDatabase): Promise<void> {
     },
     primaryKey: ['organization_id', 'date'],
   });
-
-  await createOrganizationTable(database, 'unit_label_changes', {
-    columns: { unit_id: column.id },
-    primaryKey: ['organization_id', 'unit_id'],
-  });
-  await sql`insert ignore into unit_label_changes (organization_id, unit_id)
-    select distinct snapshots.organization_id, snapshots.unit_id
-    from assembly_unit_snapshots snapshots left join units on units.id = snapshots.unit_id
-    where units.id is null or hex(snapshots.label) <> hex(units.label)`.execute(database);
 }

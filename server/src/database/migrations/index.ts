@@ -25,6 +25,7 @@ import * as attendance from './023-attendance';
 import * as erasure from './024-erasure';
 import * as search from './025-search';
 import * as reads from './026-reads';
+import * as searchPairs from './027-search-pairs';
 
 /** Forward-only, in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -54,4 +55,5 @@ export const migrations: Record<string, Migration> = {
   '024-erasure': erasure,
   '025-search': search,
   '026-reads': reads,
+  '027-search-pairs': searchPairs,
 };
