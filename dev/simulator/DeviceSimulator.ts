@@ -15,8 +15,7 @@ import type {
 
 export type SimulatorState = {
   isAirplaneModeOn: boolean;
-  /** The text size in the phone's settings, as a multiple of the default. */
-  /** The app reads it at start-up. Null leaves the device's own. */
+  /** A multiple of the default text size, which the app reads at start-up. Null keeps the device's. */
   fontScale: number | null;
   /** Null simulates a receiver that never gets a fix. */
   position: Omit<Position, 'timestampMs'> | null;

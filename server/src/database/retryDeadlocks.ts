@@ -23,3 +23,10 @@ export async function retryDeadlocks<Result>(
     }
   }
 }
+
+export function executeTransaction<Result>(
+  database: Database,
+  action: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return retryDeadlocks(database, () => database.transaction().execute(action));
+}

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { retryDeadlocks } from './retryDeadlocks';
+import { executeTransaction } from './retryDeadlocks';
 
 /** The change is already committed, so a failure here must not fail the request. */
 async function runCommitCallback(context: ServerContext, callback: () => unknown): Promise<void> {
@@ -21,11 +21,9 @@ export async function runInTransaction<Context extends ServerContext, Result>(
   if (context.commitCallbacks) return action(context);
 
   const commitCallbacks: (() => unknown)[] = [];
-  const result = await retryDeadlocks(context.database, () => {
+  const result = await executeTransaction(context.database, database => {
     commitCallbacks.length = 0;
-    return context.database
-      .transaction()
-      .execute(database => action({ ...context, database, commitCallbacks }));
+    return action({ ...context, database, commitCallbacks });
   });
   for (const callback of commitCallbacks) await runCommitCallback(context, callback);
   return result;

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { prepareQuery, type Placeholders } from '../database/prepareQuery';
-import { retryDeadlocks } from '../database/retryDeadlocks';
+import { executeTransaction, retryDeadlocks } from '../database/retryDeadlocks';
 import type { Database } from '../database/tables';
 import { splitIntoChunks } from '../utils/collections';
 import type { JobQueue } from './defineJob';
@@ -48,7 +48,7 @@ export function claimJobs(
   ids: readonly string[],
   { now, leaseEnd }: { now: Date; leaseEnd: Date },
 ): Promise<ClaimedJob[]> {
-  async function leaseDueJobs(transaction: Database): Promise<ClaimedJob[]> {
+  return executeTransaction(database, async transaction => {
     const rows = await transaction
       .selectFrom('jobs')
       .select(['id', 'type', 'payload', 'attemptCount', 'status', 'runAt'])
@@ -63,8 +63,7 @@ export function claimJobs(
       { runAt: leaseEnd },
     );
     return jobs;
-  }
-  return retryDeadlocks(database, () => database.transaction().execute(leaseDueJobs));
+  });
 }
 
 export async function updateJobs(

@@ -28,45 +28,45 @@ test('two words find the members who have both, and their units', async () => {
     const member = await createTestMember(organization, 'resident', { unitId, fullName });
     members.push(Object.assign(member, { unitId }));
   }
-  const [shortName, longName, otherName, , hallOccupant] = members;
+  const [shortNameMember, longNameMember, otherNameMember, , hallOccupant] = members;
   const listMatches = (routeName, caller = organization.admin) =>
     listAllIds(caller, routeName, { search: 'garcia maria' });
 
   for (const isIndexed of [false, true]) {
     if (isIndexed) await runSearchIndexJob(server);
-    const memberIds = [shortName.memberId, longName.memberId];
+    const memberIds = [shortNameMember.memberId, longNameMember.memberId];
     expect(await listMatches('listMemberOptions')).toEqual(memberIds);
     expect(await listMatches('listMembers')).toEqual([hallOccupant.memberId, ...memberIds]);
     for (const routeName of ['listUnits', 'listUnitOptions'])
       expect(await listMatches(routeName)).toEqual(
-        [shortName, longName, hallOccupant].map(member => member.unitId),
+        [shortNameMember, longNameMember, hallOccupant].map(member => member.unitId),
       );
-    expect(await listMatches('listUnits', shortName)).toEqual([shortName.unitId]);
-    expect(await listMatches('listUnits', otherName)).toEqual([]);
+    expect(await listMatches('listUnits', shortNameMember)).toEqual([shortNameMember.unitId]);
+    expect(await listMatches('listUnits', otherNameMember)).toEqual([]);
   }
 });
 
 /** Closes an assembly of, then renames A-2 and deletes A-3. */
 async function createOutdatedRoster() {
-  const { admin, owners, params, openVote, closeAssembly } = await createTestAssembly(server);
+  const { admin, owners, openVote, closeAssembly, listUnits } = await createTestAssembly(server);
   await openVote();
   await closeAssembly();
   await admin.call('updateUnit', { params: { id: owners[1].unitId }, body: { label: 'Z-9' } });
   await admin.call('updateMember', { params: { id: owners[2].memberId }, body: { units: [] } });
   await admin.call('deleteUnit', { params: { id: owners[2].unitId } });
   await runSearchIndexJob(server);
-  return { admin, params };
+  return { admin, listUnits };
 }
 
-async function expectRosterLabels({ admin, params }) {
+async function expectRosterLabels({ admin, listUnits }) {
   for (const [search, labels] of Object.entries({
     a1: ['A-1'],
     a2: ['A-2'],
     a3: ['A-3'],
     z9: [],
   })) {
-    const { items } = await admin.call('listAssemblyUnits', { params, query: { search } });
-    expect(items.map(unit => unit.label)).toEqual(labels);
+    const units = await listUnits(admin, { search });
+    expect(units.map(unit => unit.label)).toEqual(labels);
   }
 }
 

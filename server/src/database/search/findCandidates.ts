@@ -90,6 +90,15 @@ export async function findCandidateIds(
     : undefined;
 }
 
+/** Without `candidateIds`, `condition` is tested on every row. */
+export function limitToCandidates(
+  idColumn: string,
+  candidateIds: readonly string[] | undefined,
+  condition: RawBuilder<SqlBool>,
+): RawBuilder<SqlBool> {
+  return candidateIds ? sql`(${isOneOf(idColumn, candidateIds)} and ${condition})` : condition;
+}
+
 /** `matchesSearch` for a source without `history`, limited to its candidates if they are few. */
 export async function buildIndexedSearch(
   scope: OrganizationScope,
@@ -97,6 +106,5 @@ export async function buildIndexedSearch(
   search: string,
 ): Promise<RawBuilder<SqlBool>> {
   const ids = await findCandidateIds(scope, source, search);
-  const condition = matchesSearch(source, search);
-  return ids ? sql`(${isOneOf(`${source.table}.id`, ids)} and ${condition})` : condition;
+  return limitToCandidates(`${source.table}.id`, ids, matchesSearch(source, search));
 }

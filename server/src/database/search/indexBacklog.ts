@@ -4,7 +4,7 @@ import type { OrganizationContext, OrganizationScope } from '../../context';
 import { listIds } from '../../utils/collections';
 import { iteratePages, paginate } from '../paginate';
 import { deleteInBatches } from '../queries';
-import { retryDeadlocks } from '../retryDeadlocks';
+import { executeTransaction } from '../retryDeadlocks';
 import { INDEX_BATCH_SIZE, indexRecords, selectAnyTerm, selectRecords } from './indexRecords';
 import { extendCoverage, findCoverage, revokeCoverage, truncateCoverage } from './searchCoverage';
 import { getPeriod, type HistorySource, type SearchSource } from './searchSources';
@@ -22,9 +22,7 @@ function commitStep(
   { database, organizationId }: OrganizationScope,
   action: (scope: OrganizationScope) => Promise<void>,
 ): Promise<void> {
-  return retryDeadlocks(database, () =>
-    database.transaction().execute(database => action({ database, organizationId })),
-  );
+  return executeTransaction(database, database => action({ database, organizationId }));
 }
 
 async function pruneTerms(

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { buildIndexHint } from '../../database/buildIndexHint';
 import { isOneOf } from '../../database/queries';
-import { findCandidateIds } from '../../database/search/findCandidates';
+import { findCandidateIds, limitToCandidates } from '../../database/search/findCandidates';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { listIds } from '../../utils/collections';
@@ -47,7 +47,7 @@ export async function buildMemberSearch(
     or ${unitIds?.length === 0 ? sql`false` : sql`${matchingUnit} is not null`})`;
   if (!nameIds || !contactIds || !unitIds) return condition;
   const ids = [...nameIds, ...contactIds, ...(await listLinkedMemberIds(scope, unitIds))];
-  return sql`${isOneOf('members.id', ids)} and ${condition}`;
+  return limitToCandidates('members.id', ids, condition);
 }
 
 function selectMatchingMemberUnits(
@@ -82,7 +82,6 @@ export async function buildUnitSearch(
   search: string,
   searchedMembers: SearchedMembers,
 ): Promise<RawBuilder<SqlBool>> {
-  const labelIds = await findCandidateIds(scope, units, search);
   const memberIds = await findCandidateIds(scope, memberNames, search);
   if (!memberIds) return matchesUnitSearch(scope, search, searchedMembers);
 
@@ -91,9 +90,8 @@ export async function buildUnitSearch(
     .where('members.id', 'in', memberIds);
   const memberUnitIds = memberIds.length > 0 ? listIds(await memberUnits.execute()) : [];
   const isMemberUnit = isOneOf('units.id', memberUnitIds);
+  const labelIds = await findCandidateIds(scope, units, search);
   if (labelIds?.length === 0) return isMemberUnit;
   const condition = sql<SqlBool>`(${isMemberUnit} or ${matchesSearch(units, search)})`;
-  return labelIds
-    ? sql`${isOneOf('units.id', [...labelIds, ...memberUnitIds])} and ${condition}`
-    : condition;
+  return limitToCandidates('units.id', labelIds?.concat(memberUnitIds), condition);
 }

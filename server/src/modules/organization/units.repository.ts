@@ -208,16 +208,14 @@ export async function updateUnitRow(
   changes: Updateable<UnitRow>,
 ): Promise<void> {
   const { label } = changes;
-  const unit = await selectUnits(scope)
-    .select('label')
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirst();
+  const unit =
+    label &&
+    (await selectUnits(scope).select('label').where('id', '=', id).forUpdate().executeTakeFirst());
   await updateIndexedRows(scope, 'units', [id], {
     ...changes,
     sortKey: label && createSortKey(label),
   });
-  if (unit && label && label !== unit.label) await recordUnitLabelChange(scope, id);
+  if (unit && label !== unit.label) await recordUnitLabelChange(scope, id);
 }
 
 export async function deleteUnitRow(scope: OrganizationScope, id: string): Promise<void> {
