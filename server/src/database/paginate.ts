@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { dateSchema, idSchema, instantSchema, type Page, type PageQuery } from '@gatefold/contract';
 import {
   sql,
@@ -127,15 +128,20 @@ export function preparePagination<Values, Tables, Table extends keyof Tables, Ro
   };
 }
 
-/** Yields every page of a list. It holds no connection between pages. */
+/** Yields every page of a list, and loads one page ahead. It holds no connection between pages. */
 export async function* iteratePages<Item>(
   loadPage: (page: PageQuery) => Promise<Page<Item>>,
   limit = 2000,
 ): AsyncGenerator<Item[]> {
-  let cursor: string | undefined;
-  do {
-    const page = await loadPage({ limit, cursor });
+  let page = await loadPage({ limit });
+  while (page.nextCursor) {
+    const nextPage = loadPage({ limit, cursor: page.nextCursor });
+    // A rejection is thrown at the `await` below, which a consumer that stops never reaches.
+    nextPage.catch(() => undefined);
+    // The query is then sent before the consumer occupies the thread.
+    await setImmediate();
     yield page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+    page = await nextPage;
+  }
+  yield page.items;
 }
