@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@gatefold/contract';
 import { up as runSearchPairsMigration } from '@gatefold/server/database/migrations/027-search-pairs';
+import { CANDIDATE_LIMIT } from '@gatefold/server/database/search/findCandidates';
 import { expect, test } from 'vitest';
 import {
   createTestMember,
@@ -44,6 +45,38 @@ test('two words find the members who have both, and their units', async () => {
     expect(await listMatches('listUnits', shortNameMember)).toEqual([shortNameMember.unitId]);
     expect(await listMatches('listUnits', otherNameMember)).toEqual([]);
   }
+});
+
+test.each([
+  ['few', 2],
+  ['more than the candidate limit of', CANDIDATE_LIMIT + 1],
+])('pages hold each unit once where a word matches names and %s labels', async (_, labelCount) => {
+  const organization = await createTestOrganization(server);
+  const { admin } = organization;
+  await admin.call('createUnitRange', {
+    body: { firstLabel: 'Soto 1', lastLabel: `Soto ${labelCount}` },
+  });
+  const labeledUnitIds = await listAllIds(admin, 'listUnits');
+  const lastUnitId = await createTestUnit(organization, 'Z-1');
+  const firstUnitId = await createTestUnit(organization, 'A-1');
+  for (const [unitId, fullName] of [
+    [firstUnitId, 'Ana Soto'],
+    [firstUnitId, 'Luis Soto Sotomayor'],
+    [labeledUnitIds[0], 'Rosa Soto'],
+    [await createTestUnit(organization, 'B-1'), 'Hugo Desoto'],
+    [lastUnitId, 'Irene Soto'],
+  ])
+    await createTestMember(organization, 'resident', { unitId, fullName });
+  await runSearchIndexJob(server);
+
+  const query = { search: 'soto', limit: Math.ceil(labelCount / 3) };
+  for (const routeName of ['listUnits', 'listUnitOptions'])
+    expect(await listAllIds(admin, routeName, query)).toEqual([
+      firstUnitId,
+      ...labeledUnitIds,
+      lastUnitId,
+    ]);
+  expect(await listAllIds(admin, 'listMemberOptions', query)).toHaveLength(4);
 });
 
 /** Closes an assembly of A-1 to A-3, then renames A-2 and deletes A-3. */

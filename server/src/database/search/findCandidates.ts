@@ -1,9 +1,6 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { OrganizationScope } from '../../context';
-import { isOneOf } from '../queries';
 import type { Tables } from '../tables';
-import { matchesSearch } from './searchCondition';
-import { findCoverage } from './searchCoverage';
 import type { SearchSource } from './searchSources';
 import { compactText, listPairGroups, listPrefixGroups, parseSearch } from './searchTerms';
 
@@ -13,6 +10,7 @@ export const CANDIDATE_LIMIT = 300;
 const COMPARED_TOKEN_LIMIT = 3;
 
 type Candidate = Pick<Tables['searchTerms'], 'recordId' | 'period'>;
+export type TermSelection<Row> = SelectQueryBuilder<Tables, 'searchTerms', Row>;
 type TermQuery = { source: SearchSource; search: string; periods: readonly number[] };
 
 function selectTerms(
@@ -28,6 +26,23 @@ function selectTerms(
     .orderBy('period', 'desc');
 }
 
+/** The prefix groups that can select the candidates, with the one most likely to be rare first. */
+export function listComparedGroups({ source, search }: TermQuery): string[][] {
+  const tokenGroups = listPrefixGroups(search)
+    .sort(([left = ''], [right = '']) => right.length - left.length)
+    .slice(0, COMPARED_TOKEN_LIMIT);
+  return [...(source.hasPairTerms ? listPairGroups(search) : []), ...tokenGroups];
+}
+
+/** Selects no row if the group has at most `CANDIDATE_LIMIT` terms. */
+export function selectReachedPeriod(
+  scope: OrganizationScope,
+  termQuery: TermQuery,
+  prefixes: readonly string[],
+): TermSelection<{ period: number }> {
+  return selectTerms(scope, termQuery, prefixes).select('period').limit(1).offset(CANDIDATE_LIMIT);
+}
+
 /**
  * The group whose latest `CANDIDATE_LIMIT` terms reach furthest back. A count would not be bounded.
  * Undefined if the search has no letter or digit.
@@ -36,25 +51,32 @@ export async function findRarestPrefixes(
   scope: OrganizationScope,
   termQuery: TermQuery,
 ): Promise<string[] | undefined> {
-  const { source, search } = termQuery;
-  const tokenGroups = listPrefixGroups(search)
-    .sort(([left = ''], [right = '']) => right.length - left.length)
-    .slice(0, COMPARED_TOKEN_LIMIT);
-  const groups = [...(source.hasPairTerms ? listPairGroups(search) : []), ...tokenGroups];
+  const groups = listComparedGroups(termQuery);
   if (groups.length <= 1) return groups[0];
   const reachedPeriods = await scope.database
     .selectNoFrom(
       groups.map((prefixes, index) =>
-        selectTerms(scope, termQuery, prefixes)
-          .select('period')
-          .limit(1)
-          .offset(CANDIDATE_LIMIT)
-          .as(`group${index}`),
+        selectReachedPeriod(scope, termQuery, prefixes).as(`group${index}`),
       ),
     )
     .executeTakeFirstOrThrow();
   const ranks = Object.values(reachedPeriods).map(period => Number(period ?? -1));
   return groups[ranks.indexOf(Math.min(...ranks))];
+}
+
+export function selectCandidates(
+  scope: OrganizationScope,
+  termQuery: TermQuery,
+  prefixes: readonly string[],
+): TermSelection<object> {
+  const patterns = parseSearch(termQuery.search).map(word => `%${compactText(word.text)}%`);
+  return selectTerms(scope, termQuery, prefixes)
+    .where(({ eb, and }) =>
+      eb('recordText', 'is', null).or(
+        and(patterns.map(pattern => eb('recordText', 'like', pattern))),
+      ),
+    )
+    .limit(CANDIDATE_LIMIT);
 }
 
 /** Up to `CANDIDATE_LIMIT` terms of the records that can match, from the latest period back. */
@@ -63,48 +85,5 @@ export function listCandidates(
   termQuery: TermQuery,
   prefixes: readonly string[],
 ): Promise<Candidate[]> {
-  const patterns = parseSearch(termQuery.search).map(word => `%${compactText(word.text)}%`);
-  return selectTerms(scope, termQuery, prefixes)
-    .select(['recordId', 'period'])
-    .where(({ eb, and }) =>
-      eb('recordText', 'is', null).or(
-        and(patterns.map(pattern => eb('recordText', 'like', pattern))),
-      ),
-    )
-    .limit(CANDIDATE_LIMIT)
-    .execute();
-}
-
-/** Every record that can match, for a source without `history`. Undefined if the caller must scan. */
-export async function findCandidateIds(
-  scope: OrganizationScope,
-  source: SearchSource,
-  search: string,
-): Promise<string[] | undefined> {
-  if (!(await findCoverage(scope, source))) return undefined;
-  const termQuery = { source, search, periods: [0] };
-  const prefixes = await findRarestPrefixes(scope, termQuery);
-  const candidates = prefixes && (await listCandidates(scope, termQuery, prefixes));
-  return candidates && candidates.length < CANDIDATE_LIMIT
-    ? candidates.map(candidate => candidate.recordId)
-    : undefined;
-}
-
-/** Without `candidateIds`, `condition` is tested on every row. */
-export function limitToCandidates(
-  idColumn: string,
-  candidateIds: readonly string[] | undefined,
-  condition: RawBuilder<SqlBool>,
-): RawBuilder<SqlBool> {
-  return candidateIds ? sql`(${isOneOf(idColumn, candidateIds)} and ${condition})` : condition;
-}
-
-/** `matchesSearch` for a source without `history`, limited to its candidates if they are few. */
-export async function buildIndexedSearch(
-  scope: OrganizationScope,
-  source: SearchSource,
-  search: string,
-): Promise<RawBuilder<SqlBool>> {
-  const ids = await findCandidateIds(scope, source, search);
-  return limitToCandidates(`${source.table}.id`, ids, matchesSearch(source, search));
+  return selectCandidates(scope, termQuery, prefixes).select(['recordId', 'period']).execute();
 }

@@ -2,7 +2,7 @@ import { ARREARS_AGES, type ArrearsAge, type ArrearsFilter } from '@gatefold/con
 import { sql, type NotNull, type RawBuilder, type SqlBool } from 'kysely';
 import type { MemberContext, OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { buildIndexedSearch } from '../../database/search/candidateIds';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { addDays, getLocalDate } from '../../utils/calendar';
 import type { RequestBody, RequestQuery, ResponseBody } from '../serverModule';

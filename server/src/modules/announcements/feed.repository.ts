@@ -9,7 +9,7 @@ import { expressionBuilder, type SqlBool } from 'kysely';
 import type { MemberContext } from '../../context';
 import { paginate } from '../../database/paginate';
 import { countRowsUpToLimit } from '../../database/queries';
-import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { buildIndexedSearch } from '../../database/search/candidateIds';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';
 import type { RequestQuery } from '../serverModule';

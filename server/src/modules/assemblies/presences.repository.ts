@@ -4,7 +4,7 @@ import type { OrganizationScope } from '../../context';
 import { buildIndexHint } from '../../database/buildIndexHint';
 import { paginate } from '../../database/paginate';
 import { buildScaledSum, insertRows, isOneOf } from '../../database/queries';
-import { findCandidateIds } from '../../database/search/findCandidates';
+import { findCandidateIds } from '../../database/search/candidateIds';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import type { Tables } from '../../database/tables';

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { isOneOf } from '../../database/queries';
-import { findCandidateIds } from '../../database/search/findCandidates';
+import { findCandidateIds } from '../../database/search/candidateIds';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 

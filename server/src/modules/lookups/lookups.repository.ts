@@ -2,13 +2,13 @@ import type { LocationOption, MemberOption, Page, UnitOption } from '@gatefold/c
 import type { NotNull } from 'kysely';
 import type { OrganizationScope } from '../../context';
 import { paginate } from '../../database/paginate';
-import { buildIndexedSearch } from '../../database/search/findCandidates';
+import { buildIndexedSearch } from '../../database/search/candidateIds';
 import { matchesSearch } from '../../database/search/searchCondition';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { groupBy } from '../../utils/collections';
-import { buildUnitSearch } from '../members/directorySearch.repository';
 import { selectUnitLinks } from '../members/memberLinks.repository';
 import { listRoleIdsWithPermission } from '../notifications/recipients.repository';
+import { paginateUnits } from '../organization/unitSearch.repository';
 import type { RequestQuery } from '../serverModule';
 
 function selectActiveUnitLinks(scope: OrganizationScope) {
@@ -21,16 +21,17 @@ export async function listUnitOptions(
   scope: OrganizationScope,
   filter: RequestQuery<'listUnitOptions'>,
 ): Promise<Page<UnitOption>> {
-  const { id, search } = filter;
+  const { id } = filter;
   const occupants = selectActiveUnitLinks(scope).where('isOccupant', '=', true);
   let query = scope.database
     .selectFrom('units')
     .select(['id', 'label', 'sortKey'])
     .where('organizationId', '=', scope.organizationId);
   query = id ? query.where('id', '=', id) : query.where('archivedAt', 'is', null);
-  if (search) query = query.where(await buildUnitSearch(scope, search, 'occupants'));
 
-  const { items, nextCursor } = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
+  const { items, nextCursor } = await paginateUnits(scope, query, filter, {
+    searchedMembers: 'occupants',
+  });
   if (items.length === 0) return { items: [], nextCursor };
   const rows = await occupants
     .select(['unitId', 'fullName'])

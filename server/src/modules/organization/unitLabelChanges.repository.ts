@@ -1,5 +1,6 @@
 import type { OrganizationScope } from '../../context';
-import { CANDIDATE_LIMIT, findCandidateIds } from '../../database/search/findCandidates';
+import { findCandidateIds } from '../../database/search/candidateIds';
+import { CANDIDATE_LIMIT } from '../../database/search/findCandidates';
 import { SEARCH_SOURCES } from '../../database/search/searchSources';
 import { listIds } from '../../utils/collections';
 

@@ -21,10 +21,10 @@ import {
 } from '../../database/search/indexRecords';
 import type { Tables } from '../../database/tables';
 import { listIds } from '../../utils/collections';
-import { buildUnitSearch, matchesUnitSearch } from '../members/directorySearch.repository';
 import { selectUnitLinks } from '../members/memberLinks.repository';
 import type { RequestQuery, ResponseBody } from '../serverModule';
 import { recordUnitLabelChange } from './unitLabelChanges.repository';
+import { paginateUnits } from './unitSearch.repository';
 
 const SORT_KEY_LENGTH = 191;
 
@@ -136,17 +136,15 @@ export async function listUnits(
   context: MemberContext,
   filter: RequestQuery<'listUnits'>,
 ): Promise<Page<UnitRecord>> {
-  const { search, isArchived } = filter;
-  let query = selectReadableUnits(context).where('archivedAt', isArchived ? 'is not' : 'is', null);
-  if (search) {
-    const members = hasPermission(context.member, 'organization:read') ? 'all' : 'occupants';
-    query = query.where(
-      hasAnyPermission(context.member, LOOKUP_PERMISSIONS)
-        ? await buildUnitSearch(context, search, members)
-        : matchesUnitSearch(context, search, members),
-    );
-  }
-  const page = await paginate(query, filter, 'asc', { sortKey: 'text', id: 'id' });
+  const query = selectReadableUnits(context).where(
+    'archivedAt',
+    filter.isArchived ? 'is not' : 'is',
+    null,
+  );
+  const page = await paginateUnits(context, query, filter, {
+    searchedMembers: hasPermission(context.member, 'organization:read') ? 'all' : 'occupants',
+    skipsIndex: !hasAnyPermission(context.member, LOOKUP_PERMISSIONS),
+  });
   return { ...page, items: page.items.map(parseUnit) };
 }
 
