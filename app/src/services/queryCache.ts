@@ -1,5 +1,5 @@
 import type { Topic } from '@gatefold/contract';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { ServerError } from './api.errors';
 import type { RuntimeCore } from './runtime.types';
 
@@ -15,13 +15,27 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** `invalidateQueries` keeps a first request that is in progress, although it can predate the change. */
+async function refreshQueries(queryClient: QueryClient, filters: QueryFilters = {}): Promise<void> {
+  const repeatedLoads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined)
+    .map(({ promise, queryKey }) =>
+      promise?.then(() =>
+        queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+      ),
+    );
+  await Promise.allSettled([queryClient.invalidateQueries(filters), ...repeatedLoads]);
+}
+
 /** Refetches the queries of `topics`, and Home. A query key starts with its topic and organization. */
 export function invalidateTopics(
   queryClient: QueryClient,
   topics: readonly string[],
   organizationId?: string,
 ): Promise<void> {
-  return queryClient.invalidateQueries({
+  return refreshQueries(queryClient, {
     predicate: ({ queryKey: [topic, queryOrganizationId] }) =>
       (topic === 'home' || topics.includes(topic as Topic)) &&
       (!organizationId || queryOrganizationId === organizationId),
@@ -38,7 +52,7 @@ export function subscribeToServerChanges({
   function refreshAll(): void {
     // A failure leaves the stored profile in use until the next resync.
     session.refreshProfile().catch(() => undefined);
-    void queryClient.invalidateQueries();
+    void refreshQueries(queryClient);
   }
 
   addCleanup(
