@@ -1,4 +1,4 @@
-// Renders the launcher, notification and splash bitmaps from src/assets/logo.svg.
+// Renders the launcher, notification, splash and favicon bitmaps from src/assets/logo.svg.
 import { Buffer } from 'node:buffer';
 import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -64,3 +64,6 @@ for (const screenScale of [2, 3]) {
     `${IOS_ASSET_DIRECTORY}/SplashLogo.imageset/SplashLogo@${screenScale}x.png`,
   );
 }
+
+// Chromium draws an SVG favicon again on the main thread after each navigation.
+await writeImage(renderImage(logoElements, 64, 1), 'web/favicon.png');

@@ -8,7 +8,7 @@
     />
     <meta name="theme-color" content="#0d2647" />
     <title>Gatefold</title>
-    <link rel="icon" type="image/svg+xml" href="../src/assets/logo.svg" />
+    <link rel="icon" type="image/png" href="./favicon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

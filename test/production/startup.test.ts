@@ -78,7 +78,8 @@ describe.skipIf(!hasMysql)('npm start', () => {
     const script = await fetch(server.url + /src="(\/assets\/[^"]+)"/.exec(await page.text())[1]);
     expect(script.headers.get('cache-control')).toContain('immutable');
     expect(script.headers.get('content-encoding')).toMatch(/gzip|br/);
-    await script.arrayBuffer();
+    // V8 ignores this compile hint unless it precedes all code.
+    expect((await script.text()).split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
 
     const caller = await signUpUser(server, { language: 'es' });
     const { email } = caller.user;
