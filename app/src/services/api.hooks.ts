@@ -7,12 +7,15 @@ import {
   type Topic,
 } from '@gatefold/contract';
 import {
+  infiniteQueryOptions,
+  noop,
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { selectOrganizationId } from '@store/session.slice';
 import { useAppSelector } from '@store/useAppSelector';
 import { invalidateTopics } from './queryCache';
@@ -53,6 +56,24 @@ function createPlaceholderSelector(organizationId: string | undefined, isEnabled
     isEnabled && query?.queryKey[1] === organizationId ? data : undefined;
 }
 
+/**
+ * Sends an uncached query's request at the start of the first render, so that the two overlap. The
+ * returned option keeps the query hook from repeating a request that ends before the screen mounts.
+ */
+function useEarlyRequest(
+  { queryKey, enabled }: { queryKey: QueryKey; enabled?: unknown },
+  sendRequest: () => Promise<unknown>,
+): { refetchOnMount(query: { state: { isInvalidated: boolean } }): boolean } {
+  const { queryClient } = useRuntime();
+  const [wasSent] = useState(() => {
+    if (enabled === false || queryClient.getQueryState(queryKey)) return false;
+    // The query hook reports a failure.
+    sendRequest().catch(noop);
+    return true;
+  });
+  return { refetchOnMount: ({ state }) => !wasSent || state.isInvalidated };
+}
+
 export function createQueryHook<Name extends RouteName>(
   name: Name,
   { staleTime = 0 } = {},
@@ -60,15 +81,17 @@ export function createQueryHook<Name extends RouteName>(
   return function useRouteQuery(
     ...[input = {} as RouteInput<Name>, { keepPreviousData, ...options } = {}]
   ) {
-    const { api } = useRuntime();
+    const { api, queryClient } = useRuntime();
     const organizationId = useAppSelector(selectOrganizationId);
-    return useQuery({
+    const query = queryOptions({
       ...options,
       staleTime,
       queryKey: [routeTopics[name], organizationId, name, input],
       queryFn: ({ signal }): Promise<unknown> => api.call(name, input, { organizationId, signal }),
       placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),
-    }) as UseQueryResult<RouteResult<Name>>;
+    });
+    const mountOptions = useEarlyRequest(query, () => queryClient.query(query));
+    return useQuery({ ...query, ...mountOptions }) as UseQueryResult<RouteResult<Name>>;
   };
 }
 
@@ -79,22 +102,24 @@ export function createListHook<Name extends RouteName>(
   return function useRouteList(
     ...[input = {} as RouteInput<Name>, { keepPreviousData, ...options } = {}]
   ) {
-    const { api } = useRuntime();
+    const { api, queryClient } = useRuntime();
     const organizationId = useAppSelector(selectOrganizationId);
+    const query = infiniteQueryOptions({
+      ...options,
+      queryKey: [routeTopics[name], organizationId, name, input, 'pages'],
+      queryFn: ({ pageParam: cursor, signal }) =>
+        api.call(
+          name,
+          { ...input, query: { ...(input.query as object), cursor } },
+          { organizationId, signal },
+        ) as Promise<Page<PageItem<Name>>>,
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: page => page.nextCursor,
+      placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),
+    });
+    const mountOptions = useEarlyRequest(query, () => queryClient.infiniteQuery(query));
     const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
-      useInfiniteQuery({
-        ...options,
-        queryKey: [routeTopics[name], organizationId, name, input, 'pages'],
-        queryFn: ({ pageParam: cursor, signal }) =>
-          api.call(
-            name,
-            { ...input, query: { ...(input.query as object), cursor } },
-            { organizationId, signal },
-          ) as Promise<Page<PageItem<Name>>>,
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: page => page.nextCursor,
-        placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),
-      });
+      useInfiniteQuery({ ...query, ...mountOptions });
 
     return {
       error,

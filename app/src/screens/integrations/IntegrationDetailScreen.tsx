@@ -20,6 +20,7 @@ import { BottomSheet } from '@components/modals';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useLocalization } from '@hooks/useLocalization';
 import { getMemberAccess, useMembership, usePermission } from '@hooks/useMembership';
+import type { ListQuery } from '@services/api.hooks';
 import {
   useIntegration,
   useIntegrationEvents,
@@ -85,12 +86,13 @@ function KeyActions({
   );
 }
 
-function IntegrationDetail({ integration }: { integration: Integration }): ReactElement {
+type IntegrationDetailProps = { integration: Integration; events: ListQuery<IntegrationEvent> };
+
+function IntegrationDetail({ integration, events }: IntegrationDetailProps): ReactElement {
   const { t, formatDateTime } = useLocalization();
   const { navigate } = useAppNavigation();
   const { id, name, type, status, accessPointName, lastSeenAt, createdAt } = integration;
   const canEdit = usePermission('integrations:admin') && status === 'active';
-  const events = useIntegrationEvents({ params: { id } });
   const [openedEvent, setOpenedEvent] = useState<IntegrationEvent>();
 
   return (
@@ -147,10 +149,12 @@ function IntegrationDetail({ integration }: { integration: Integration }): React
 
 export function IntegrationDetailScreen({ route }: ScreenProps<'IntegrationDetail'>): ReactElement {
   const { t } = useLocalization();
-  const query = useIntegration({ params: { id: route.params.integrationId } });
+  const params = { id: route.params.integrationId };
+  const query = useIntegration({ params });
+  const events = useIntegrationEvents({ params });
   return (
     <LoadedScreen title={t('integrations.integration')} query={query}>
-      {integration => <IntegrationDetail integration={integration} />}
+      {integration => <IntegrationDetail integration={integration} events={events} />}
     </LoadedScreen>
   );
 }
