@@ -1,5 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { DevicePermission, PermissionStatus } from '@device/types';
+import {
+  createDevicePermissionQuery,
+  DEVICE_PERMISSION_KEY,
+} from '@services/devicePermissionQuery';
 import { useRuntime } from '@services/RuntimeContext';
 import { showToast } from '@utils/showToast';
 import { useLocalization } from './useLocalization';
@@ -19,13 +23,10 @@ export function useDevicePermission(permission: DevicePermission): DevicePermiss
   const { t } = useLocalization();
   const { device, queryClient } = useRuntime();
   const { permissionManager } = device;
-  const { data: status } = useQuery({
-    queryKey: ['devicePermission', permission],
-    queryFn: () => permissionManager.getStatus(permission),
-  });
+  const { data: status } = useQuery(createDevicePermissionQuery(device, permission));
   // One grant can change another status, as precise location does for background location.
   const refreshStatuses = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: ['devicePermission'] });
+    queryClient.invalidateQueries({ queryKey: [DEVICE_PERMISSION_KEY] });
 
   const requestPermission = (): Promise<PermissionStatus> =>
     permissionManager.requestPermission(permission).finally(refreshStatuses);

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Unsubscribe } from '@device/types';
 import { watchState, type RootState } from '@store/createStore';
 import { setPendingNotification, type NotificationLink } from '@store/notifications.slice';
+import { createDevicePermissionQuery } from '../devicePermissionQuery';
 import { createPersistedValue } from '../persistedValue';
 import { invalidateTopics } from '../queryCache';
 import type { Controller, RuntimeCore } from '../runtime.types';
@@ -103,6 +104,8 @@ export function createNotificationsController(core: RuntimeCore): NotificationsC
       return () => (presentBanner = undefined);
     },
     async start() {
+      // Otherwise Home's permission notice arrives after the first paint, and moves the tiles.
+      queryClient.query(createDevicePermissionQuery(device, 'notifications')).catch(reportError);
       await receiver.start();
       handleTokenChange(selectPushToken(store.getState()));
       addCleanup(
