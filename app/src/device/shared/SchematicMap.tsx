@@ -2,11 +2,13 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 import type { MapViewProps } from '../viewTypes';
+import { buildCirclePaths } from './circlePaths';
 import { positionLabels } from './mapLabels';
 import { createMapProjection, selectScaleLength, type Size } from './mapProjection';
 
 const GRID_SPACING_PX = 32;
 const SCALE_BAR_MAXIMUM_PX = 80;
+const PIN_OUTLINE = { stroke: 'white', strokeWidth: 2.5 };
 
 function buildGridPath({ width, height }: Size): string {
   const listOffsets = (length: number): number[] =>
@@ -63,33 +65,24 @@ export function SchematicMap({
               strokeDasharray="5 5"
             />
           )}
-          {pins.map(({ id, x, y, color, radiusM = 0 }) => (
-            <Circle
-              key={id}
-              cx={x}
-              cy={y}
-              r={radiusM / metersPerPixel}
-              fill={color}
-              opacity={0.16}
-            />
+          {buildCirclePaths(pins, ({ radiusM = 0 }) => radiusM / metersPerPixel).map(
+            ([color, circles]) => (
+              <Path key={color} d={circles} fill={color} opacity={0.16} />
+            ),
+          )}
+          {buildCirclePaths(pins, ({ badge }) => (badge ? 0 : 8)).map(([color, circles]) => (
+            <Path key={color} {...PIN_OUTLINE} d={circles} fill={color} />
           ))}
-          {pins.map(({ id, x, y, color, badge }) => (
-            <Fragment key={id}>
-              <Circle
-                cx={x}
-                cy={y}
-                r={badge ? 11 : 8}
-                fill={color}
-                stroke="white"
-                strokeWidth={2.5}
-              />
-              {badge ? (
+          {pins
+            .filter(pin => pin.badge)
+            .map(({ id, x, y, color, badge }) => (
+              <Fragment key={id}>
+                <Circle {...PIN_OUTLINE} cx={x} cy={y} r={11} fill={color} />
                 <Text {...textProps} x={x} y={y + 4} fill="white" textAnchor="middle">
                   {badge}
                 </Text>
-              ) : null}
-            </Fragment>
-          ))}
+              </Fragment>
+            ))}
           {positionLabels(pins, size).map(({ id, x, y, label }) => (
             <Text key={id} {...textProps} x={x} y={y} textAnchor="middle">
               {label}

@@ -17,6 +17,7 @@ export function LocationsScreen(): ReactElement {
   const search = useSearch();
   const locations = useLocations({ query: { isArchived, search: search.term } });
   const pins = locations.data?.map(createLocationPin) ?? [];
+  const isLoading = !locations.data && !locations.error;
 
   return (
     <ListLayout
@@ -27,7 +28,7 @@ export function LocationsScreen(): ReactElement {
       header={
         <>
           <ArchiveFilter value={isArchived} onChange={setIsArchived} />
-          {pins.length > 0 && (
+          {(isLoading || pins.length > 0) && (
             <MapPanel pins={pins} accessibilityLabel={t('organization.locations.map')} />
           )}
         </>
