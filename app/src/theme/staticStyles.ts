@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { brandColors, darkTheme, lightTheme } from './colors';
 
 /**
@@ -24,4 +24,12 @@ export const getTextColorStyle = createStyleLookup(palette, color => ({ color })
 
 export const getBackgroundStyle = createStyleLookup(palette, backgroundColor => ({
   backgroundColor,
+}));
+
+export const getBorderColorStyle = createStyleLookup(palette, borderColor => ({ borderColor }));
+
+/** The registered size is that of a list row's icon, avatar or photo. */
+export const getSquareStyle = createStyleLookup<number, ViewStyle>([42], size => ({
+  width: size,
+  height: size,
 }));

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { brandColors } from '@theme/colors';
 import { radii } from '@theme/layout';
+import { getBackgroundStyle, getSquareStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { getInitials } from '@utils/text';
 import { AppText } from './AppText';
@@ -20,7 +21,8 @@ export const Avatar = memo(function Avatar({
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: tint },
+        getSquareStyle(size),
+        getBackgroundStyle(tint),
         hasRing && styles.ring,
       ]}
     >

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@theme/colors';
 import { radii, shadows, spacing } from '@theme/layout';
-import { getBackgroundStyle } from '@theme/staticStyles';
+import { getBackgroundStyle, getBorderColorStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { Touchable } from '../buttons/Touchable';
 
@@ -22,7 +22,7 @@ export function Card({ children, onPress, isElevated, edgeTone, style }: CardPro
     styles.card,
     getBackgroundStyle(colors.surface),
     isElevated && styles.elevated,
-    edgeTone && { borderLeftWidth: 3, borderLeftColor: tones[edgeTone].solid },
+    edgeTone && [styles.edge, getBorderColorStyle(tones[edgeTone].solid)],
     style,
   ];
   return onPress ? (
@@ -36,5 +36,6 @@ export function Card({ children, onPress, isElevated, edgeTone, style }: CardPro
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: spacing.gap, borderRadius: radii.card, boxShadow: shadows.card },
+  edge: { borderLeftWidth: 3 },
   elevated: { padding: 16, borderRadius: radii.elevatedCard, boxShadow: shadows.elevated },
 });

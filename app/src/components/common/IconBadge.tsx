@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import type { Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { createStyleLookup, getBackgroundStyle } from '@theme/staticStyles';
@@ -8,9 +8,12 @@ import { Icon } from './Icon';
 
 type IconBadgeProps = { icon: IconName; tone?: Tone; size?: number };
 
-const getSizeStyle = createStyleLookup<number, ViewStyle>([36, 42], size => ({
+const getBadgeStyle = createStyleLookup<number, TextStyle>([36, 42], size => ({
   width: size,
   height: size,
+  lineHeight: size,
+  textAlign: 'center',
+  flexShrink: 0,
   borderRadius: size * 0.28,
 }));
 
@@ -21,10 +24,11 @@ export const IconBadge = memo(function IconBadge({
 }: IconBadgeProps): ReactElement {
   const { tint, text } = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, getSizeStyle(size), getBackgroundStyle(tint)]}>
-      <Icon name={icon} size={size * 0.54} color={text} />
-    </View>
+    <Icon
+      name={icon}
+      size={size * 0.54}
+      color={text}
+      style={[getBadgeStyle(size), getBackgroundStyle(tint)]}
+    />
   );
 });
-
-const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

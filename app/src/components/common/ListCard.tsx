@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
-import { Column, Row } from './Stack';
+import { Column, Row, rowLayout } from './Stack';
 import { StatusPill, type Status } from './StatusPill';
 
 export type ListRowProps = {
@@ -40,7 +40,8 @@ function areRowPropsEqual(previous: ListRowProps, next: ListRowProps): boolean {
 /** One element for all rows, which keeps their props equal between renders. */
 export const rowChevron = <Icon name="chevron-right" />;
 
-export const ListRow = memo(function ListRow({
+/** The parent lays these out with `rowLayout`, which saves a view in each row. */
+export const ListRowCells = memo(function ListRowCells({
   title,
   isProminent,
   subtitle,
@@ -59,7 +60,7 @@ export const ListRow = memo(function ListRow({
   const shownAccessory = status ? <StatusPill {...status} /> : accessory;
 
   return (
-    <Row>
+    <>
       {leading ?? (icon ? <IconBadge icon={icon} tone={tone} /> : null)}
       <Column gap={1} fill>
         <AppText
@@ -84,17 +85,26 @@ export const ListRow = memo(function ListRow({
       </Column>
       {!isAccessoryBelow && shownAccessory}
       {trailing}
-    </Row>
+    </>
   );
 }, areRowPropsEqual);
+
+export function ListRow(props: ListRowProps): ReactElement {
+  return (
+    <Row>
+      <ListRowCells {...props} />
+    </Row>
+  );
+}
 
 type ListCardProps = ListRowProps & { onPress?: () => void; edgeTone?: Tone; children?: ReactNode };
 
 export function ListCard({ onPress, edgeTone, children, ...row }: ListCardProps): ReactElement {
   const chevron = onPress && !row.status && !row.accessory && rowChevron;
+  const cells = <ListRowCells {...row} trailing={row.trailing ?? chevron} />;
   return (
-    <Card onPress={onPress} edgeTone={edgeTone}>
-      <ListRow {...row} trailing={row.trailing ?? chevron} />
+    <Card onPress={onPress} edgeTone={edgeTone} style={!children && rowLayout}>
+      {children ? <Row>{cells}</Row> : cells}
       {children}
     </Card>
   );

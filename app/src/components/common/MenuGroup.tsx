@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getBorderColorStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { Touchable } from '../buttons/Touchable';
 import { Card } from './Card';
 import { IconBadge } from './IconBadge';
-import { ListRow, rowChevron, type ListRowProps } from './ListCard';
+import { ListRowCells, rowChevron, type ListRowProps } from './ListCard';
+import { rowLayout } from './Stack';
 
 export type MenuRow = ListRowProps & { onPress: () => void };
 
@@ -17,9 +19,14 @@ export function MenuGroup({ rows }: { rows: readonly MenuRow[] }): ReactElement 
         <Touchable
           key={index}
           onPress={onPress}
-          style={[styles.row, index > 0 && { borderTopWidth: 1, borderTopColor: colors.border }]}
+          style={[
+            rowLayout,
+            styles.row,
+            index > 0 && styles.divider,
+            getBorderColorStyle(colors.border),
+          ]}
         >
-          <ListRow
+          <ListRowCells
             leading={icon ? <IconBadge icon={icon} tone={tone} size={36} /> : null}
             trailing={rowChevron}
             {...row}
@@ -32,5 +39,6 @@ export function MenuGroup({ rows }: { rows: readonly MenuRow[] }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 2, gap: 0 },
-  row: { minHeight: 54, paddingVertical: 9, justifyContent: 'center' },
+  row: { minHeight: 54, paddingVertical: 9 },
+  divider: { borderTopWidth: 1 },
 });

@@ -59,3 +59,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
 });
+
+/** The style of a `Row`, for a card or a control that is one itself. */
+export const rowLayout = [styles.row, getGapStyle(spacing.gap)];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@theme/colors';
 import { radii } from '@theme/layout';
 import { getBackgroundStyle } from '@theme/staticStyles';
@@ -11,14 +11,17 @@ export type Status = { label: string; tone: Tone };
 export function StatusPill({ label, tone }: Status): ReactElement {
   const { tint } = useTheme().tones[tone];
   return (
-    <View style={[styles.pill, getBackgroundStyle(tint)]}>
-      <AppText variant="fieldLabel" tone={tone} maxFontSizeMultiplier={1.3}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="fieldLabel"
+      tone={tone}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.pill, getBackgroundStyle(tint)]}
+    >
+      {label}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill },
+  pill: { flexShrink: 0, paddingHorizontal: 9, paddingVertical: 3, borderRadius: radii.pill },
 });

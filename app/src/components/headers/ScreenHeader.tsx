@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useIsTabScreen } from '@hooks/useIsTabScreen';
 import { useLocalization } from '@hooks/useLocalization';
 import { brandColors } from '@theme/colors';
 import { readableWidth, spacing } from '@theme/layout';
 import { IconButton, type IconButtonProps } from '../buttons/IconButton';
 import { AppText } from '../common/AppText';
+import { arePropsDeepEqual } from '../common/arePropsDeepEqual';
 import { Column, Row } from '../common/Stack';
 
 /** The header does not scroll, so it must leave room for the content. */
@@ -19,11 +21,17 @@ export type ScreenHeaderProps = {
   headerActions?: readonly (IconButtonProps | false | undefined)[];
 };
 
-export function ScreenHeader({
+type HeaderBarProps = Omit<ScreenHeaderProps, 'headerActions'> & {
+  buttons: readonly Omit<IconButtonProps, 'onPress'>[];
+  onPressButton(index: number): void;
+};
+
+const HeaderBar = memo(function HeaderBar({
   title,
   subtitle,
-  headerActions = [],
-}: ScreenHeaderProps): ReactElement {
+  buttons,
+  onPressButton,
+}: HeaderBarProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -62,12 +70,35 @@ export function ScreenHeader({
           ) : null}
         </Column>
         <Row gap={spacing.small}>
-          {headerActions.map(
-            action => action && <IconButton key={action.label} variant="header" {...action} />,
-          )}
+          {buttons.map((button, index) => (
+            <IconButton
+              key={button.label}
+              variant="header"
+              {...button}
+              onPress={() => onPressButton(index)}
+            />
+          ))}
         </Row>
       </Row>
     </View>
+  );
+}, arePropsDeepEqual);
+
+/** A screen creates its handlers at each render, so they are kept out of the memoized bar's props. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  headerActions = [],
+}: ScreenHeaderProps): ReactElement {
+  const actions = headerActions.flatMap(action => action || []);
+  const handlePress = useLatestCallback((index: number) => actions[index]?.onPress());
+  return (
+    <HeaderBar
+      title={title}
+      subtitle={subtitle}
+      buttons={actions.map(action => ({ ...action, onPress: undefined }))}
+      onPressButton={handlePress}
+    />
   );
 }
 

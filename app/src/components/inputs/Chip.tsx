@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@theme/icons';
 import { TOUCH_TARGET_SIZE } from '@theme/layout';
+import { getBackgroundStyle, getBorderColorStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { formatLimitedCount } from '@utils/text';
 import { Touchable } from '../buttons/Touchable';
@@ -39,10 +40,8 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
-        {
-          backgroundColor: isSelected ? tones.navy.solid : colors.surface,
-          borderColor: isSelected ? tones.navy.solid : colors.inputBorder,
-        },
+        getBackgroundStyle(isSelected ? tones.navy.solid : colors.surface),
+        getBorderColorStyle(isSelected ? tones.navy.solid : colors.inputBorder),
       ]}
     >
       {icon ? <Icon name={icon} size={18} color={color} /> : null}

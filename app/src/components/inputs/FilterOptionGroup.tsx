@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { useLocalization } from '@hooks/useLocalization';
 import { spacing } from '@theme/layout';
+import { arePropsDeepEqual } from '../common/arePropsDeepEqual';
 import { Row } from '../common/Stack';
 import { Chip, type ChipOption } from './Chip';
 
@@ -13,8 +14,7 @@ type FilterOptionGroupProps<Value> = {
   label?: string;
 };
 
-/** Filter chips, one of them selected. They scroll sideways on a phone. */
-export function FilterOptionGroup<const Value>({
+function FilterChips<const Value>({
   options,
   value,
   onChange,
@@ -53,6 +53,9 @@ export function FilterOptionGroup<const Value>({
     </ScrollView>
   );
 }
+
+/** Filter chips, one of them selected. They scroll sideways on a phone. */
+export const FilterOptionGroup = memo(FilterChips, arePropsDeepEqual) as typeof FilterChips;
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.screen },

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type RefreshControlProps, type ViewProps } from 'react-native';
 import { useLocalization } from '@hooks/useLocalization';
 import { RequestError } from '@services/api.errors';
 import type { ListQuery } from '@services/api.hooks';
@@ -8,7 +7,7 @@ import { readableWidth, SCROLL_VIEW_TAB_INDEX, spacing } from '@theme/layout';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { LoadingIndicator, QueryStateView } from '../common/QueryStateView';
 import { SectionHeading } from '../common/SectionHeading';
-import { Column } from '../common/Stack';
+import { VirtualizedRows } from './VirtualizedRows';
 
 export type PagedListProps<Item> = {
   query: ListQuery<Item>;
@@ -24,16 +23,11 @@ export type PagedListProps<Item> = {
   bottomPadding?: number;
 };
 
-/** FlashList's default of two rows takes a render and a layout for each pair of visible rows. */
-const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
-
-/** The default on a phone. A browser's default is twice as far. */
-const DRAW_DISTANCE = 250;
-
-/** Until the first rows are painted, so that rows outside the viewport delay no visible update. */
-const FIRST_DRAW_DISTANCE = 0;
-
 const getItemId = (item: unknown): string => (item as { id: string }).id;
+
+function ListCell({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[style, styles.cell]} />;
+}
 
 /** A virtualized list with the four query states, which loads the next page on scroll. */
 export function PagedList<Item>({
@@ -47,7 +41,6 @@ export function PagedList<Item>({
   bottomPadding = spacing.screen,
 }: PagedListProps<Item>): ReactElement {
   const { formatDay, getLocalDate } = useLocalization();
-  const [drawDistance, setDrawDistance] = useState(FIRST_DRAW_DISTANCE);
 
   function renderDayHeading(item: Item, index: number): ReactNode {
     if (!getInstant) return null;
@@ -58,32 +51,31 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualizedRows
       data={query.error instanceof RequestError ? [] : (query.data ?? [])}
       tabIndex={SCROLL_VIEW_TAB_INDEX}
-      overrideProps={FIRST_DRAW_OPTIONS}
-      drawDistance={drawDistance}
-      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      CellRendererComponent={ListCell}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
-        <View style={styles.item}>
+        <>
           {renderDayHeading(item, index)}
           {renderItem(item, index)}
-        </View>
+        </>
       )}
+      ListHeaderComponentStyle={[
+        styles.cell,
+        header || query.error ? styles.filledHeader : styles.emptyHeader,
+      ]}
       ListHeaderComponent={
-        <Column style={[styles.header, Boolean(header || query.error) && styles.filledHeader]}>
+        <>
           {header}
           <QueryStateView query={query}>
             {items => items.length === 0 && <EmptyState {...empty} />}
           </QueryStateView>
-        </Column>
+        </>
       }
-      ListFooterComponent={
-        <View style={{ paddingBottom: bottomPadding }}>
-          {query.isFetchingNextPage && <LoadingIndicator />}
-        </View>
-      }
+      ListFooterComponent={query.isFetchingNextPage ? LoadingIndicator : null}
       onEndReached={query.fetchNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
@@ -94,16 +86,8 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    ...readableWidth,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.screen - spacing.gap,
-  },
+  content: readableWidth,
+  emptyHeader: { paddingTop: spacing.screen - spacing.gap },
   filledHeader: { paddingTop: spacing.screen },
-  item: {
-    ...readableWidth,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.gap,
-    gap: spacing.gap,
-  },
+  cell: { paddingHorizontal: spacing.screen, paddingTop: spacing.gap, gap: spacing.gap },
 });

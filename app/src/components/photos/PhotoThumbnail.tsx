@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/common';
 import { radii } from '@theme/layout';
+import { getBackgroundStyle, getSquareStyle } from '@theme/staticStyles';
 import { useTheme } from '@theme/useTheme';
 import { PhotoImage } from './PhotoImage';
 
@@ -15,7 +16,7 @@ export function PhotoThumbnail({
 }): ReactElement {
   const { tint } = useTheme().tones.navy;
   return (
-    <View style={[styles.frame, { width: size, height: size, backgroundColor: tint }]}>
+    <View style={[styles.frame, getSquareStyle(size), getBackgroundStyle(tint)]}>
       <PhotoImage
         key={photoId}
         photoId={photoId}
