@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 export type Disclosure = { isOpen: boolean; open(): void; close(): void };
 
 /** The open state of a sheet or panel. */
 export function useDisclosure(): Disclosure {
   const [isOpen, setIsOpen] = useState(false);
-  return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
+  return useMemo(
+    () => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }),
+    [isOpen],
+  );
 }

@@ -4,6 +4,7 @@ export * from './BarChart';
 export * from './Card';
 export * from './CodeText';
 export * from './CountBadge';
+export * from './DeferredContent';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './FactList';

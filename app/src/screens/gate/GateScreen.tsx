@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import {
   EmptyState,
   MenuGroup,
@@ -9,7 +9,7 @@ import {
 import { OutboxStatus } from '@components/common/OutboxStatus';
 import { ScreenLayout } from '@components/layouts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useDisclosure } from '@hooks/useDisclosure';
+import { useDisclosure, type Disclosure } from '@hooks/useDisclosure';
 import { useLocalization } from '@hooks/useLocalization';
 import { useMembership, usePermission } from '@hooks/useMembership';
 import { useAccessEvents, useOnSiteCount, useQueuedEvents } from '@services/gate.service';
@@ -50,6 +50,28 @@ function GateLinks({ canWrite }: { canWrite: boolean }): ReactElement {
   return <MenuGroup rows={rows.filter(row => row !== false)} />;
 }
 
+type GateControlsProps = { canWrite: boolean; searchSheet: Disclosure };
+
+/** Memoized, because each access event of the organization renders the screen. */
+const GateControls = memo(function GateControls({
+  canWrite,
+  searchSheet,
+}: GateControlsProps): ReactElement {
+  return (
+    <>
+      {canWrite && (
+        <>
+          <CodeCheckPanel searchSheet={searchSheet} />
+          <CacheStatus />
+          <AccessRequestList />
+        </>
+      )}
+      <GateLinks canWrite={canWrite} />
+      <OutboxStatus queue="gate" />
+    </>
+  );
+});
+
 export function GateScreen(): ReactElement {
   const { t } = useLocalization();
   const { navigate } = useAppNavigation();
@@ -80,15 +102,7 @@ export function GateScreen(): ReactElement {
       ]}
       refetch={refreshScreen}
     >
-      {canWrite && (
-        <>
-          <CodeCheckPanel searchSheet={searchSheet} />
-          <CacheStatus />
-          <AccessRequestList />
-        </>
-      )}
-      <GateLinks canWrite={canWrite} />
-      <OutboxStatus queue="gate" />
+      <GateControls canWrite={canWrite} searchSheet={searchSheet} />
       <SectionHeading
         title={t('gate.latest')}
         action={{ label: t('common.seeAll'), onPress: () => navigate('AccessLog') }}

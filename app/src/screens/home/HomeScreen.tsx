@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@gatefold/contract';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { HomeSlotProps } from '@apptypes/appModule';
-import { FigureCard, Notice, SectionHeading } from '@components/common';
+import { DeferredContent, FigureCard, Notice, SectionHeading } from '@components/common';
 import { ScreenFrame, ScrollContent } from '@components/layouts';
 import { useAppModules } from '@hooks/useAppModules';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -45,25 +45,25 @@ const StaticSections = memo(function StaticSections(): ReactElement {
   );
 });
 
+/** With at most this many tiles, a phone shows the first sections under them without scrolling. */
+const SHORT_GRID_TILE_COUNT = 9;
+const VISIBLE_SECTION_COUNT = 3;
+
 const BottomSections = memo(function BottomSections({ summary }: HomeSlotProps): ReactElement {
-  const { modules } = useAppModules();
+  const { modules, tiles } = useAppModules();
+  const sections = [
+    OtherHighlights,
+    HomeFigures,
+    ...modules.flatMap(module => module.HomeBottomSection ?? []),
+  ].map((Section, index) => <Section key={index} summary={summary} />);
+  const visibleCount = tiles.length <= SHORT_GRID_TILE_COUNT ? VISIBLE_SECTION_COUNT : 0;
   return (
     <>
-      <OtherHighlights summary={summary} />
-      <HomeFigures summary={summary} />
-      {modules.map(
-        ({ key, HomeBottomSection }) =>
-          HomeBottomSection && <HomeBottomSection key={key} summary={summary} />,
-      )}
+      {sections.slice(0, visibleCount)}
+      <DeferredContent>{sections.slice(visibleCount)}</DeferredContent>
     </>
   );
 });
-
-/** The sections under the tiles are mostly outside the viewport, so they render after the others. */
-function DeferredBottomSections({ summary }: Partial<HomeSlotProps>): ReactElement | undefined {
-  const deferredSummary = useDeferredValue(summary);
-  return deferredSummary && <BottomSections summary={deferredSummary} />;
-}
 
 /** The SOS button and the tiles need no request, so they show at once and offline. */
 export function HomeScreen(): ReactElement {
@@ -101,7 +101,7 @@ export function HomeScreen(): ReactElement {
           )}
         {summary && <FirstHighlight summary={summary} />}
         <ModuleTiles summary={summary} />
-        <DeferredBottomSections summary={summary} />
+        {summary && <BottomSections summary={summary} />}
       </ScrollContent>
     </ScreenFrame>
   );

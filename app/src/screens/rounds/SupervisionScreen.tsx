@@ -2,6 +2,7 @@ import { ROUND_OUTCOMES, type RoundSupervision } from '@gatefold/contract';
 import type { ReactElement } from 'react';
 import {
   BarChart,
+  DeferredContent,
   EmptyState,
   FigureCard,
   MenuGroup,
@@ -122,11 +123,13 @@ export function SupervisionScreen(): ReactElement {
           ))}
           <OnDutySection onDutyMembers={onDutyMembers} />
           <WeekSection days={days} />
-          <ScheduledRounds
-            rounds={plan?.scheduledRounds ?? []}
-            onSelect={routeId => navigate('RoundRouteDetail', { routeId })}
-          />
-          <MenuGroup rows={links} />
+          <DeferredContent>
+            <ScheduledRounds
+              rounds={plan?.scheduledRounds ?? []}
+              onSelect={routeId => navigate('RoundRouteDetail', { routeId })}
+            />
+            <MenuGroup rows={links} />
+          </DeferredContent>
         </>
       )}
     </DetailLayout>
