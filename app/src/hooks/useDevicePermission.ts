@@ -4,6 +4,7 @@ import {
   createDevicePermissionQuery,
   DEVICE_PERMISSION_KEY,
 } from '@services/devicePermissionQuery';
+import { refreshQueries } from '@services/queryCache';
 import { useRuntime } from '@services/RuntimeContext';
 import { showToast } from '@utils/showToast';
 import { useLocalization } from './useLocalization';
@@ -26,7 +27,7 @@ export function useDevicePermission(permission: DevicePermission): DevicePermiss
   const { data: status } = useQuery(createDevicePermissionQuery(device, permission));
   // One grant can change another status, as precise location does for background location.
   const refreshStatuses = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: [DEVICE_PERMISSION_KEY] });
+    refreshQueries(queryClient, { queryKey: [DEVICE_PERMISSION_KEY] });
 
   const requestPermission = (): Promise<PermissionStatus> =>
     permissionManager.requestPermission(permission).finally(refreshStatuses);

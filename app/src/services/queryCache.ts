@@ -16,7 +16,10 @@ export function createQueryClient(): QueryClient {
 }
 
 /** `invalidateQueries` keeps a first request that is in progress, although it can predate the change. */
-async function refreshQueries(queryClient: QueryClient, filters: QueryFilters = {}): Promise<void> {
+export async function refreshQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters = {},
+): Promise<void> {
   const repeatedLoads = queryClient
     .getQueryCache()
     .findAll({ ...filters, fetchStatus: 'fetching' })
