@@ -60,18 +60,18 @@ function createPlaceholderSelector(organizationId: string | undefined, isEnabled
  * Sends an uncached query's request at the start of the first render, so that the two overlap. The
  * returned option keeps the query hook from repeating a request that ends before the screen mounts.
  */
-function useEarlyRequest(
+function useQueryPrefetch(
   { queryKey, enabled }: { queryKey: QueryKey; enabled?: unknown },
   sendRequest: () => Promise<unknown>,
 ): { refetchOnMount(query: { state: { isInvalidated: boolean } }): boolean } {
   const { queryClient } = useRuntime();
-  const [wasSent] = useState(() => {
+  const [wasPrefetched] = useState(() => {
     if (enabled === false || queryClient.getQueryState(queryKey)) return false;
     // The query hook reports a failure.
     sendRequest().catch(noop);
     return true;
   });
-  return { refetchOnMount: ({ state }) => !wasSent || state.isInvalidated };
+  return { refetchOnMount: ({ state }) => !wasPrefetched || state.isInvalidated };
 }
 
 export function createQueryHook<Name extends RouteName>(
@@ -90,7 +90,7 @@ export function createQueryHook<Name extends RouteName>(
       queryFn: ({ signal }): Promise<unknown> => api.call(name, input, { organizationId, signal }),
       placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),
     });
-    const mountOptions = useEarlyRequest(query, () => queryClient.query(query));
+    const mountOptions = useQueryPrefetch(query, () => queryClient.query(query));
     return useQuery({ ...query, ...mountOptions }) as UseQueryResult<RouteResult<Name>>;
   };
 }
@@ -117,7 +117,7 @@ export function createListHook<Name extends RouteName>(
       getNextPageParam: page => page.nextCursor,
       placeholderData: createPlaceholderSelector(organizationId, keepPreviousData),
     });
-    const mountOptions = useEarlyRequest(query, () => queryClient.infiniteQuery(query));
+    const mountOptions = useQueryPrefetch(query, () => queryClient.infiniteQuery(query));
     const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
       useInfiniteQuery({ ...query, ...mountOptions });
 

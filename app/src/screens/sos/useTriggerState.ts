@@ -22,6 +22,7 @@ export function useTriggerState(): TriggerState {
   const { data: isServiceConnected = false, refetch } = useQuery({
     queryKey: ['accessibilityService'],
     queryFn: () => sosTrigger.isServiceConnected(),
+    // A first result of false then causes no render.
     placeholderData: false,
     refetchInterval: isEnabled && SERVICE_CHECK_INTERVAL_MS,
   });

@@ -26,6 +26,7 @@ async function planCandidateQuery(
   const groups = listComparedGroups(termQuery);
   if (!groups[0] || !(await findCoverage(scope, source))) return undefined;
 
+  // Unlike `findRarestPrefixes`, this stops at the first group that is within the limit.
   let rareGroup: string[] | undefined;
   if (groups.length > 1) {
     const branches = groups.map(
